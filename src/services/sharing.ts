@@ -1,0 +1,47 @@
+import { randomUUID } from "expo-crypto";
+import { Directory, File, Paths } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+import { Dimensions } from "react-native";
+
+export interface SharedTextFile {
+  /** Without path separators or other characters that a file system rejects. */
+  readonly fileName: string;
+  readonly mimeType: "text/csv" | "text/plain";
+  readonly text: string;
+}
+
+export interface Sharing {
+  /** Writes the file and opens the share sheet. Also resolves when the user cancels the sheet. */
+  shareTextFile(file: SharedTextFile): Promise<void>;
+  /** Call at launch only: a receiving app may still be reading a file after its sheet closes. */
+  deleteSharedFiles(): void;
+}
+
+const SHARE_DIRECTORY = "shared";
+
+const TYPE_IDENTIFIERS = {
+  "text/csv": "public.comma-separated-values-text",
+  "text/plain": "public.plain-text",
+};
+
+export const deviceSharing: Sharing = {
+  async shareTextFile({ fileName, mimeType, text }) {
+    const directory = new Directory(Paths.cache, SHARE_DIRECTORY, randomUUID());
+    directory.create({ intermediates: true });
+    const file = new File(directory, fileName);
+    file.create();
+    file.write(text);
+    const { width, height } = Dimensions.get("window");
+    await shareAsync(file.uri, {
+      mimeType,
+      UTI: TYPE_IDENTIFIERS[mimeType],
+      dialogTitle: fileName,
+      // An iPad shows the sheet as a popover, which needs an anchor.
+      anchor: { x: width / 2, y: height / 2, width: 1, height: 1 },
+    });
+  },
+  deleteSharedFiles() {
+    const directory = new Directory(Paths.cache, SHARE_DIRECTORY);
+    if (directory.exists) directory.delete();
+  },
+};
