@@ -34,5 +34,21 @@ export const MIGRATIONS: readonly string[] = [
     fit_json TEXT NOT NULL,
     PRIMARY KEY (project_id, series_id, model_id)
   );
+  CREATE TABLE sync_projects (
+    project_id TEXT PRIMARY KEY NOT NULL,
+    revision INTEGER,
+    version_json TEXT NOT NULL,
+    remote_file_id TEXT,
+    remote_revision TEXT,
+    is_uploaded INTEGER NOT NULL,
+    is_image_synced INTEGER NOT NULL
+  );
+  CREATE TABLE sync_images (
+    image_id TEXT PRIMARY KEY NOT NULL,
+    remote_file_id TEXT NOT NULL
+  );
+  CREATE TABLE sync_account (
+    account_id TEXT NOT NULL
+  );
   `,
 ];
