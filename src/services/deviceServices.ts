@@ -1,9 +1,13 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { setStringAsync } from "expo-clipboard";
+import Constants from "expo-constants";
 import { randomUUID } from "expo-crypto";
 import { getLocales } from "expo-localization";
+import { addNetworkStateListener } from "expo-network";
 import { AppState, Linking } from "react-native";
 
+import { createDeviceCloud } from "@/services/cloud/deviceCloud";
+import { deviceCrashReporting } from "@/services/crashReporting";
 import { deviceDocumentPicker } from "@/services/documentPicker";
 import { deviceFileStorage } from "@/services/fileStorage";
 import { deviceHaptics } from "@/services/haptics";
@@ -23,6 +27,9 @@ export function createDeviceServices(): Services {
     documentPicker: deviceDocumentPicker,
     sharing: deviceSharing,
     haptics: deviceHaptics,
+    cloud: createDeviceCloud(),
+    crashReporting: deviceCrashReporting,
+    appVersion: Constants.expoConfig?.version ?? "unknown",
     async copyText(text) {
       const isCopied = await setStringAsync(text);
       if (!isCopied) throw new Error(`The clipboard rejected ${text.length} characters`);
@@ -31,6 +38,12 @@ export function createDeviceServices(): Services {
       const subscription = AppState.addEventListener("change", (status) =>
         listener(status === "active"),
       );
+      return () => subscription.remove();
+    },
+    subscribeToReconnect(listener) {
+      const subscription = addNetworkStateListener(({ isConnected }) => {
+        if (isConnected) listener();
+      });
       return () => subscription.remove();
     },
     openSystemSettings: () => Linking.openSettings(),

@@ -1,3 +1,5 @@
+import type { Cloud } from "@/services/cloud/types";
+import type { CrashReporting } from "@/services/crashReporting";
 import type { DocumentPicker } from "@/services/documentPicker";
 import type { FileStorage } from "@/services/fileStorage";
 import type { Haptics } from "@/services/haptics";
@@ -21,9 +23,15 @@ export interface Services {
   readonly documentPicker: DocumentPicker;
   readonly sharing: Sharing;
   readonly haptics: Haptics;
+  /** Null in a build without a Google client id. */
+  readonly cloud: Cloud | null;
+  readonly crashReporting: CrashReporting;
+  readonly appVersion: string;
   copyText(text: string): Promise<void>;
   /** Calls `listener` when the app enters or leaves the foreground. Returns the unsubscriber. */
   subscribeToForeground(listener: (isForeground: boolean) => void): () => void;
+  /** Calls `listener` when the device joins a network. Returns the unsubscriber. */
+  subscribeToReconnect(listener: () => void): () => void;
   openSystemSettings(): Promise<void>;
   /** The separator of the device's region, which decides how a typed "1,500" is read. */
   getDecimalSeparator(): "." | ",";

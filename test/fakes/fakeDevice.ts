@@ -5,6 +5,8 @@ import type { Services } from "@/services/services";
 import type { SharedTextFile } from "@/services/sharing";
 
 import { createFakeImageProcessor } from "./fakeImageProcessor";
+import { createMemoryCloud } from "./memoryCloud";
+import { createMemoryCrashReporting } from "./memoryCrashReporting";
 import { createMemoryFileStorage } from "./memoryFileStorage";
 import { openSqliteConnection } from "./sqliteConnection";
 
@@ -16,11 +18,14 @@ export function createFakeDevice(connection = openSqliteConnection()) {
   const files = createMemoryFileStorage();
   const storedItems = new Map<string, string>();
   const foregroundListeners = new Set<(isForeground: boolean) => void>();
+  const reconnectListeners = new Set<() => void>();
 
   const device = {
     connection,
     files,
     storedItems,
+    cloud: createMemoryCloud(),
+    crashReporting: createMemoryCrashReporting(),
     permissions: { gallery: true, camera: true } as Record<ImageSource, boolean>,
     decimalSeparator: "." as "." | ",",
     /** What the next picker returns; null cancels it. */
@@ -33,6 +38,10 @@ export function createFakeDevice(connection = openSqliteConnection()) {
     systemSettingsOpenCount: 0,
     setForeground(isForeground: boolean) {
       foregroundListeners.forEach((listener) => listener(isForeground));
+    },
+    setOnline(isOnline: boolean) {
+      device.cloud.fault = isOnline ? null : "offline";
+      if (isOnline) reconnectListeners.forEach((listener) => listener());
     },
   };
 
@@ -70,10 +79,17 @@ export function createFakeDevice(connection = openSqliteConnection()) {
       playImpact: () => void device.hapticCount++,
       playTick: () => void device.hapticCount++,
     },
+    cloud: device.cloud,
+    crashReporting: device.crashReporting,
+    appVersion: "1.0.0",
     copyText: async (text) => void (device.clipboardText = text),
     subscribeToForeground(listener) {
       foregroundListeners.add(listener);
       return () => foregroundListeners.delete(listener);
+    },
+    subscribeToReconnect(listener) {
+      reconnectListeners.add(listener);
+      return () => reconnectListeners.delete(listener);
     },
     openSystemSettings: async () => void device.systemSettingsOpenCount++,
     getDecimalSeparator: () => device.decimalSeparator,

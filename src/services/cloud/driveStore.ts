@@ -1,0 +1,72 @@
+import { z } from "zod";
+
+import {
+  driveFileSchema,
+  findDriveFile,
+  getFileUrl,
+  JSON_HEADERS,
+  listTaggedFiles,
+  type DriveApi,
+  type DriveFile,
+} from "@/services/cloud/driveApi";
+import type { FolderResolver } from "@/services/cloud/driveFolder";
+import { uploadContent } from "@/services/cloud/driveUpload";
+import { requireBody } from "@/services/cloud/http";
+import type { RemoteFile, SyncStore } from "@/services/cloud/types";
+
+const generatedIdsSchema = z.object({ ids: z.array(z.string()).min(1) });
+
+/** Returns null for a kind of file that this version does not know. */
+function convertFile({ id, headRevisionId, size, appProperties }: DriveFile): RemoteFile | null {
+  const { kind, key = "", imageId } = appProperties;
+  if (kind !== "project" && kind !== "image") return null;
+  const label = { kind, key, imageId: imageId || null } as const;
+  return { id, revision: headRevisionId, byteCount: size, label };
+}
+
+export function createDriveStore(api: DriveApi, resolveFolderId: FolderResolver): SyncStore {
+  let folderId: string | null = null;
+
+  async function getFolderId(): Promise<string> {
+    folderId ??= await resolveFolderId(api);
+    return folderId;
+  }
+
+  return {
+    async list() {
+      return (await listTaggedFiles(api, "data")).flatMap((file) => convertFile(file) ?? []);
+    },
+    async find(fileId) {
+      const file = await findDriveFile(api, fileId);
+      return file && convertFile(file);
+    },
+    async reserveId() {
+      const url = `${api.apiUrl}/files/generateIds?count=1&space=drive`;
+      const response = await api.sendAuthorizedRequest({ method: "GET", url });
+      return requireBody(response, generatedIdsSchema).ids[0];
+    },
+    async upload(upload) {
+      const { id, name, label } = upload;
+      const response = await uploadContent(api, upload, {
+        name,
+        appProperties: { unplot: "data", ...label },
+        // Drive refuses `parents` in an update.
+        ...(upload.isNew ? { id, parents: [await getFolderId()] } : {}),
+      });
+      const { headRevisionId, size } = requireBody(response, driveFileSchema);
+      return { id, revision: headRevisionId, byteCount: size, label };
+    },
+    async download(fileId) {
+      const url = `${getFileUrl(api.apiUrl, fileId)}?alt=media`;
+      return (await api.sendAuthorizedRequest({ method: "GET", url })).body;
+    },
+    async trash(fileId) {
+      await api.sendAuthorizedRequest({
+        method: "PATCH",
+        url: getFileUrl(api.apiUrl, fileId),
+        headers: JSON_HEADERS,
+        body: JSON.stringify({ trashed: true }),
+      });
+    },
+  };
+}
