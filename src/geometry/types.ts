@@ -56,3 +56,11 @@ export interface PieCalibration {
 }
 
 export type Calibration = CartesianCalibration | CategoryCalibration | PieCalibration;
+
+/** A calibration that has at least one numeric axis. */
+export type AxesCalibration = CartesianCalibration | CategoryCalibration;
+
+export interface DataValues {
+  readonly x: number;
+  readonly y: number;
+}

@@ -1,0 +1,31 @@
+import type { Pixel } from "@/geometry/types";
+
+export function getDistance(first: Pixel, second: Pixel): number {
+  "worklet";
+  return Math.hypot(second.px - first.px, second.py - first.py);
+}
+
+export function getMidpoint(first: Pixel, second: Pixel): Pixel {
+  return { px: (first.px + second.px) / 2, py: (first.py + second.py) / 2 };
+}
+
+/** Returns the index of the pixel nearest to `target`, or -1 if none is within `maxDistance`. */
+export function findNearestIndex(
+  pixels: readonly Pixel[],
+  target: Pixel,
+  maxDistance: number,
+): number {
+  "worklet";
+  let nearestIndex = -1;
+  let nearestSquaredDistance = maxDistance * maxDistance;
+  for (let index = 0; index < pixels.length; index++) {
+    const deltaX = pixels[index].px - target.px;
+    const deltaY = pixels[index].py - target.py;
+    const squaredDistance = deltaX * deltaX + deltaY * deltaY;
+    if (squaredDistance <= nearestSquaredDistance) {
+      nearestIndex = index;
+      nearestSquaredDistance = squaredDistance;
+    }
+  }
+  return nearestIndex;
+}
