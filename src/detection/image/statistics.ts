@@ -9,3 +9,17 @@ export function getQuantile(values: ArrayLike<number>, fraction: number): number
 export function getMedian(values: ArrayLike<number>): number {
   return getQuantile(values, 0.5);
 }
+
+/** Returns the item with the lowest cost, or null if there is none. */
+export function findMinimum<Item>(
+  items: readonly Item[],
+  getCost: (item: Item) => number,
+): Item | null {
+  let best: Item | null = null;
+  let lowestCost = Infinity;
+  for (const item of items) {
+    const cost = getCost(item);
+    if (cost < lowestCost) [best, lowestCost] = [item, cost];
+  }
+  return best;
+}

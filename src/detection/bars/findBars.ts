@@ -1,0 +1,83 @@
+/** The stages of bar detection, on an upright plot whose bars are vertical. */
+import { refineEnd, refineSides, splitAtSeparators } from "@/detection/bars/barEdges";
+import { applyBinWidth, estimateBinWidth } from "@/detection/bars/binWidth";
+import { findColumnSpans } from "@/detection/bars/columnSpans";
+import { fillHollowBars } from "@/detection/bars/hollowBars";
+import { findPlateaus } from "@/detection/bars/plateaus";
+import {
+  type Bar,
+  createSilhouettes,
+  getMaxAxisThickness,
+  getRow,
+  type Silhouette,
+} from "@/detection/bars/silhouette";
+import { estimateNoise } from "@/detection/image/noise";
+import type { RgbImage } from "@/detection/types";
+import { scaleProgress, type Task } from "@/tasks/task";
+
+/** The colour distance that separates a bar from the background in a clean image. */
+const MIN_CONTRAST = 12;
+const CONTRAST_TO_NOISE_RATIO = 2.5;
+/** Beyond this noise level, no stretch of the plot is flat, so it is not a chart. */
+const MAX_NOISE = 32;
+/** The share of a silhouette's area that must be level for it to consist of bars. */
+const MIN_PLATEAU_SHARE = 0.6;
+const SPAN_PROGRESS = 0.8;
+
+export interface PlotBar {
+  readonly left: number;
+  readonly right: number;
+  readonly endRow: number;
+  readonly baselineRow: number;
+}
+
+function isMadeOfPlateaus({ heights, floorHeight, plot }: Silhouette, plateaus: readonly Bar[]) {
+  const area = heights.reduce((sum, height) => sum + Math.max(0, height - floorHeight), 0);
+  const plateauArea = plateaus.reduce(
+    (sum, { left, right, height }) => sum + (right - left) * (height - floorHeight),
+    0,
+  );
+  const hasTallPlateau = plateaus.some(({ height }) => height > 2 * getMaxAxisThickness(plot));
+  return hasTallPlateau && plateauArea >= MIN_PLATEAU_SHARE * area;
+}
+
+function* findSilhouetteBars(silhouette: Silhouette): Task<PlotBar[]> {
+  const plateaus = findPlateaus(silhouette);
+  if (!isMadeOfPlateaus(silhouette, plateaus)) return [];
+  const pieces: Bar[] = [];
+  for (const plateau of plateaus) {
+    pieces.push(...splitAtSeparators(silhouette, refineSides(silhouette, plateau)));
+    yield;
+  }
+  const binWidth = estimateBinWidth(pieces);
+  const bars: PlotBar[] = [];
+  for (const candidate of binWidth === null
+    ? pieces
+    : applyBinWidth(silhouette, pieces, binWidth)) {
+    const bar = refineEnd(silhouette, candidate);
+    const { baselineRow } = silhouette;
+    if (bar)
+      bars.push({
+        left: bar.left,
+        right: bar.right,
+        endRow: getRow(silhouette, bar.height),
+        baselineRow,
+      });
+    yield;
+  }
+  return bars;
+}
+
+/** Returns the bars of `plot` from left to right. `thresholdFactor` scales the contrast needed. */
+export function* findBars(plot: RgbImage, thresholdFactor: number): Task<PlotBar[]> {
+  const noise = estimateNoise(plot);
+  if (noise > MAX_NOISE) return [];
+  const minContrast = thresholdFactor * Math.max(MIN_CONTRAST, CONTRAST_TO_NOISE_RATIO * noise);
+  const columns = yield* scaleProgress(findColumnSpans(plot, minContrast), 0, SPAN_PROGRESS);
+  const bars: PlotBar[] = [];
+  for (const silhouette of createSilhouettes(plot, columns, minContrast)) {
+    yield;
+    bars.push(...(yield* findSilhouetteBars(yield* fillHollowBars(silhouette))));
+  }
+  return bars.sort((first, second) => first.left - second.left);
+}

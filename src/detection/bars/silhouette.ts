@@ -1,0 +1,87 @@
+/**
+ * Reduces the spans of a plot to silhouettes: for each column, how far ink reaches from the
+ * baseline. The baseline is the row at which the most long spans start or end, so legends and text
+ * drop out, and bars may stand on it or hang from it.
+ */
+import type { Span } from "@/detection/bars/columnSpans";
+import { getQuantile } from "@/detection/image/statistics";
+import type { RgbImage } from "@/detection/types";
+
+/** An axis line, blur included, is at most this thick: pixels, plus a fraction of the height. */
+const MAX_AXIS_THICKNESS = { pixels: 4, fraction: 0.008 };
+/** Ends count a little more than starts: a lone bar stands rather than hangs. */
+const START_VOTE_WEIGHT = 0.9;
+const FLOOR_QUANTILE = 0.3;
+
+export interface Silhouette {
+  readonly plot: RgbImage;
+  readonly baselineRow: number;
+  /** The change of row per unit of height: -1 for standing bars, 1 for hanging ones. */
+  readonly rowStep: -1 | 1;
+  /** For each column, in pixels. */
+  readonly heights: readonly number[];
+  /** The height of a column without a bar, which the axis line causes. */
+  readonly floorHeight: number;
+  /** The lowest colour distance that counts as an edge. */
+  readonly minContrast: number;
+}
+
+/** A bar in a silhouette. `left` and `right` are continuous column coordinates. */
+export interface Bar {
+  readonly left: number;
+  readonly right: number;
+  readonly height: number;
+}
+
+export function getRow({ baselineRow, rowStep }: Silhouette, height: number): number {
+  return baselineRow + rowStep * height;
+}
+
+export function getMaxAxisThickness(plot: RgbImage): number {
+  return Math.round(MAX_AXIS_THICKNESS.pixels + MAX_AXIS_THICKNESS.fraction * plot.height);
+}
+
+function findBaselineRow(plot: RgbImage, columns: readonly Span[][]): number {
+  const reach = getMaxAxisThickness(plot);
+  const votes = new Float64Array(plot.height + 1);
+  for (const { start, end } of columns.flat()) {
+    if (end - start < 2 * reach) continue;
+    // Length weighs in so that a few bars outvote the many columns of a legend or a caption.
+    const weight = Math.sqrt(end - start);
+    votes[start] += START_VOTE_WEIGHT * weight;
+    votes[end] += weight;
+  }
+  let best = { row: plot.height, score: 0 };
+  for (let row = 0; row <= plot.height; row++) {
+    if (votes[row] === 0) continue;
+    const nearbyVotes = votes.subarray(Math.max(0, row - reach), row + reach + 1);
+    const score = nearbyVotes.reduce((sum, vote) => sum + vote, votes[row]);
+    if (score > best.score) best = { row, score };
+  }
+  return best.row;
+}
+
+/** Returns the silhouettes above and below the baseline. */
+export function createSilhouettes(
+  plot: RgbImage,
+  columns: readonly Span[][],
+  minContrast: number,
+): Silhouette[] {
+  const baselineRow = findBaselineRow(plot, columns);
+  const maxAxisThickness = getMaxAxisThickness(plot);
+  const reach = maxAxisThickness / 2;
+  return ([-1, 1] as const).map((rowStep) => {
+    const heights = columns.map((spans) =>
+      spans
+        .filter(({ start, end }) => start <= baselineRow + reach && end >= baselineRow - reach)
+        .reduce(
+          (height, { start, end }) =>
+            Math.max(height, rowStep < 0 ? baselineRow - start : end - baselineRow),
+          0,
+        ),
+    );
+    const lowHeights = heights.filter((height) => height <= maxAxisThickness);
+    const floorHeight = lowHeights.length > 0 ? getQuantile(lowHeights, FLOOR_QUANTILE) : 0;
+    return { plot, baselineRow, rowStep, heights, floorHeight, minContrast };
+  });
+}

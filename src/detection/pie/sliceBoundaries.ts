@@ -1,0 +1,128 @@
+/**
+ * Finds the boundaries between slices in a polar view of the pie. The median colour of each ray
+ * gives a profile around the pie that is free of labels and nearly free of noise. An edge of that
+ * profile is a boundary if it shows at most radii, which the strokes of a label do not.
+ */
+import { type Color, getColorDistance, getMedianColor } from "@/detection/image/color";
+import { spaceEvenly } from "@/detection/image/profile";
+import { findEdges, getEdgeContrast, type ProfileEdge } from "@/detection/image/profileEdges";
+import { sampleColor } from "@/detection/image/sampling";
+import { getMedian } from "@/detection/image/statistics";
+import type { SliceBand } from "@/detection/pie/sliceBand";
+import type { RgbImage } from "@/detection/types";
+import { FULL_TURN, getPiePixel, type PieProjection } from "@/geometry/pieProjection";
+import type { Task } from "@/tasks/task";
+
+const RADIUS_COUNT = 25;
+const MIN_BOUNDARY_CONTRAST = 4;
+const CONTRAST_TO_NOISE_RATIO = 6;
+/** The number of rays to either side within which an edge's blur ends. */
+const EDGE_REACH = 4;
+/** At this share of the radii, a boundary must have at least half of its median contrast. */
+const MIN_SUPPORT = 0.7;
+/** An edge this much weaker than another, within this many rays, is a compression artefact. */
+const RINGING = { ratio: 0.2, reach: 12 };
+/** A step must be this many times the change of light over an equal stretch beside it. */
+const MIN_STEP_TO_SLOPE_RATIO = 2.5;
+
+export interface PolarImage {
+  /** Ray `index` is at the angle `index / rays.length` of a turn; it holds a colour per radius. */
+  readonly rays: readonly (readonly Color[])[];
+  /** The median colour of each ray. */
+  readonly profile: readonly Color[];
+}
+
+export function* samplePolarImage(
+  image: RgbImage,
+  projection: PieProjection,
+  { innerFraction, outerFraction }: SliceBand,
+  rayCount: number,
+): Task<PolarImage> {
+  const fractions = spaceEvenly(0, 1, RADIUS_COUNT);
+  const rays: Color[][] = [];
+  const profile: Color[] = [];
+  for (let index = 0; index < rayCount; index++) {
+    const inner = getPiePixel(projection, (index / rayCount) * FULL_TURN, innerFraction);
+    const outer = getPiePixel(projection, (index / rayCount) * FULL_TURN, outerFraction);
+    const ray = fractions.map((fraction) =>
+      sampleColor(
+        image,
+        inner.px + fraction * (outer.px - inner.px),
+        inner.py + fraction * (outer.py - inner.py),
+      ),
+    );
+    rays.push(ray);
+    profile.push(getMedianColor(ray));
+    yield index / rayCount;
+  }
+  return { rays, profile };
+}
+
+function getCyclic<Item>(items: readonly Item[], position: number): Item {
+  return items[(Math.round(position) + items.length) % items.length];
+}
+
+/** Returns whether most radii show the change that the profile shows between two rays. */
+function isChangeRadial({ rays, profile }: PolarImage, start: number, end: number): boolean {
+  const change = getCyclic(profile, end).map(
+    (value, channel) => value - getCyclic(profile, start)[channel],
+  );
+  const project = (color: Color) =>
+    color[0] * change[0] + color[1] * change[1] + color[2] * change[2];
+  const minChange = (project(getCyclic(profile, end)) - project(getCyclic(profile, start))) / 2;
+  const supporters = getCyclic(rays, end).filter(
+    (color, index) => project(color) - project(getCyclic(rays, start)[index]) >= minChange,
+  );
+  return supporters.length >= MIN_SUPPORT * RADIUS_COUNT;
+}
+
+function isBoundary(
+  polar: PolarImage,
+  { position, strokeWidth, stepContrast, strokeContrast }: ProfileEdge,
+): boolean {
+  const before = position - strokeWidth / 2 - EDGE_REACH;
+  const after = position + strokeWidth / 2 + EDGE_REACH;
+  if (strokeContrast > stepContrast) {
+    return isChangeRadial(polar, before, position) || isChangeRadial(polar, after, position);
+  }
+  const getChange = (start: number, end: number) =>
+    getColorDistance(getCyclic(polar.profile, start), getCyclic(polar.profile, end));
+  const slope = Math.min(
+    getChange(before - 2 * EDGE_REACH, before),
+    getChange(after, after + 2 * EDGE_REACH),
+  );
+  return (
+    getChange(before, after) >= MIN_STEP_TO_SLOPE_RATIO * slope &&
+    isChangeRadial(polar, before, after)
+  );
+}
+
+function isRinging(edge: ProfileEdge, edges: readonly ProfileEdge[]): boolean {
+  return edges.some(
+    (other) =>
+      Math.abs(other.position - edge.position) <= RINGING.reach &&
+      getEdgeContrast(edge) < RINGING.ratio * getEdgeContrast(other),
+  );
+}
+
+/** Returns the boundaries as ascending fractions of a turn, which may exceed 1. */
+export function findSliceBoundaries(polar: PolarImage, thresholdFactor: number): number[] {
+  const { profile } = polar;
+  const changes = profile.map((color, index) =>
+    getColorDistance(color, getCyclic(profile, index + EDGE_REACH)),
+  );
+  const minContrast =
+    thresholdFactor * Math.max(MIN_BOUNDARY_CONTRAST, CONTRAST_TO_NOISE_RATIO * getMedian(changes));
+  // Cutting the cycle where it is flattest keeps every edge whole.
+  const roughness = changes.map((change, index) => change + getCyclic(changes, index - EDGE_REACH));
+  const cut = roughness.indexOf(roughness.reduce((lowest, value) => Math.min(lowest, value)));
+  const edges = findEdges([...profile.slice(cut), ...profile.slice(0, cut)], minContrast).map(
+    (edge) => ({
+      ...edge,
+      position: edge.position + cut,
+    }),
+  );
+  return edges
+    .filter((edge) => !isRinging(edge, edges) && isBoundary(polar, edge))
+    .map(({ position }) => position / profile.length);
+}
