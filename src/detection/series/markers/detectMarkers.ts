@@ -1,0 +1,115 @@
+/**
+ * Marker series: templates are learned and matched, the matches that explain the ink are selected,
+ * and letters and legend symbols are removed. A template with too few clear markers is dropped, and
+ * its ink is offered to the others.
+ */
+import type { Component } from "@/detection/image/components";
+import { containsPixel, type PlotInk } from "@/detection/series/ink/extractInk";
+import { getTintDistance } from "@/detection/series/ink/inkColor";
+import { listComponentPixels } from "@/detection/series/ink/inkMask";
+import { findTextRows, type TextRow } from "@/detection/series/ink/textRows";
+import { findMarkerMatches } from "@/detection/series/markers/learnTemplates";
+import { findLegendSymbols } from "@/detection/series/markers/legendSymbols";
+import type { MarkerTemplate } from "@/detection/series/markers/markerTemplate";
+import type { MarkerMatch } from "@/detection/series/markers/matchTemplate";
+import { addCoverage, selectMarkers } from "@/detection/series/markers/selectMarkers";
+import { processItems } from "@/detection/series/processItems";
+import { getDistance } from "@/detection/series/vectors";
+import type { Pixel } from "@/geometry/types";
+import type { Task } from "@/tasks/task";
+
+/** A series needs this many markers with at least `CLEAR_SCORE`, unless the user pointed at it. */
+const MIN_CLEAR_COUNT = 3;
+const CLEAR_SCORE = 0.55;
+/** A component with a larger share of its pixels under markers is not a glyph. */
+const MAX_GLYPH_COVERAGE = 0.7;
+/** How far outside the plot area a marker's centre may be, in pixels. */
+const AREA_TOLERANCE = 4;
+const SAME_SERIES = { sizeRatio: 0.15, strengthRatio: 0.2, tintDistance: 0.25 };
+
+export interface MarkerSeries {
+  readonly template: MarkerTemplate;
+  readonly markers: MarkerMatch[];
+  readonly isSeeded: boolean;
+}
+
+function areSameSeries(first: MarkerTemplate, second: MarkerTemplate): boolean {
+  const isOpen = ({ model }: MarkerTemplate) =>
+    model.strokeWidth > 0 && model.fillStrength < model.strength / 2;
+  return (
+    first.model.shape === second.model.shape &&
+    isOpen(first) === isOpen(second) &&
+    Math.abs(first.size - second.size) <= Math.max(1, first.size * SAME_SERIES.sizeRatio) &&
+    Math.abs(first.peak - second.peak) <= first.peak * SAME_SERIES.strengthRatio &&
+    getTintDistance(first.tint, second.tint) <= SAME_SERIES.tintDistance
+  );
+}
+
+function groupBySeries(markers: readonly MarkerMatch[]): MarkerMatch[][] {
+  const groups: MarkerMatch[][] = [];
+  for (const marker of markers) {
+    const group = groups.find(([first]) => areSameSeries(first.template, marker.template));
+    if (group) group.push(marker);
+    else groups.push([marker]);
+  }
+  return groups;
+}
+
+/** Returns the rows of text, judged on the components that `markers` do not cover. */
+function* findText({ ink, mask }: PlotInk, markers: readonly MarkerMatch[]): Task<TextRow[]> {
+  const coverage = new Uint8Array(ink.data.length);
+  yield* processItems(markers, 32, (marker) => addCoverage(coverage, ink, marker, 1));
+  const uncovered: Component[] = [];
+  yield* processItems(mask.components, 8, (component) => {
+    const covered = listComponentPixels(component, ink.width).filter(
+      (index) => coverage[index] > 0,
+    );
+    if (covered.length <= component.area * MAX_GLYPH_COVERAGE) uncovered.push(component);
+  });
+  return yield* findTextRows(ink, uncovered);
+}
+
+function isLetter(marker: MarkerMatch, rows: readonly TextRow[]): boolean {
+  return rows.some((row) => {
+    const reach = marker.template.size * 0.8;
+    return containsPixel({ ...row, left: row.left - reach, right: row.right + reach }, marker);
+  });
+}
+
+export function* detectMarkers(
+  plot: PlotInk,
+  seeds: readonly Pixel[],
+  sensitivity: number,
+): Task<{ seriesList: MarkerSeries[]; textRows: TextRow[] }> {
+  const { ink } = plot;
+  const isSeeded = (marker: MarkerMatch) =>
+    seeds.some((seed) => getDistance(seed, marker) <= marker.template.size * 0.6 + 2);
+  const isSeries = (markers: MarkerMatch[]) =>
+    markers.some(isSeeded) ||
+    markers.filter(({ score }) => score >= CLEAR_SCORE).length >= MIN_CLEAR_COUNT;
+
+  const matches = (yield* findMarkerMatches(plot, seeds, sensitivity)).filter((match) =>
+    containsPixel(ink.area, match, AREA_TOLERANCE),
+  );
+  const provisional = yield* selectMarkers(ink, matches);
+  const textRows = yield* findText(plot, provisional);
+  const isData = (marker: MarkerMatch) => isSeeded(marker) || !isLetter(marker, textRows);
+  const supported = groupBySeries(provisional.filter(isData)).filter(isSeries);
+  const templates = new Set(supported.flat().map(({ template }) => template));
+
+  const markers = yield* selectMarkers(
+    ink,
+    matches.filter((match) => templates.has(match.template) && isData(match)),
+  );
+  const groups = groupBySeries(markers);
+  const symbols = findLegendSymbols(groups, textRows);
+  const seriesList = groups
+    .map((group) => group.filter((marker) => !symbols.has(marker)))
+    .filter(isSeries)
+    .map((group) => ({
+      template: group[0].template,
+      markers: group,
+      isSeeded: group.some(isSeeded),
+    }));
+  return { seriesList, textRows };
+}

@@ -1,0 +1,199 @@
+/**
+ * Fits a marker model to the ink about a site. Every shape is tried at the site's size; the best few
+ * are refined by damped Gauss-Newton steps, and the best of those is refined further. Ink that the
+ * model lacks has a bounded cost, because it may be a line or a neighbour. Ink that the image lacks
+ * has a quadratic cost.
+ */
+import { Matrix, solve } from "ml-matrix";
+
+import type { InkMap } from "@/detection/series/ink/inkMap";
+import {
+  createRenderer,
+  MARKER_SHAPES,
+  type MarkerModel,
+  type MarkerShape,
+} from "@/detection/series/markers/markerModel";
+import type { MarkerSite } from "@/detection/series/markers/markerSites";
+import type { Task } from "@/tasks/task";
+
+/** A larger window is sampled sparsely. */
+const MAX_SAMPLE_COUNT = 520;
+/** Excess ink above this share of the peak strength counts as another object. */
+const OUTLIER_RATIO = 0.3;
+/** How many models remain in each round, and how many steps each takes. */
+const ROUNDS = [
+  { modelCount: 4, stepCount: 2 },
+  { modelCount: 2, stepCount: 2 },
+  { modelCount: 1, stepCount: 3 },
+];
+const MAX_ASPECT = 1.35;
+const DAMPING = 0.02;
+
+type Parameter = Exclude<keyof MarkerModel, "shape">;
+
+interface Window {
+  readonly px: number[];
+  readonly py: number[];
+  readonly strengths: number[];
+  readonly peakStrength: number;
+}
+
+interface Fit {
+  readonly model: MarkerModel;
+  readonly values: Float64Array;
+  readonly cost: number;
+}
+
+function sampleWindow({ width, data }: InkMap, site: MarkerSite): Window {
+  const reach = Math.ceil(site.radius * (site.kind === "blob" ? 1.7 : 1.2) + 2);
+  const stride = Math.ceil((2 * reach + 1) ** 2 / MAX_SAMPLE_COUNT);
+  const window: Window = { px: [], py: [], strengths: [], peakStrength: site.peakStrength };
+  for (let row = Math.floor(site.py) - reach; row <= site.py + reach; row++) {
+    // Each row starts at another phase, so that no vertical or diagonal stroke is skipped.
+    const phase = Math.floor(((row * row) % 7) + row * 0.618) % stride;
+    for (
+      let column = Math.floor(site.px) - reach + phase;
+      column <= site.px + reach;
+      column += stride
+    ) {
+      window.px.push(column + 0.5);
+      window.py.push(row + 0.5);
+      window.strengths.push(data[row * width + column] ?? 0);
+    }
+  }
+  return window;
+}
+
+function renderWindow(model: MarkerModel, { px, py }: Window): Float64Array {
+  const render = createRenderer(model);
+  const { px: centreX, py: centreY } = model;
+  const values = new Float64Array(px.length);
+  for (let index = 0; index < px.length; index++) {
+    values[index] = render(px[index] - centreX, py[index] - centreY);
+  }
+  return values;
+}
+
+function getWeight(residual: number, peakStrength: number): number {
+  return residual <= 0 ? 1 : 1 / (1 + (residual / (peakStrength * OUTLIER_RATIO)) ** 2);
+}
+
+function evaluateModel(model: MarkerModel, window: Window): Fit {
+  const values = renderWindow(model, window);
+  const scaleSquared = (window.peakStrength * OUTLIER_RATIO) ** 2;
+  let cost = 0;
+  for (let index = 0; index < values.length; index++) {
+    const residual = window.strengths[index] - values[index];
+    const squared = residual * residual;
+    cost += residual <= 0 ? squared : scaleSquared * Math.log(1 + squared / scaleSquared);
+  }
+  return { model, values, cost };
+}
+
+function listParameters({ shape, strokeWidth }: MarkerModel): Parameter[] {
+  const common: Parameter[] = ["px", "py", "halfWidth", "halfHeight", "blur", "strength"];
+  if (shape.bars) return [...common, "strokeWidth"];
+  return strokeWidth > 0 ? [...common, "strokeWidth", "fillStrength"] : common;
+}
+
+function constrainModel(model: MarkerModel, peakStrength: number): MarkerModel {
+  const clamp = (value: number, min: number, max: number) => Math.max(min, Math.min(max, value));
+  const halfWidth = Math.max(1, Math.min(model.halfWidth, model.halfHeight * MAX_ASPECT));
+  const strength = clamp(model.strength, peakStrength / 2, peakStrength * 1.6);
+  return {
+    ...model,
+    halfWidth,
+    halfHeight: Math.max(1, Math.min(model.halfHeight, halfWidth * MAX_ASPECT)),
+    strokeWidth:
+      model.strokeWidth > 0 ? clamp(model.strokeWidth, 0.7, Math.max(1, halfWidth * 0.9)) : 0,
+    blur: clamp(model.blur, 0.7, 4),
+    strength,
+    fillStrength: clamp(model.fillStrength, 0, strength * 0.8),
+  };
+}
+
+function computeDotProduct(first: Float64Array, second: Float64Array): number {
+  let sum = 0;
+  for (let index = 0; index < first.length; index++) sum += first[index] * second[index];
+  return sum;
+}
+
+function* improveFit(fit: Fit, window: Window): Task<Fit> {
+  const { model, values } = fit;
+  const parameters = listParameters(model);
+  const residuals = values.map((value, index) => window.strengths[index] - value);
+  const rootWeights = residuals.map((residual) =>
+    Math.sqrt(getWeight(residual, window.peakStrength)),
+  );
+  const columns: Float64Array[] = [];
+  for (const parameter of parameters) {
+    const delta = 0.1;
+    const column = renderWindow({ ...model, [parameter]: model[parameter] + delta }, window);
+    for (let index = 0; index < column.length; index++) {
+      column[index] = ((column[index] - values[index]) / delta) * rootWeights[index];
+    }
+    columns.push(column);
+    yield;
+  }
+  const weighted = residuals.map((residual, index) => residual * rootWeights[index]);
+  const normalMatrix = new Matrix(columns.length, columns.length);
+  columns.forEach((column, row) => {
+    for (let other = 0; other < row; other++) {
+      const product = computeDotProduct(column, columns[other]);
+      normalMatrix.set(row, other, product).set(other, row, product);
+    }
+    normalMatrix.set(row, row, computeDotProduct(column, column) * (1 + DAMPING) + DAMPING);
+  });
+  const gradient = Matrix.columnVector(
+    columns.map((column) => computeDotProduct(column, weighted)),
+  );
+  const step = solve(normalMatrix, gradient).to1DArray();
+  for (const length of [1, 0.4]) {
+    const changes = parameters.map((name, index) => [name, model[name] + step[index] * length]);
+    const moved = constrainModel({ ...model, ...Object.fromEntries(changes) }, window.peakStrength);
+    const candidate = evaluateModel(moved, window);
+    if (candidate.cost < fit.cost) return candidate;
+  }
+  return fit;
+}
+
+/** Returns the variants of `shape` that may explain `site`, at the size that the site implies. */
+function createInitialModels(shape: MarkerShape, site: MarkerSite): MarkerModel[] {
+  const { kind, radius, peakStrength, meanStrength } = site;
+  if (shape.bars ? kind === "blob" : kind === "junction") return [];
+  const incircle = kind === "blob" ? shape.incircle : { px: 0, py: 0, radius: 1 };
+  const inkedLength = shape.bars ? shape.bars.length * 2 * radius : 2 * Math.PI * radius * 0.85;
+  const inkedArea = (meanStrength / peakStrength) * Math.PI * (radius + 1) ** 2;
+  const stroke = Math.max(1, Math.min(radius * 0.6, inkedArea / inkedLength));
+  return (shape.bars ? [stroke] : [0, stroke]).map((strokeWidth) => {
+    const halfSize = (radius - (shape.bars ? 0 : strokeWidth / 2)) / incircle.radius;
+    return {
+      shape,
+      px: site.px - incircle.px * halfSize,
+      py: site.py - incircle.py * halfSize,
+      halfWidth: halfSize,
+      halfHeight: halfSize,
+      strokeWidth,
+      blur: 1.6,
+      strength: peakStrength,
+      fillStrength: 0,
+    };
+  });
+}
+
+export function* fitMarkerModel(ink: InkMap, site: MarkerSite): Task<MarkerModel> {
+  const window = sampleWindow(ink, site);
+  let fits: Fit[] = [];
+  for (const model of MARKER_SHAPES.flatMap((shape) => createInitialModels(shape, site))) {
+    fits.push(evaluateModel(model, window));
+    yield;
+  }
+  for (const { modelCount, stepCount } of ROUNDS) {
+    fits = fits.sort((first, second) => first.cost - second.cost).slice(0, modelCount);
+    for (let index = 0; index < fits.length; index++) {
+      for (let step = 0; step < stepCount; step++)
+        fits[index] = yield* improveFit(fits[index], window);
+    }
+  }
+  return fits[0].model;
+}

@@ -1,0 +1,96 @@
+/**
+ * Learns one template for each kind of marker. Sites are visited from the most repeated to the
+ * least, after those that the user pointed at. A site that no template explains yet gets a model of
+ * its own, which is kept if it fits the site closely and is matched across the plot at once.
+ */
+import { containsPixel, type PlotInk } from "@/detection/series/ink/extractInk";
+import { findTextRows } from "@/detection/series/ink/textRows";
+import { fitMarkerModel } from "@/detection/series/markers/fitMarkerModel";
+import {
+  findMarkerSites,
+  groupSites,
+  type MarkerSite,
+} from "@/detection/series/markers/markerSites";
+import { createTemplate } from "@/detection/series/markers/markerTemplate";
+import {
+  type MarkerMatch,
+  matchTemplate,
+  scoreMatch,
+} from "@/detection/series/markers/matchTemplate";
+import { isPlausible } from "@/detection/series/markers/selectMarkers";
+import { getDistance } from "@/detection/series/vectors";
+import type { Pixel } from "@/geometry/types";
+import type { Task } from "@/tasks/task";
+
+const MAX_FIT_COUNT = 14;
+const MAX_FAILURES_PER_GROUP = 2;
+/** Limits on how a model may differ from the site that it was fitted to. */
+const EXAMPLE_LIMITS = { missing: 0.04, excess: 0.3, mismatch: 0.17 };
+/** A match explains a site if it is this good, or if its only fault is neighbouring ink. */
+const EXPLAINING_LIMITS = { tintDistance: 0.25, mismatch: 0.16, excess: 0.12 };
+/** A seed selects the sites within this many pixels of their outline. */
+const SEED_REACH = 4;
+
+function explainsSite(match: MarkerMatch, site: MarkerSite): boolean {
+  const { size } = match.template;
+  if (Math.abs(match.px - site.px) > size || getDistance(match, site) > size * 0.6) return false;
+  const isOverlap = getDistance(match, site) > size * 0.25;
+  return (
+    isOverlap ||
+    (match.tintDistance <= EXPLAINING_LIMITS.tintDistance &&
+      match.mismatch <= EXPLAINING_LIMITS.mismatch &&
+      match.excess <= EXPLAINING_LIMITS.excess + site.clutter * 2)
+  );
+}
+
+/** Returns the matches of the template that `site` is an example of, or none if it is no marker. */
+function* matchExample(plot: PlotInk, site: MarkerSite): Task<MarkerMatch[]> {
+  const model = yield* fitMarkerModel(plot.ink, site);
+  const template = createTemplate(model, site.tint, plot.ink.width);
+  yield;
+  if (template.coreProbes.length === 0) return [];
+  const { missing, excess, mismatch } = scoreMatch(plot.ink, template, model);
+  const isMarker =
+    missing <= EXAMPLE_LIMITS.missing &&
+    excess <= EXAMPLE_LIMITS.excess &&
+    mismatch <= EXAMPLE_LIMITS.mismatch;
+  return isMarker ? yield* matchTemplate(plot, template) : [];
+}
+
+/** Returns the plausible matches of all templates. Several may claim the same marker. */
+export function* findMarkerMatches(
+  plot: PlotInk,
+  seeds: readonly Pixel[],
+  sensitivity: number,
+): Task<MarkerMatch[]> {
+  const sites = yield* findMarkerSites(plot);
+  const textRows = yield* findTextRows(plot.ink, plot.mask.components);
+  const seedGroups = seeds.map((seed) =>
+    sites
+      .filter((site) => getDistance(site, seed) <= site.radius + SEED_REACH)
+      .sort((first, second) => second.radius - first.radius),
+  );
+  const groups = yield* groupSites(
+    sites.filter((site) => !textRows.some((row) => containsPixel(row, site))),
+  );
+  const repeatedGroups = groups.filter((group) => group.length > 1);
+
+  let matches: MarkerMatch[] = [];
+  let fitCount = 0;
+  for (const group of [...repeatedGroups, ...seedGroups]) {
+    const isSeeded = seedGroups.includes(group);
+    let attemptCount = 0;
+    for (const site of group) {
+      if (attemptCount >= MAX_FAILURES_PER_GROUP || (fitCount >= MAX_FIT_COUNT && !isSeeded)) break;
+      yield;
+      if (matches.some((match) => explainsSite(match, site))) continue;
+      fitCount++;
+      const found = (yield* matchExample(plot, site)).filter((match) =>
+        isPlausible(match, sensitivity),
+      );
+      if (found.length < 3) attemptCount++;
+      matches = matches.concat(found);
+    }
+  }
+  return matches;
+}
