@@ -1,0 +1,150 @@
+import { Gesture } from "react-native-gesture-handler";
+import { useSharedValue } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
+
+import type { CursorState, Touch } from "@/canvas/hooks/useCursor";
+import type { ViewportState } from "@/canvas/hooks/useViewport";
+import { findNearestPosition } from "@/canvas/overlayPaths";
+import {
+  type CanvasFrame,
+  clamp,
+  convertToPixel,
+  panViewport,
+  type ScreenPoint,
+  zoomViewport,
+} from "@/canvas/viewport";
+import type { Pixel } from "@/geometry/types";
+
+const HOLD_DELAY_MS = 280;
+/** Distances in points. */
+const MIN_DRAG_DISTANCE = 8;
+export const TOUCH_RADIUS = 24;
+
+interface CanvasGestureOptions extends ViewportState {
+  readonly frame: CanvasFrame;
+  readonly cursorState: CursorState;
+  readonly handlePositions: Float32Array;
+  /** Whether a hold away from every handle shows the cursor. */
+  readonly canPlace: boolean;
+}
+
+interface SlideEvent extends ScreenPoint {
+  readonly changeX: number;
+  readonly changeY: number;
+  readonly numberOfPointers: number;
+}
+
+function isOnImage({ px, py }: Pixel, frame: CanvasFrame): boolean {
+  "worklet";
+  return px >= 0 && px <= frame.imageWidth && py >= 0 && py <= frame.imageHeight;
+}
+
+/** Keeps the cursor on the image, without a jump for a handle that starts outside it. */
+function moveTouch(start: Touch, finger: ScreenPoint, frame: CanvasFrame): Touch {
+  "worklet";
+  const { px, py } = start.pixel;
+  const movedPx = px + (finger.x - start.finger.x) * start.pixelsPerPoint;
+  const movedPy = py + (finger.y - start.finger.y) * start.pixelsPerPoint;
+  const pixel = {
+    px: clamp(movedPx, Math.min(px, 0), Math.max(px, frame.imageWidth)),
+    py: clamp(movedPy, Math.min(py, 0), Math.max(py, frame.imageHeight)),
+  };
+  return { ...start, finger, pixel };
+}
+
+/** Tap, hold-and-slide, drag, pan and pinch. All of them run on the UI thread. */
+export function useCanvasGesture(options: CanvasGestureOptions) {
+  const { viewport, isFitted, frame, handlePositions, canPlace } = options;
+  const { touch, isReportPending, reportMove, reportEnd, reportTap } = options.cursorState;
+  const touchDownPoint = useSharedValue<ScreenPoint>({ x: 0, y: 0 });
+  const startTouch = useSharedValue<Touch | null>(null);
+
+  const moveCursor = (finger: ScreenPoint) => {
+    "worklet";
+    const start = startTouch.get();
+    if (!start) return;
+    touch.set(moveTouch(start, finger, frame));
+    if (isReportPending.get()) return;
+    isReportPending.set(true);
+    scheduleOnRN(reportMove);
+  };
+
+  /** Picks up the handle at `grabPoint`, or else points at the finger if `canStartAnywhere`. */
+  const startCursor = (grabPoint: ScreenPoint, finger: ScreenPoint, canStartAnywhere: boolean) => {
+    "worklet";
+    const pixelsPerPoint = 1 / viewport.get().scale;
+    let pixel = convertToPixel(viewport.get(), grabPoint);
+    const handleIndex = findNearestPosition(handlePositions, pixel, TOUCH_RADIUS * pixelsPerPoint);
+    if (handleIndex !== null) {
+      pixel = { px: handlePositions[2 * handleIndex], py: handlePositions[2 * handleIndex + 1] };
+    } else if (!canStartAnywhere || !isOnImage(pixel, frame)) {
+      return;
+    }
+    startTouch.set({ pixel, handleIndex, pixelsPerPoint, finger });
+    moveCursor(finger);
+  };
+
+  const endCursor = (isCommitted: boolean) => {
+    "worklet";
+    const start = startTouch.get();
+    const end = touch.get();
+    if (!start || !end) return;
+    const isUnmovedHandle =
+      end.handleIndex !== null &&
+      end.finger.x === start.finger.x &&
+      end.finger.y === start.finger.y;
+    startTouch.set(null);
+    touch.set(null);
+    scheduleOnRN(reportEnd, isCommitted && !isUnmovedHandle ? end : null);
+  };
+
+  /** Moves the cursor if there is one, and pans otherwise. A second finger cancels the cursor. */
+  const slide = (event: SlideEvent) => {
+    "worklet";
+    if (event.numberOfPointers > 1) endCursor(false);
+    if (startTouch.get()) return moveCursor({ x: event.x, y: event.y });
+    isFitted.set(false);
+    viewport.set(panViewport(viewport.get(), frame, event.changeX, event.changeY));
+  };
+
+  const tap = Gesture.Tap()
+    .withTestId("canvas-tap")
+    .maxDistance(MIN_DRAG_DISTANCE)
+    .onEnd(({ x, y }, isSuccessful) => {
+      const pixel = convertToPixel(viewport.get(), { x, y });
+      if (!isSuccessful || !isOnImage(pixel, frame)) return;
+      scheduleOnRN(reportTap, pixel, 1 / viewport.get().scale);
+    })
+    .onTouchesDown(({ numberOfTouches }, stateManager) => {
+      if (numberOfTouches > 1) stateManager.fail();
+    });
+
+  const hold = Gesture.Pan()
+    .withTestId("canvas-hold")
+    .activateAfterLongPress(HOLD_DELAY_MS)
+    .maxPointers(1)
+    .onStart(({ x, y }) => startCursor({ x, y }, { x, y }, canPlace))
+    .onChange((event) => slide(event))
+    .onEnd((_, isSuccessful) => endCursor(isSuccessful));
+
+  const drag = Gesture.Pan()
+    .withTestId("canvas-drag")
+    .minDistance(MIN_DRAG_DISTANCE)
+    .averageTouches(true)
+    .onBegin(({ x, y }) => touchDownPoint.set({ x, y }))
+    .onStart(({ x, y, numberOfPointers }) => {
+      if (numberOfPointers === 1) startCursor(touchDownPoint.get(), { x, y }, false);
+    })
+    .onChange((event) => slide(event))
+    .onEnd((_, isSuccessful) => endCursor(isSuccessful));
+
+  const pinch = Gesture.Pinch()
+    .withTestId("canvas-pinch")
+    .onStart(() => endCursor(false))
+    .onChange(({ scaleChange, focalX, focalY }) => {
+      isFitted.set(false);
+      viewport.set(zoomViewport(viewport.get(), frame, scaleChange, { x: focalX, y: focalY }));
+    });
+
+  return Gesture.Race(hold, Gesture.Simultaneous(drag, pinch), tap);
+}
