@@ -14,10 +14,6 @@ export function movePixel(pixel: Pixel, direction: Direction, distance: number):
   return { px: pixel.px + direction.px * distance, py: pixel.py + direction.py * distance };
 }
 
-export function getDistance(first: Pixel, second: Pixel): number {
-  return Math.hypot(second.px - first.px, second.py - first.py);
-}
-
 /** Returns the centre of the pixel that contains `pixel`. */
 export function getPixelCentre({ px, py }: Pixel): Pixel {
   return { px: Math.floor(px) + 0.5, py: Math.floor(py) + 0.5 };

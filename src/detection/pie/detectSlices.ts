@@ -1,10 +1,10 @@
 import { getThresholdFactor } from "@/detection/image/detectionOptions";
-import { getDistance } from "@/detection/image/profile";
 import { getMeanRadius } from "@/detection/pie/ellipseFit";
 import { measureSlices } from "@/detection/pie/measureSlices";
 import { findPieCentre } from "@/detection/pie/pieCentre";
 import { refineOutline } from "@/detection/pie/refineOutline";
 import type { DetectedSlice, DetectionOptions, RgbImage } from "@/detection/types";
+import { getDistance } from "@/geometry/pixels";
 import type { Ellipse, Pixel } from "@/geometry/types";
 import { scaleProgress, type Task } from "@/tasks/task";
 

@@ -1,5 +1,5 @@
 /** Moves an approximate ellipse onto the rim: fits it to the strongest edge on each of many rays. */
-import { getDistance, movePixel, sampleProfile, spaceEvenly } from "@/detection/image/profile";
+import { movePixel, sampleProfile, spaceEvenly } from "@/detection/image/profile";
 import { findEdges, getEdgeContrast } from "@/detection/image/profileEdges";
 import { findMinimum } from "@/detection/image/statistics";
 import {
@@ -9,6 +9,7 @@ import {
 } from "@/detection/pie/ellipseFit";
 import type { RgbImage } from "@/detection/types";
 import { createOutlineProjection, FULL_TURN, getPiePixel } from "@/geometry/pieProjection";
+import { getDistance } from "@/geometry/pixels";
 import type { Ellipse, Pixel } from "@/geometry/types";
 import type { Task } from "@/tasks/task";
 

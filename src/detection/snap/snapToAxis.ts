@@ -3,14 +3,7 @@
  * or upright for some distance. Ticks are the strokes seen on a parallel just beside it, and so are
  * grid lines and the other axis. Minor ticks yield to a longer tick within the search radius.
  */
-import {
-  type Direction,
-  DOWN,
-  getDistance,
-  movePixel,
-  RIGHT,
-  sampleProfile,
-} from "@/detection/image/profile";
+import { type Direction, DOWN, movePixel, RIGHT, sampleProfile } from "@/detection/image/profile";
 import { findEdges, getEdgeContrast } from "@/detection/image/profileEdges";
 import { findMinimum } from "@/detection/image/statistics";
 import {
@@ -23,6 +16,7 @@ import {
   MIN_SNAP_CONTRAST,
 } from "@/detection/snap/localEdges";
 import type { RgbImage } from "@/detection/types";
+import { getDistance } from "@/geometry/pixels";
 import type { Pixel } from "@/geometry/types";
 
 /** An axis is looked for at these distances along itself; ticks and glyphs are shorter. */

@@ -2,7 +2,7 @@
  * Snaps to where the end edge of a bar meets a side. End edges are sought in a few columns around
  * the tap. The rows just above and below each then show the sides that meet it.
  */
-import { DOWN, getDistance, movePixel, RIGHT } from "@/detection/image/profile";
+import { DOWN, movePixel, RIGHT } from "@/detection/image/profile";
 import { findMinimum } from "@/detection/image/statistics";
 import {
   findLocalEdges,
@@ -12,6 +12,7 @@ import {
   MAX_SEARCH_RADIUS,
 } from "@/detection/snap/localEdges";
 import type { RgbImage } from "@/detection/types";
+import { getDistance } from "@/geometry/pixels";
 import type { Pixel } from "@/geometry/types";
 
 /** The columns in which end edges are sought, as fractions of the search radius from the tap. */

@@ -1,10 +1,10 @@
-import { getDistance } from "@/detection/image/profile";
 import { findMinimum } from "@/detection/image/statistics";
 import { findCentreLinePoint } from "@/detection/snap/centreLine";
 import { cutInkPatch, estimateLocalBackground, findNearestInk } from "@/detection/snap/inkPatch";
 import { MAX_SEARCH_RADIUS } from "@/detection/snap/localEdges";
 import { findMarkerCentres } from "@/detection/snap/markerCentre";
 import type { RgbImage } from "@/detection/types";
+import { getDistance } from "@/geometry/pixels";
 import type { Pixel } from "@/geometry/types";
 
 /** A tap on the edge of a marker snaps to it even under a smaller search radius than this. */

@@ -4,12 +4,13 @@
  * the rim nor a label does.
  */
 import { getMedianColor } from "@/detection/image/color";
-import { getDistance, spaceEvenly } from "@/detection/image/profile";
+import { spaceEvenly } from "@/detection/image/profile";
 import { findEdges, getEdgeContrast } from "@/detection/image/profileEdges";
 import { sampleColor } from "@/detection/image/sampling";
 import { findMinimum } from "@/detection/image/statistics";
 import { EDGE_MARGIN, MAX_SEARCH_RADIUS, MIN_SNAP_CONTRAST } from "@/detection/snap/localEdges";
 import type { RgbImage } from "@/detection/types";
+import { getDistance } from "@/geometry/pixels";
 import type { Pixel } from "@/geometry/types";
 
 /** The stretch of each ray, as fractions of the tap's distance. It lies inside a tap on the rim. */
