@@ -2,6 +2,7 @@
 import { proxy, ref } from "valtio/vanilla";
 
 import { saveSession } from "@/projects/autosave";
+import type { FitDataCache } from "@/projects/fits/fitDataCache";
 import { createHistory, type History } from "@/projects/history";
 import type { ProjectStore } from "@/projects/projectStore";
 import { readProject } from "@/projects/storage/projectRepository";
@@ -20,6 +21,7 @@ export interface ProjectSession {
   readonly store: ProjectStore;
   readonly state: SessionState;
   readonly history: History;
+  readonly fitDataCache: FitDataCache;
   /** The version that the database holds. */
   savedProject: Project;
   saveTimer: ReturnType<typeof setTimeout> | undefined;
@@ -39,6 +41,7 @@ function createSession(store: ProjectStore, project: Project): ProjectSession {
       isDeleted: false,
     }),
     history,
+    fitDataCache: new WeakMap(),
     savedProject: project,
     saveTimer: undefined,
     referenceCount: 0,

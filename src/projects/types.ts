@@ -109,7 +109,7 @@ export interface SavedFit {
   readonly result: FitResult;
 }
 
-/** The models that an unfinished run has yet to fit. */
+/** The models of an unfinished run. Resuming it skips those that have a current fit. */
 export interface PendingFitRun {
   readonly seriesId: string;
   readonly modelIds: readonly string[];

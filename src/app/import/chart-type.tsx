@@ -1,0 +1,1 @@
+export { ChartTypeSheet as default } from "@/import/components/ChartTypeSheet";

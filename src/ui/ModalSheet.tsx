@@ -1,0 +1,65 @@
+import type { ReactNode } from "react";
+import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import Animated, { FadeInDown } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { SheetTitle } from "@/ui/SheetTitle";
+import { SCREEN_MARGIN, useTheme } from "@/ui/theme";
+import { useBottomInset } from "@/ui/useBottomInset";
+
+interface ModalSheetProps {
+  title: string;
+  subtitle?: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/**
+ * A menu or short form over the current screen, shown while it is mounted. iOS cannot present one
+ * modal while another closes, so a flow of several steps keeps one sheet and changes its children.
+ */
+export function ModalSheet({ title, subtitle, onClose, children }: ModalSheetProps) {
+  const theme = useTheme();
+  const paddingTop = useSafeAreaInsets().top + 8;
+  const paddingBottom = useBottomInset();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={["portrait", "portrait-upside-down", "landscape"]}
+      onRequestClose={onClose}
+    >
+      <View style={[styles.container, { paddingTop, backgroundColor: theme.scrim }]}>
+        <Pressable
+          aria-hidden
+          focusable={false}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <Animated.View
+          entering={FadeInDown.duration(180)}
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, { paddingBottom, backgroundColor: theme.background }]}
+        >
+          <SheetTitle title={title} subtitle={subtitle} onClose={onClose} />
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        </Animated.View>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, justifyContent: "flex-end", alignItems: "center" },
+  sheet: {
+    flexShrink: 1,
+    width: "100%",
+    maxWidth: 520,
+    borderTopLeftRadius: 28,
+    borderTopRightRadius: 28,
+  },
+  content: { paddingHorizontal: SCREEN_MARGIN, gap: 12 },
+});

@@ -1,0 +1,21 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { useTheme, type ColorToken } from "@/ui/theme";
+import { Toast } from "@/ui/Toast";
+
+interface ScreenProps {
+  backgroundColor?: ColorToken;
+  children: ReactNode;
+}
+
+/** The root of a full screen. Its children apply the safe-area insets. */
+export function Screen({ backgroundColor = "background", children }: ScreenProps) {
+  const theme = useTheme();
+  return (
+    <View style={{ flex: 1, backgroundColor: theme[backgroundColor] }}>
+      {children}
+      <Toast />
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import { Redirect, useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { useProject } from "@/projects/hooks/useSession";
+import { Screen } from "@/ui/Screen";
+import { PaneWidthContext } from "@/ui/useContentPadding";
+import { ProjectHeader } from "@/workspace/components/ProjectHeader";
+import { SaveFailureNotice } from "@/workspace/components/SaveFailureNotice";
+import { resolveView, type ProjectView } from "@/workspace/projectViews";
+
+/** From this window size, that of a tablet, the table sits beside the image. */
+const MIN_SPLIT_WIDTH = 760;
+const MIN_SPLIT_HEIGHT = 600;
+const TABLE_PANE_WIDTH = 380;
+
+export function ProjectScreen({ views }: { views: Record<ProjectView, ReactNode> }) {
+  const project = useProject();
+  const view = resolveView(project, useLocalSearchParams<{ view?: string }>().view);
+  const { width, height } = useWindowDimensions();
+  const isSplit = view === "image" && width >= MIN_SPLIT_WIDTH && height >= MIN_SPLIT_HEIGHT;
+
+  if (project.image && !project.content.calibration) {
+    return <Redirect href={{ pathname: "/project/[id]/calibrate", params: { id: project.id } }} />;
+  }
+  return (
+    <Screen>
+      <ProjectHeader view={view} />
+      <SaveFailureNotice />
+      <View style={styles.panes}>
+        <PaneWidthContext value={isSplit ? width - TABLE_PANE_WIDTH : width}>
+          <View key={view} style={styles.mainPane}>
+            {views[view]}
+          </View>
+        </PaneWidthContext>
+        {isSplit && (
+          <PaneWidthContext value={TABLE_PANE_WIDTH}>
+            <View style={styles.tablePane}>{views.table}</View>
+          </PaneWidthContext>
+        )}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: "row" },
+  mainPane: { flex: 1, overflow: "hidden" },
+  tablePane: { width: TABLE_PANE_WIDTH },
+});
