@@ -4,7 +4,6 @@ import type { Cloud, CloudAccount, RemoteFile, SyncStore } from "@/services/clou
 export type CloudFault = "offline" | "timeout" | "401" | "403";
 
 export interface StoredFile extends RemoteFile {
-  readonly name: string;
   readonly bytes: Uint8Array;
   readonly isTrashed: boolean;
 }
@@ -29,8 +28,8 @@ function createFaultError(fault: CloudFault): CloudError {
   return new CloudError("unreachable", `The request failed: ${fault}`);
 }
 
-function describeFile({ id, revision, byteCount, label }: StoredFile): RemoteFile {
-  return { id, revision, byteCount, label };
+function describeFile({ id, name, revision, byteCount, label }: StoredFile): RemoteFile {
+  return { id, name, revision, byteCount, label };
 }
 
 export function listStoredFiles(drive: MemoryDrive): StoredFile[] {

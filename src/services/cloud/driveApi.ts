@@ -14,12 +14,13 @@ export interface DriveApi {
 }
 
 export const JSON_HEADERS = { "Content-Type": "application/json; charset=UTF-8" };
-export const FILE_FIELDS = "id,headRevisionId,size,createdTime,trashed,appProperties";
+export const FILE_FIELDS = "id,name,headRevisionId,size,createdTime,trashed,appProperties";
 
 const MAX_PAGE_SIZE = 1000;
 
 export const driveFileSchema = z.object({
   id: z.string(),
+  name: z.string(),
   headRevisionId: z.string().default(""),
   size: z.coerce.number().default(0),
   createdTime: z.string(),

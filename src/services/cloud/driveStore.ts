@@ -17,11 +17,17 @@ import type { RemoteFile, SyncStore } from "@/services/cloud/types";
 const generatedIdsSchema = z.object({ ids: z.array(z.string()).min(1) });
 
 /** Returns null for a kind of file that this version does not know. */
-function convertFile({ id, headRevisionId, size, appProperties }: DriveFile): RemoteFile | null {
-  const { kind, key = "", imageId } = appProperties;
+function convertFile(file: DriveFile): RemoteFile | null {
+  const { kind, key = "", imageId } = file.appProperties;
   if (kind !== "project" && kind !== "image") return null;
   const label = { kind, key, imageId: imageId || null } as const;
-  return { id, revision: headRevisionId, byteCount: size, label };
+  return {
+    id: file.id,
+    name: file.name,
+    revision: file.headRevisionId,
+    byteCount: file.size,
+    label,
+  };
 }
 
 export function createDriveStore(api: DriveApi, resolveFolderId: FolderResolver): SyncStore {
@@ -54,7 +60,7 @@ export function createDriveStore(api: DriveApi, resolveFolderId: FolderResolver)
         ...(upload.isNew ? { id, parents: [await getFolderId()] } : {}),
       });
       const { headRevisionId, size } = requireBody(response, driveFileSchema);
-      return { id, revision: headRevisionId, byteCount: size, label };
+      return { id, name, revision: headRevisionId, byteCount: size, label };
     },
     async download(fileId) {
       const url = `${getFileUrl(api.apiUrl, fileId)}?alt=media`;

@@ -9,6 +9,7 @@ export interface FileLabel {
 
 export interface RemoteFile {
   readonly id: string;
+  readonly name: string;
   /** Changes with every upload. Revisions have no order: compare them for equality only. */
   readonly revision: string;
   readonly byteCount: number;
