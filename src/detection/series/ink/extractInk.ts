@@ -3,6 +3,7 @@ import { createInkMask, type InkMask } from "@/detection/series/ink/inkMask";
 import { computeInkMap, type InkMap, listPixels } from "@/detection/series/ink/inkMap";
 import type { PlotView } from "@/detection/series/ink/plotView";
 import { removeRulings } from "@/detection/series/ink/rulings";
+import { removeTicks } from "@/detection/series/ink/ticks";
 import { processItems } from "@/detection/series/processItems";
 import type { DetectionOptions, PixelRectangle } from "@/detection/types";
 import { applyHomography } from "@/geometry/homography";
@@ -107,5 +108,6 @@ export function* extractInk(
       if (containsPixel(ignoredArea, applyHomography(view.toSource, pixel))) data[index] = 0;
     });
   }
-  return { ink, mask: yield* createInkMask(ink, pixels, getMinStrength(ink, sensitivity, seeds)) };
+  const mask = yield* createInkMask(ink, pixels, getMinStrength(ink, sensitivity, seeds));
+  return { ink, mask: removeTicks(ink, mask) };
 }

@@ -8,7 +8,7 @@ import { processItems } from "@/detection/series/processItems";
 import type { Pixel } from "@/geometry/types";
 import type { Task } from "@/tasks/task";
 
-const MIN_RADIUS = 2;
+const MIN_RADIUS = 2.5;
 /** One radius from the peak, the distance must be below this share of the peak. */
 const MAX_RIDGE_RATIO = 0.7;
 const DIRECTION_COUNT = 24;

@@ -20,7 +20,8 @@ import type { Task } from "@/tasks/task";
 
 /** A series needs this many markers with at least `CLEAR_SCORE`, unless the user pointed at it. */
 const MIN_CLEAR_COUNT = 3;
-const CLEAR_SCORE = 0.55;
+const MIN_CLEAR_SHARE = 0.35;
+const CLEAR_SCORE = 0.6;
 /** A component with a larger share of its pixels under markers is not a glyph. */
 const MAX_GLYPH_COVERAGE = 0.7;
 /** How far outside the plot area a marker's centre may be, in pixels. */
@@ -86,7 +87,8 @@ export function* detectMarkers(
     seeds.some((seed) => getDistance(seed, marker) <= marker.template.size * 0.6 + 2);
   const isSeries = (markers: MarkerMatch[]) =>
     markers.some(isSeeded) ||
-    markers.filter(({ score }) => score >= CLEAR_SCORE).length >= MIN_CLEAR_COUNT;
+    markers.filter(({ score }) => score >= CLEAR_SCORE).length >=
+      Math.max(MIN_CLEAR_COUNT, markers.length * MIN_CLEAR_SHARE);
 
   const matches = (yield* findMarkerMatches(plot, seeds, sensitivity)).filter((match) =>
     containsPixel(ink.area, match, AREA_TOLERANCE),

@@ -25,7 +25,10 @@ import type { Task } from "@/tasks/task";
 const MAX_FIT_COUNT = 14;
 const MAX_FAILURES_PER_GROUP = 2;
 /** Limits on how a model may differ from the site that it was fitted to. */
-const EXAMPLE_LIMITS = { missing: 0.04, excess: 0.3, mismatch: 0.17 };
+const EXAMPLE_LIMITS = { missing: 0.04, excess: 0.3, filledMismatch: 0.08, strokedMismatch: 0.14 };
+/** A marker below this many blur widths could be any bump of a line, so it must be isolated. */
+const MIN_RESOLVED_SIZE = 4;
+const MAX_ISOLATED_EXCESS = 0.07;
 /** A match explains a site if it is this good, or if its only fault is neighbouring ink. */
 const EXPLAINING_LIMITS = { tintDistance: 0.25, mismatch: 0.16, excess: 0.12 };
 /** A seed selects the sites within this many pixels of their outline. */
@@ -50,10 +53,12 @@ function* matchExample(plot: PlotInk, site: MarkerSite): Task<MarkerMatch[]> {
   yield;
   if (template.coreProbes.length === 0) return [];
   const { missing, excess, mismatch } = scoreMatch(plot.ink, template, model);
+  const isResolved =
+    template.size * model.shape.incircle.radius >= Math.max(1.2, model.blur) * MIN_RESOLVED_SIZE;
   const isMarker =
     missing <= EXAMPLE_LIMITS.missing &&
-    excess <= EXAMPLE_LIMITS.excess &&
-    mismatch <= EXAMPLE_LIMITS.mismatch;
+    excess <= (isResolved ? EXAMPLE_LIMITS.excess : MAX_ISOLATED_EXCESS) &&
+    mismatch <= EXAMPLE_LIMITS[model.strokeWidth > 0 ? "strokedMismatch" : "filledMismatch"];
   return isMarker ? yield* matchTemplate(plot, template) : [];
 }
 
@@ -73,7 +78,11 @@ export function* findMarkerMatches(
   const groups = yield* groupSites(
     sites.filter((site) => !textRows.some((row) => containsPixel(row, site))),
   );
-  const repeatedGroups = groups.filter((group) => group.length > 1);
+  // An error bar through the outline of a marker forms junctions, so those are visited last.
+  const isJunctionGroup = ([site]: MarkerSite[]) => Number(site.kind === "junction");
+  const repeatedGroups = groups
+    .filter((group) => group.length > 1)
+    .sort((first, second) => isJunctionGroup(first) - isJunctionGroup(second));
 
   let matches: MarkerMatch[] = [];
   let fitCount = 0;
