@@ -1,0 +1,103 @@
+/**
+ * Finds the header and the first data row below any title, metadata and unit rows. The body is the
+ * most common pattern of value columns; the header is the row of names nearest above it.
+ */
+import { isValueKind, type CellKind } from "@/csv/read/cells";
+import { classifyRow, findMode } from "@/csv/read/sample";
+import type { Row } from "@/csv/types";
+import type { Task } from "@/tasks/task";
+
+export interface Layout {
+  readonly headerIndex: number | null;
+  readonly firstDataIndex: number;
+  /** The most common number of cells in a data row. */
+  readonly bodyWidth: number;
+}
+
+interface SampleRow {
+  readonly cells: Row;
+  readonly kinds: readonly CellKind[];
+}
+
+const UNIT =
+  "(?:[pnµμumcdkMG]?(?:m|s|g|l|L|A|V|W|J|N|K|F|M|Pa|Hz|Ω|ohm|mol|eV|bar)|°[CF]?|%|sec|min|h|days?|deg[CF]?|rad|dB|ppm|rpm|counts?|a\\.u\\.|[Uu]nits?|Volts?|Seconds?|1)(?:\\^?-?\\d|[²³])?";
+const UNIT_PATTERN = new RegExp(`^(?:|-|[[(].*[\\])]|${UNIT}(?:[/·* ]${UNIT})*)$`);
+const YEAR_PATTERN = /^(?:19|20)\d\d$/;
+
+function getValueIndexes({ kinds }: SampleRow): number[] {
+  return kinds.flatMap((kind, index) => (isValueKind(kind) ? [index] : []));
+}
+
+/** The squared weight keeps a long list of "name,number" settings from outvoting a short table. */
+function findValueIndexes(sample: readonly SampleRow[]): number[] {
+  const patterns = sample.map((row) => getValueIndexes(row).join()).filter(Boolean);
+  const pattern = findMode(patterns, (key) => key.split(",").length ** 2);
+  return pattern?.split(",").map(Number) ?? [];
+}
+
+/** True for a row of column names, and false for a title or a comment, which fills fewer cells. */
+function isNameRow({ cells, kinds }: SampleRow, bodyWidth: number): boolean {
+  if (kinds.some(isValueKind) || !kinds.includes("text")) return false;
+  if (cells[0].startsWith("#") && cells.length < bodyWidth) return false;
+  return bodyWidth === 1 || cells.slice(1).some(Boolean);
+}
+
+/** True for the headers "Country,2020,2021" and, as pandas writes it, ",0,1". */
+function isNumericHeader({ cells }: SampleRow, body: readonly SampleRow[]): boolean {
+  const [firstName, ...names] = cells;
+  if (names.length === 0 || body.length === 0) return false;
+  if (firstName === "" && names.every((name, index) => name === String(index))) return true;
+  const hasYears = (row: Row) => row.slice(1).some((cell) => YEAR_PATTERN.test(cell));
+  return (
+    names.length > 1 &&
+    names.every((name) => YEAR_PATTERN.test(name)) &&
+    !body.some((row) => hasYears(row.cells))
+  );
+}
+
+/** `hasHeader` overrides the detection. Returns null when `rows` hold no number. */
+export function* detectLayout(rows: readonly Row[], hasHeader?: boolean): Task<Layout | null> {
+  const sample: SampleRow[] = [];
+  for (const cells of rows) {
+    sample.push({ cells, kinds: classifyRow(cells) });
+    yield;
+  }
+  const valueIndexes = findValueIndexes(sample);
+  if (valueIndexes.length === 0) return null;
+  const isBodyRow = ({ kinds }: SampleRow) =>
+    valueIndexes.some((index) => isValueKind(kinds[index])) &&
+    valueIndexes.every((index) => kinds[index] !== "text");
+  const bodyWidth = findMode(sample.filter(isBodyRow).map((row) => row.cells.length)) ?? 1;
+  const nameIndexes = sample.flatMap((row, index) => (isNameRow(row, bodyWidth) ? [index] : []));
+
+  let bodyIndex = sample.findIndex(isBodyRow);
+  // Above the header of a table of labels and values, "Gain,2" has the pattern of a data row.
+  if (valueIndexes.length === 1 && bodyWidth > 1 && nameIndexes[0] > bodyIndex) {
+    const laterIndex = sample.findIndex((row, index) => index > nameIndexes[0] && isBodyRow(row));
+    const isLongerBelow = sample.length - laterIndex >= nameIndexes[0] - bodyIndex;
+    if (laterIndex !== -1 && isLongerBelow) bodyIndex = laterIndex;
+  }
+
+  const lastNameIndex = nameIndexes.findLast((index) => index < bodyIndex);
+  const rowAbove = sample[bodyIndex - 1] as SampleRow | undefined;
+  let headerIndex: number | null = null;
+  let firstDataIndex = bodyIndex;
+  if (lastNameIndex !== undefined) {
+    const isUnitRow =
+      nameIndexes.includes(lastNameIndex - 1) &&
+      rows[lastNameIndex].every((cell) => UNIT_PATTERN.test(cell));
+    headerIndex = isUnitRow ? lastNameIndex - 1 : lastNameIndex;
+    firstDataIndex = lastNameIndex + 1;
+  } else if (rowAbove?.cells.length === bodyWidth && rowAbove.kinds.some(isValueKind)) {
+    // Names mixed with numbers, such as "time,10,20".
+    headerIndex = bodyIndex - 1;
+  } else if (isNumericHeader(sample[bodyIndex], sample.slice(bodyIndex + 1))) {
+    headerIndex = firstDataIndex++;
+  }
+
+  if (hasHeader === true && headerIndex === null) headerIndex = firstDataIndex++;
+  if (hasHeader === false && headerIndex !== null) {
+    return { headerIndex: null, firstDataIndex: headerIndex, bodyWidth };
+  }
+  return { headerIndex, firstDataIndex, bodyWidth };
+}

@@ -1,0 +1,87 @@
+import { classifyCell } from "@/csv/read/cells";
+import { DELIMITERS, detectDelimiter } from "@/csv/read/detectDelimiter";
+import { detectLayout } from "@/csv/read/detectLayout";
+import { CsvRefusalError, MAX_ROW_COUNT } from "@/csv/read/refusal";
+import { SAMPLE_ROW_COUNT } from "@/csv/read/sample";
+import { splitRows } from "@/csv/read/splitRows";
+import { unescapeFormula } from "@/csv/textCells";
+import type { CsvColumn, CsvTable, Delimiter, Row, TableOptions } from "@/csv/types";
+import type { Task } from "@/tasks/task";
+
+/** A first line that tells Excel the delimiter. */
+const DELIMITER_HINT_PATTERN = /^"?sep=(.)"?[,;\t ]*\n/i;
+/** The kind of a column is that of most of its first cells that hold something. */
+const KIND_SAMPLE_SIZE = 50;
+
+function detectColumnKind(rows: readonly Row[], columnIndex: number): CsvColumn["kind"] {
+  const counts = { number: 0, time: 0, text: 0 };
+  let sampleSize = 0;
+  for (let index = 0; index < rows.length && sampleSize < KIND_SAMPLE_SIZE; index++) {
+    const cell = rows[index][columnIndex];
+    const kind = cell ? classifyCell(cell) : "missing";
+    if (kind === "missing") continue;
+    counts[kind]++;
+    sampleSize++;
+  }
+  if (sampleSize === 0) return "empty";
+  if (counts.number >= sampleSize / 2) return "number";
+  return counts.time >= sampleSize / 2 ? "time" : "text";
+}
+
+function getColumnNames(header: Row, firstRow: Row | undefined, delimiter: Delimiter): string[] {
+  const names = header.map(unescapeFormula);
+  // NumPy writes its header as a comment.
+  if (delimiter === " " && names[0] === "#") names.shift();
+  names[0] = names[0]?.replace(/^# (?!of\b)/, "") ?? "";
+  // R writes no name above its row names. With commas, the extra cell may be a split decimal.
+  const hasRowNames =
+    delimiter !== "," &&
+    firstRow?.length === names.length + 1 &&
+    classifyCell(firstRow[names.length]) === "number";
+  return hasRowNames ? ["", ...names] : names;
+}
+
+function* readRows(text: string, options: TableOptions, maxRowCount: number): Task<CsvTable> {
+  const hint = DELIMITER_HINT_PATTERN.exec(text.slice(0, 80));
+  // The hint's line end stays, so that line numbers match the file.
+  const body = hint ? text.slice(hint[0].length - 1) : text;
+  const delimiter =
+    options.delimiter ??
+    DELIMITERS.find((candidate) => candidate === hint?.[1]) ??
+    (yield* detectDelimiter(body));
+
+  const { rows: allRows, refusal } = yield* splitRows(body, delimiter, maxRowCount);
+  if (refusal) throw refusal;
+  if (allRows.length === 0) throw new CsvRefusalError("empty");
+  const layout = yield* detectLayout(allRows.slice(0, SAMPLE_ROW_COUNT), options.hasHeader);
+  if (!layout) throw new CsvRefusalError("noNumbers");
+  const { headerIndex, firstDataIndex, bodyWidth } = layout;
+  const rows = allRows.slice(firstDataIndex);
+  if (rows.length > MAX_ROW_COUNT) throw new CsvRefusalError("tooManyRows");
+
+  const hasHeader = headerIndex !== null;
+  const names = hasHeader
+    ? getColumnNames(allRows[headerIndex], rows[0], delimiter)
+    : new Array<string>(bodyWidth).fill("");
+  const columns: CsvColumn[] = [];
+  for (const name of names) {
+    columns.push({ name, kind: detectColumnKind(rows, columns.length) });
+    yield;
+  }
+  // A trailing delimiter adds a column without a name or a cell.
+  const isUnused = (index: number) => !columns[index].name && !rows.some((row) => row[index]);
+  while (columns.length > 1 && isUnused(columns.length - 1)) columns.pop();
+  const preambleRowCount = firstDataIndex - (hasHeader ? 1 : 0);
+  return { delimiter, hasHeader, columns, rows, preambleRowCount };
+}
+
+/** Reads only the first rows, for a preview that does not wait for a large file. */
+export function readLeadingRows(text: string, options: TableOptions = {}): Task<CsvTable> {
+  return readRows(text, options, SAMPLE_ROW_COUNT);
+}
+
+/** Reads the text that `decodeText` returned. Throws `CsvRefusalError`. */
+export function readTable(text: string, options: TableOptions = {}): Task<CsvTable> {
+  // The preamble is shorter than the sample, so this many rows prove that the limit is exceeded.
+  return readRows(text, options, MAX_ROW_COUNT + SAMPLE_ROW_COUNT + 1);
+}

@@ -1,0 +1,79 @@
+import { mapRowsToValues, voteOnNotation } from "@/csv/read/columnValues";
+import { parseTimeCell, SECONDS_PER_DAY } from "@/csv/read/timeCells";
+import type { CsvTable, DateOrder, Row } from "@/csv/types";
+import type { Task } from "@/tasks/task";
+
+export interface TimeColumn {
+  /** The time elapsed since `origin`, in `unit`, per row; NaN where the cell is not a time. */
+  readonly values: Float64Array;
+  readonly unit: string;
+  /** The text of the first time. */
+  readonly origin: string;
+  /** Set when nothing in the column tells whether a date such as 01/02/2024 is in January. */
+  readonly guess: { readonly cell: string; readonly dateOrder: DateOrder } | null;
+}
+
+const UNITS = [
+  { name: "days", seconds: SECONDS_PER_DAY },
+  { name: "hours", seconds: 3600 },
+  { name: "minutes", seconds: 60 },
+];
+const SECONDS_UNIT = { name: "seconds", seconds: 1 };
+/** Elapsed times are rounded to nanoseconds, which removes the residue of the subtraction. */
+const TICKS_PER_SECOND = 1e9;
+
+/** Loggers often write the date and the clock time in neighbouring columns, which are joined. */
+function createTextReader({ columns, rows }: CsvTable, columnIndex: number): (row: Row) => string {
+  const parseFirstCell = (index: number) =>
+    columns[index]?.kind === "time" ? parseTimeCell(rows[0][index] ?? "", "dayFirst") : undefined;
+  const nextCell = parseFirstCell(columnIndex + 1);
+  const isDateBesideClock = nextCell?.day === null && !rows[0][columnIndex]?.includes(":");
+  return isDateBesideClock
+    ? (row) => `${row[columnIndex]} ${row[columnIndex + 1]}`
+    : (row) => row[columnIndex] ?? "";
+}
+
+export function* readTimeColumn(
+  table: CsvTable,
+  columnIndex: number,
+  chosenOrder: DateOrder | undefined,
+): Task<TimeColumn> {
+  const { winner, ambiguousCell } = yield* voteOnNotation<DateOrder>(
+    table.rows,
+    columnIndex,
+    ["dayFirst", "monthFirst"],
+    (cell, order) => parseTimeCell(cell, order)?.day ?? null,
+    /^\d\d?[-/]/,
+  );
+  const dateOrder = winner ?? chosenOrder ?? (table.delimiter === "," ? "monthFirst" : "dayFirst");
+  const readText = createTextReader(table, columnIndex);
+
+  let origin: { text: string; day: number | null; seconds: number } | undefined;
+  let previousElapsed = 0;
+  let midnightCount = 0;
+  const elapsedSeconds = yield* mapRowsToValues(table.rows, (row) => {
+    const text = readText(row);
+    const time = parseTimeCell(text, dateOrder);
+    if (!time) return null;
+    origin ??= { text, day: time.day, seconds: time.seconds ?? 0 };
+    if ((time.day === null) !== (origin.day === null)) return null;
+    const clockChange =
+      Math.round(((time.seconds ?? 0) - origin.seconds) * TICKS_PER_SECOND) / TICKS_PER_SECOND;
+    if (time.day !== null) return (time.day - (origin.day ?? 0)) * SECONDS_PER_DAY + clockChange;
+    // A clock without a date that steps by over 12 hours against the day has passed midnight.
+    if (clockChange - previousElapsed < -SECONDS_PER_DAY / 2) midnightCount++;
+    previousElapsed = clockChange;
+    return midnightCount * SECONDS_PER_DAY + clockChange;
+  });
+
+  // The largest unit in which every time is a whole number.
+  const unit =
+    UNITS.find(({ seconds }) => !elapsedSeconds.some((value) => Math.abs(value % seconds) > 0)) ??
+    SECONDS_UNIT;
+  return {
+    values: elapsedSeconds.map((value) => value / unit.seconds),
+    unit: unit.name,
+    origin: origin?.text ?? "",
+    guess: winner === null && ambiguousCell ? { cell: ambiguousCell, dateOrder } : null,
+  };
+}
