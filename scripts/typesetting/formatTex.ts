@@ -1,0 +1,108 @@
+import { createHash } from "node:crypto";
+
+import { MODELS } from "@/fitting/catalog";
+import type { Expression } from "@/fitting/formula/expression";
+import { parseFormula } from "@/fitting/formula/parseFormula";
+
+const TEX_FUNCTIONS: Partial<Record<string, string>> = {
+  asin: "\\arcsin",
+  atan: "\\arctan",
+  asinh: "\\operatorname{arsinh}",
+  lgamma: "\\ln\\Gamma",
+};
+
+function getOperator(expression: Expression): string {
+  return expression.kind === "operation" ? expression.operator : "";
+}
+
+function isSigned(expression: Expression): boolean {
+  return ["+", "-", "negate"].includes(getOperator(expression));
+}
+
+function countLeaves(expression: Expression): number {
+  if (expression.kind !== "operation") return 1;
+  return expression.operands.reduce((count, operand) => count + countLeaves(operand), 0);
+}
+
+/** Returns the negated operand if `expression` is a product that starts with a minus sign. */
+function removeLeadingMinus(expression: Expression): Expression | null {
+  if (expression.kind !== "operation") return null;
+  const [left, right] = expression.operands;
+  if (expression.operator === "negate") return left;
+  const positiveLeft = ["*", "/"].includes(expression.operator) && removeLeadingMinus(left);
+  return positiveLeft ? { ...expression, operands: [positiveLeft, right] } : null;
+}
+
+function formatSymbol(name: string): string {
+  return name === "pi" ? "\\pi " : name.replace(/(\d+)$/, "_{$1}");
+}
+
+function formatInline(expression: Expression): string {
+  return formatExpression(expression, true);
+}
+
+/** `isInline` writes fractions with a slash, as in an exponent or within another fraction. */
+function formatExpression(expression: Expression, isInline: boolean): string {
+  if (expression.kind === "number") return String(expression.value);
+  if (expression.kind === "symbol") return formatSymbol(expression.name);
+
+  const format = (operand: Expression) => formatExpression(operand, isInline);
+  const enclose = (text: string) => `\\mathopen{}\\left(${text}\\right)\\mathclose{}`;
+  const group = (operand: Expression, needsParentheses = isSigned(operand)) =>
+    needsParentheses ? enclose(format(operand)) : format(operand);
+  const positive = removeLeadingMinus(expression);
+  if (positive) return `-${group(positive)}`;
+
+  const { operator, operands } = expression;
+  const [left, right] = operands;
+  switch (operator) {
+    case "+":
+    case "-":
+      return `${format(left)} ${operator} ${group(right)}`;
+    case "*": {
+      const isSlashed = (operand: Expression) => isInline && getOperator(operand) === "/";
+      const [first, second] = operands.map((operand) =>
+        group(operand, isSigned(operand) || isSlashed(operand)),
+      );
+      return `${first}${/^\d/.test(second) ? "\\cdot " : "\\,"}${second}`;
+    }
+    case "/":
+      if (!isInline) return `\\frac{${formatInline(left)}}{${formatInline(right)}}`;
+      return `${group(left)}/${group(right, isSigned(right) || ["*", "/"].includes(getOperator(right)))}`;
+    case "^":
+      return `{${group(left, left.kind === "operation")}}^{${formatInline(right)}}`;
+    case "exp":
+      if (countLeaves(left) <= 3) return `e^{${formatInline(left)}}`;
+      return `\\exp${enclose(format(left))}`;
+    case "sqrt":
+      return `\\sqrt{${formatInline(left)}}`;
+    case "abs":
+      return `\\lvert ${formatInline(left)}\\rvert `;
+    case "knot":
+      return `\\operatorname{knot}(${formatInline(left)})`;
+    default: {
+      const name = TEX_FUNCTIONS[operator] ?? `\\operatorname{${operator}}`;
+      return name + enclose(operands.map(format).join(", "));
+    }
+  }
+}
+
+export function formatTex(formula: string): string {
+  return formatExpression(parseFormula(formula), false);
+}
+
+/** Returns the TeX of every formula, by model id, and of every parameter, by symbol. */
+export function listTexSources() {
+  const symbols = MODELS.flatMap(({ parameters }) => parameters.map(({ symbol }) => symbol));
+  return {
+    formulas: Object.fromEntries(
+      MODELS.map(({ id, formula }) => [id, `y = ${formatTex(formula)}`]),
+    ),
+    symbols: Object.fromEntries(symbols.sort().map((symbol) => [symbol, formatSymbol(symbol)])),
+  };
+}
+
+/** Identifies the sources from which the typeset formulas were generated. */
+export function hashTexSources(): string {
+  return createHash("sha256").update(JSON.stringify(listTexSources())).digest("hex");
+}

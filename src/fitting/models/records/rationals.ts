@@ -1,0 +1,121 @@
+import { guessRational } from "@/fitting/models/guesses";
+import { coefficient, linear, pole } from "@/fitting/models/parameters";
+import type { ModelDefinition } from "@/fitting/models/types";
+import { uncenterRational } from "@/fitting/models/uncentering";
+
+export const RATIONAL_MODELS: ModelDefinition[] = [
+  {
+    id: "reciprocal",
+    name: "Inverse proportion",
+    aliases: ["Boyle's law", "Curie's law", "1/x"],
+    formula: "a/x",
+    domain: "nonzero",
+    parameters: { a: linear("Coefficient", 1) },
+  },
+  {
+    id: "reciprocal-offset",
+    name: "Reciprocal with offset",
+    aliases: ["inverse first-order polynomial", "Lineweaver-Burk", "Flory-Fox"],
+    formula: "a + b/x",
+    domain: "nonzero",
+    parameters: { a: linear("Asymptote", 1), b: linear("Coefficient of 1/x", -1) },
+  },
+  {
+    id: "reciprocal-polynomial-2",
+    name: "Quadratic in 1/x",
+    aliases: ["inverse second-order polynomial"],
+    formula: "a + b/x + c/x^2",
+    domain: "nonzero",
+    parameters: {
+      a: linear("Asymptote", 1),
+      b: linear("Coefficient of 1/x", -3),
+      c: linear("Coefficient of 1/x²", 1.5),
+    },
+    exampleRange: [0.5, 10],
+  },
+  {
+    id: "reciprocal-linear",
+    name: "Reciprocal of a line",
+    aliases: ["Curie-Weiss", "second-order kinetics", "harmonic decline", "Shinozaki-Kira"],
+    formula: "a/(x - m)",
+    parameters: { a: linear("Coefficient", 3), m: pole("Pole", -1) },
+  },
+  {
+    id: "rational-1-1",
+    name: "Rational, degrees 1/1",
+    aliases: [
+      "shifted hyperbola",
+      "Michaelis-Menten with offset",
+      "three-parameter dose-response",
+      "Padé 1/1",
+    ],
+    formula: "(a + b*x)/(1 + c*x)",
+    parameters: {
+      a: linear("Intercept", 1),
+      b: linear("Numerator coefficient of x", 3),
+      c: coefficient("Denominator coefficient of x", 0.5),
+    },
+    guess: guessRational(1, ["c"]),
+    uncentering: uncenterRational(["a", "b"], ["c"]),
+  },
+  {
+    id: "rational-1-2",
+    name: "Rational, degrees 1/2",
+    aliases: ["Padé 1/2"],
+    formula: "(a + b*x)/(1 + c*x + d*x^2)",
+    parameters: {
+      a: linear("Intercept", 1),
+      b: linear("Numerator coefficient of x", 2),
+      c: coefficient("Denominator coefficient of x", -0.3),
+      d: coefficient("Denominator coefficient of x²", 0.12),
+    },
+    guess: guessRational(1, ["c", "d"]),
+    uncentering: uncenterRational(["a", "b"], ["c", "d"]),
+  },
+  {
+    id: "rational-2-1",
+    name: "Rational, degrees 2/1",
+    aliases: ["Padé 2/1", "hyperbola with a slanted asymptote"],
+    formula: "(a + b*x + c*x^2)/(1 + d*x)",
+    parameters: {
+      a: linear("Intercept", 5),
+      b: linear("Numerator coefficient of x", -1),
+      c: linear("Numerator coefficient of x²", 0.5),
+      d: coefficient("Denominator coefficient of x", 0.8),
+    },
+    guess: guessRational(2, ["d"]),
+    uncentering: uncenterRational(["a", "b", "c"], ["d"]),
+  },
+  {
+    id: "rational-2-2",
+    name: "Rational, degrees 2/2",
+    aliases: ["Padé 2/2", "Fano line with offset"],
+    formula: "(a + b*x + c*x^2)/(1 + d*x + f*x^2)",
+    parameters: {
+      a: linear("Intercept", 1),
+      b: linear("Numerator coefficient of x", -0.55),
+      c: linear("Numerator coefficient of x²", 0.09),
+      d: coefficient("Denominator coefficient of x", -0.3),
+      f: coefficient("Denominator coefficient of x²", 0.04),
+    },
+    guess: guessRational(2, ["d", "f"]),
+    uncentering: uncenterRational(["a", "b", "c"], ["d", "f"]),
+  },
+  {
+    id: "rational-3-3",
+    name: "Rational, degrees 3/3",
+    aliases: ["Padé 3/3"],
+    formula: "(a + b*x + c*x^2 + d*x^3)/(1 + f*x + g*x^2 + h*x^3)",
+    parameters: {
+      a: linear("Intercept", 1),
+      b: linear("Numerator coefficient of x", 2),
+      c: linear("Numerator coefficient of x²", -0.8),
+      d: linear("Numerator coefficient of x³", 0.08),
+      f: coefficient("Denominator coefficient of x", 0.6),
+      g: coefficient("Denominator coefficient of x²", -0.2),
+      h: coefficient("Denominator coefficient of x³", 0.02),
+    },
+    guess: guessRational(3, ["f", "g", "h"]),
+    uncentering: uncenterRational(["a", "b", "c", "d"], ["f", "g", "h"]),
+  },
+];

@@ -1,0 +1,232 @@
+import { guessChirp } from "@/fitting/models/guesses";
+import {
+  coefficient,
+  damping,
+  frequency,
+  frequencyOf,
+  linear,
+  sweptFrequency,
+} from "@/fitting/models/parameters";
+import { sortTerms } from "@/fitting/models/symmetries";
+import type { ModelDefinition } from "@/fitting/models/types";
+import { uncenterPolynomial, uncenterSinusoid } from "@/fitting/models/uncentering";
+
+const CYCLE_QUANTITIES = {
+  Period: "2*pi/k",
+  Frequency: "k/(2*pi)",
+  "Phase φ of sin(kx + φ), in radians": "atan2(b, a)",
+};
+const SINUSOID_QUANTITIES = { Amplitude: "sqrt(a^2 + b^2)", ...CYCLE_QUANTITIES };
+const DAMPED_QUANTITIES = {
+  "Amplitude at x = 0": "sqrt(a^2 + b^2)",
+  ...CYCLE_QUANTITIES,
+  "Half-life of the envelope": "positive(ln(2)/r)",
+  "Damping ratio": "r/sqrt(r^2 + k^2)",
+};
+
+export const SINUSOID_MODELS: ModelDefinition[] = [
+  {
+    id: "sine",
+    name: "Sine wave",
+    aliases: ["sinusoid", "cosine", "simple harmonic motion"],
+    formula: "a*sin(k*x) + b*cos(k*x)",
+    parameters: {
+      a: linear("Sine coefficient", 1),
+      b: linear("Cosine coefficient", 0.4),
+      k: frequency("Angular frequency", 1.5),
+    },
+    uncentering: uncenterSinusoid("a", "b", "k*x0"),
+    derived: SINUSOID_QUANTITIES,
+  },
+  {
+    id: "sine-offset",
+    name: "Sine wave with offset",
+    aliases: ["cosinor", "Malus's law", "sine squared", "first-order Fourier series"],
+    formula: "c + a*sin(k*x) + b*cos(k*x)",
+    parameters: {
+      c: linear("Mean level", 2),
+      a: linear("Sine coefficient", 0.5),
+      b: linear("Cosine coefficient", 1),
+      k: frequency("Angular frequency", 1.8),
+    },
+    uncentering: uncenterSinusoid("a", "b", "k*x0"),
+    derived: SINUSOID_QUANTITIES,
+  },
+  {
+    id: "sine-linear",
+    name: "Sine wave on a line",
+    aliases: ["seasonal cycle with trend"],
+    formula: "c + d*x + a*sin(k*x) + b*cos(k*x)",
+    parameters: {
+      c: linear("Trend intercept", 1),
+      d: linear("Trend slope", 0.4),
+      a: linear("Sine coefficient", 1),
+      b: linear("Cosine coefficient", 0.3),
+      k: frequency("Angular frequency", 2.2),
+    },
+    uncentering: { ...uncenterPolynomial("c", "d"), ...uncenterSinusoid("a", "b", "k*x0") },
+    derived: SINUSOID_QUANTITIES,
+  },
+  {
+    id: "sine-quadratic",
+    name: "Sine wave on a parabola",
+    aliases: ["Keeling curve", "seasonal cycle with curved trend"],
+    formula: "c + d*x + f*x^2 + a*sin(k*x) + b*cos(k*x)",
+    parameters: {
+      c: linear("Trend intercept", 1),
+      d: linear("Trend slope", -0.1),
+      f: linear("Trend quadratic coefficient", 0.07),
+      a: linear("Sine coefficient", 0.7),
+      b: linear("Cosine coefficient", 0.3),
+      k: frequency("Angular frequency", 2.6),
+    },
+    uncentering: { ...uncenterPolynomial("c", "d", "f"), ...uncenterSinusoid("a", "b", "k*x0") },
+    derived: SINUSOID_QUANTITIES,
+  },
+  {
+    id: "sine-damped",
+    name: "Damped sine wave",
+    aliases: ["underdamped oscillator", "ring-down", "free induction decay"],
+    formula: "exp(-r*x)*(a*sin(k*x) + b*cos(k*x))",
+    parameters: {
+      a: linear("Sine coefficient", 0.4),
+      b: linear("Cosine coefficient", 1),
+      r: damping("Damping rate", 0.3),
+      k: frequency("Angular frequency", 2.2),
+    },
+    uncentering: uncenterSinusoid("a", "b", "k*x0", "exp(r*x0)"),
+    derived: DAMPED_QUANTITIES,
+  },
+  {
+    id: "sine-damped-offset",
+    name: "Damped sine wave with offset",
+    aliases: ["second-order step response", "damped Rabi oscillation"],
+    formula: "c + exp(-r*x)*(a*sin(k*x) + b*cos(k*x))",
+    parameters: {
+      c: linear("Final level", 1),
+      a: linear("Sine coefficient", -0.2),
+      b: linear("Cosine coefficient", -1),
+      r: damping("Damping rate", 0.35),
+      k: frequency("Angular frequency", 2),
+    },
+    uncentering: uncenterSinusoid("a", "b", "k*x0", "exp(r*x0)"),
+    derived: DAMPED_QUANTITIES,
+  },
+  {
+    id: "sine-double",
+    name: "Two sine waves",
+    aliases: ["beats", "two-tone signal"],
+    formula: "c + a*sin(k*x) + b*cos(k*x) + d*sin(r*x) + f*cos(r*x)",
+    parameters: {
+      c: linear("Mean level", 1),
+      a: linear("First sine coefficient", 1),
+      b: linear("First cosine coefficient", 0.3),
+      d: linear("Second sine coefficient", 0.4),
+      f: linear("Second cosine coefficient", 0.3),
+      k: frequency("First angular frequency", 1.1),
+      r: frequency("Second angular frequency", 3.4),
+    },
+    uncentering: { ...uncenterSinusoid("a", "b", "k*x0"), ...uncenterSinusoid("d", "f", "r*x0") },
+    normalize: sortTerms(["k"], ["r"]),
+    derived: {
+      "First amplitude": "sqrt(a^2 + b^2)",
+      "First period": "2*pi/k",
+      "Second amplitude": "sqrt(d^2 + f^2)",
+      "Second period": "2*pi/r",
+    },
+  },
+  {
+    id: "fourier-2",
+    name: "Fourier series, 2 harmonics",
+    aliases: ["two-component cosinor"],
+    formula: "c + a1*sin(k*x) + b1*cos(k*x) + a2*sin(2*k*x) + b2*cos(2*k*x)",
+    parameters: {
+      c: linear("Mean level", 1),
+      a1: linear("Fundamental sine coefficient", 1),
+      b1: linear("Fundamental cosine coefficient", 0.3),
+      a2: linear("Second harmonic sine coefficient", 0.5),
+      b2: linear("Second harmonic cosine coefficient", 0.3),
+      k: frequencyOf(1, 2)("Fundamental angular frequency", 1.3),
+    },
+    uncentering: {
+      ...uncenterSinusoid("a1", "b1", "k*x0"),
+      ...uncenterSinusoid("a2", "b2", "2*k*x0"),
+    },
+    derived: {
+      Period: "2*pi/k",
+      "Fundamental amplitude": "sqrt(a1^2 + b1^2)",
+      "Second harmonic amplitude": "sqrt(a2^2 + b2^2)",
+    },
+  },
+  {
+    id: "fourier-3",
+    name: "Fourier series, 3 harmonics",
+    aliases: ["three-component cosinor"],
+    formula:
+      "c + a1*sin(k*x) + b1*cos(k*x) + a2*sin(2*k*x) + b2*cos(2*k*x) + a3*sin(3*k*x) + b3*cos(3*k*x)",
+    parameters: {
+      c: linear("Mean level", 1),
+      a1: linear("Fundamental sine coefficient", 1),
+      b1: linear("Fundamental cosine coefficient", 0.3),
+      a2: linear("Second harmonic sine coefficient", 0.5),
+      b2: linear("Second harmonic cosine coefficient", 0.3),
+      a3: linear("Third harmonic sine coefficient", 0.35),
+      b3: linear("Third harmonic cosine coefficient", -0.2),
+      k: frequencyOf(1, 2, 3)("Fundamental angular frequency", 1.3),
+    },
+    uncentering: {
+      ...uncenterSinusoid("a1", "b1", "k*x0"),
+      ...uncenterSinusoid("a2", "b2", "2*k*x0"),
+      ...uncenterSinusoid("a3", "b3", "3*k*x0"),
+    },
+    derived: {
+      Period: "2*pi/k",
+      "Fundamental amplitude": "sqrt(a1^2 + b1^2)",
+      "Second harmonic amplitude": "sqrt(a2^2 + b2^2)",
+      "Third harmonic amplitude": "sqrt(a3^2 + b3^2)",
+    },
+  },
+  {
+    id: "annual-two-cycles",
+    name: "Annual cycle plus two free cycles",
+    aliases: ["monthly climate series", "El Niño (x in months)"],
+    formula:
+      "c + a1*sin(2*pi*x/12) + b1*cos(2*pi*x/12) + a2*sin(k*x) + b2*cos(k*x) + a3*sin(r*x) + b3*cos(r*x)",
+    parameters: {
+      c: linear("Mean level", 10),
+      a1: linear("Annual sine coefficient", 1),
+      b1: linear("Annual cosine coefficient", 2),
+      a2: linear("First sine coefficient", 1.2),
+      b2: linear("First cosine coefficient", -1),
+      a3: linear("Second sine coefficient", 1),
+      b3: linear("Second cosine coefficient", 0.4),
+      k: frequency("First angular frequency", 0.11),
+      r: frequency("Second angular frequency", 0.27),
+    },
+    exampleRange: [0, 72],
+    normalize: sortTerms(["k"], ["r"]),
+    derived: {
+      "Annual amplitude": "sqrt(a1^2 + b1^2)",
+      "First amplitude": "sqrt(a2^2 + b2^2)",
+      "First period": "2*pi/k",
+      "Second amplitude": "sqrt(a3^2 + b3^2)",
+      "Second period": "2*pi/r",
+    },
+  },
+  {
+    id: "chirp",
+    name: "Linear chirp",
+    aliases: ["swept sine"],
+    formula: "c + a*sin(k*x + r*x^2) + b*cos(k*x + r*x^2)",
+    parameters: {
+      c: linear("Mean level", 1),
+      a: linear("Sine coefficient", 1),
+      b: linear("Cosine coefficient", 0.3),
+      k: sweptFrequency("Angular frequency at x = 0", 0.7),
+      r: coefficient("Half the sweep rate", 0.14),
+    },
+    guess: guessChirp,
+    uncentering: { ...uncenterSinusoid("a", "b", "k*x0 - r*x0^2"), k: "k - 2*r*x0" },
+    derived: { Amplitude: "sqrt(a^2 + b^2)" },
+  },
+];

@@ -1,0 +1,93 @@
+/** Fits one model: the two stages, and the checks that turn a solution into a result. */
+import type { Model, WeightedPoints } from "@/fitting/models/types";
+import { buildResult, createFailedResult } from "@/fitting/solver/buildResult";
+import { compileModel, computeKnots, nameParameters } from "@/fitting/solver/compileModel";
+import { type FitContext, isPeriodic } from "@/fitting/solver/fitContext";
+import { type IteratedSolution, iterate } from "@/fitting/solver/iterate";
+import { findRejectionReason } from "@/fitting/solver/rejection";
+import { MAX_ITERATIONS, searchSolution } from "@/fitting/solver/search";
+import { SeparableProblem } from "@/fitting/solver/separableProblem";
+import { createSpikeTest } from "@/fitting/solver/spikes";
+import type { FitResult } from "@/fitting/types";
+import type { Task } from "@/tasks/task";
+
+const REFINING_TOLERANCE = 1e-11;
+/** An exact fit is iterated to this fraction of the SSR floor, which leaves only rounding error. */
+const TARGET_SSR_FRACTION = 1e-4;
+
+const UNDEFINED_REASON = "The formula can't be computed for these values";
+const NOT_CONVERGED_REASON = `Didn't settle within ${MAX_ITERATIONS} iterations`;
+const SPIKE_REASON = "The curve shoots off between data points";
+
+function prepareModel(model: Model, context: FitContext) {
+  const view = model.uncentering ? context.centred : context.plain;
+  const { origin, summary } = view;
+  const levels = isPeriodic(model) ? view.sampled : view.averaged;
+  const compiled = compileModel(model, computeKnots(model, summary.distinctX));
+  const problems = new Map<WeightedPoints, SeparableProblem>();
+  const getProblem = (points: WeightedPoints) => {
+    const problem = problems.get(points) ?? new SeparableProblem(compiled, points);
+    problems.set(points, problem);
+    return problem;
+  };
+  const spikeContext = {
+    points: levels.full,
+    distinctX: summary.distinctX,
+    ...context.yDistribution,
+  };
+  const hasSpike = createSpikeTest(compiled, spikeContext);
+  const targetSsr = TARGET_SSR_FRACTION * context.ssrFloor;
+
+  function* finish(solution: IteratedSolution | null, isRefined: boolean): Task<FitResult, never> {
+    const fail = (reason: string) => createFailedResult(model, context.data, reason);
+    if (!solution || solution.ssr === Infinity) return fail(UNDEFINED_REASON);
+    if (!solution.isConverged) return fail(NOT_CONVERGED_REASON);
+    if (hasSpike(solution.parameters)) return fail(SPIKE_REASON);
+    const changes = model.normalize?.(nameParameters(model, solution.parameters), summary);
+    const trial = model.parameters.map(
+      ({ symbol }, index) => changes?.[symbol] ?? solution.parameters[index],
+    );
+    const details = { origin, isRefined, iterationCount: solution.iterationCount };
+    yield;
+    return (
+      (yield* buildResult(getProblem(levels.full), trial, context, details)) ??
+      fail(UNDEFINED_REASON)
+    );
+  }
+
+  return { compiled, levels, summary, targetSsr, getProblem, hasSpike, finish };
+}
+
+/** Searches for the best solution on a reduced set of points, and measures it on all of them. */
+export function* screenModel(model: Model, context: FitContext): Task<FitResult, never> {
+  const reason = findRejectionReason(model, context);
+  if (reason) return createFailedResult(model, context.data, reason);
+  const { compiled, levels, getProblem, finish, ...space } = prepareModel(model, context);
+  yield;
+  if (compiled.nonlinearIndices.length === 0) {
+    const solution = getProblem(levels.full).solveLinear(model.parameters.map(() => 0));
+    return yield* finish({ ...solution, iterationCount: 0, isConverged: true }, true);
+  }
+  const coarse = getProblem(levels.coarse);
+  const medium = getProblem(levels.medium);
+  return yield* finish(yield* searchSolution({ ...space, coarse, medium }), false);
+}
+
+/** Iterates on all points to the final tolerance, from the parameters of a stored curve. */
+export function* refineModel(
+  model: Model,
+  context: FitContext,
+  start: { parameters: number[]; iterationCount: number },
+): Task<FitResult, never> {
+  const reason = findRejectionReason(model, context);
+  if (reason) return createFailedResult(model, context.data, reason);
+  const { levels, summary, targetSsr, getProblem, finish } = prepareModel(model, context);
+  yield;
+  const options = {
+    summary,
+    targetSsr,
+    tolerance: REFINING_TOLERANCE,
+    maxIterations: MAX_ITERATIONS,
+  };
+  return yield* finish(yield* iterate(getProblem(levels.full), start, options), true);
+}
