@@ -1,5 +1,9 @@
 import { useEffect, useState, type ReactNode } from "react";
 
+import { PixelCacheContext } from "@/canvas/hooks/usePixelCache";
+import { createPixelCache } from "@/canvas/pixelCache";
+import { createCrashLog, startCrashLog } from "@/crash-log/crashLog";
+import { CrashLogContext } from "@/crash-log/hooks/useCrashLog";
 import { ImportStoreContext } from "@/import/hooks/useImportStore";
 import { createImportStore } from "@/import/importStore";
 import { createPreferencesStore, loadPreferences } from "@/preferences/preferencesStore";
@@ -9,6 +13,9 @@ import { ProjectStoreContext } from "@/projects/hooks/useProjectStore";
 import { createProjectStore, loadProjectList } from "@/projects/projectStore";
 import type { Services } from "@/services/services";
 import { ServicesContext } from "@/services/useServices";
+import { SyncContext } from "@/sync/hooks/useSync";
+import { createSyncController } from "@/sync/syncController";
+import { startSync } from "@/sync/syncTriggers";
 import { createToastStore, ToastStoreContext } from "@/ui/Toast";
 
 export function createStores(services: Services) {
@@ -19,6 +26,9 @@ export function createStores(services: Services) {
     preferences,
     projects,
     imports: createImportStore(),
+    sync: createSyncController(services, projects, preferences),
+    crashLog: createCrashLog(services, preferences, projects),
+    pixelCache: createPixelCache(services),
     toasts: createToastStore(),
   };
 }
@@ -31,6 +41,8 @@ function startStores(stores: Stores): () => void {
   services.sharing.deleteSharedFiles();
   void loadProjectList(projects);
   const stopFunctions = [
+    startCrashLog(stores.crashLog),
+    startSync(stores.sync),
     // Timers stop in the background, so a scheduled autosave might never run.
     services.subscribeToForeground((isForeground) => {
       if (!isForeground) void saveAllSessions(projects);
@@ -53,7 +65,13 @@ export function StoresProvider({ stores, children }: { stores: Stores; children:
       <PreferencesStoreContext value={stores.preferences}>
         <ProjectStoreContext value={stores.projects}>
           <ImportStoreContext value={stores.imports}>
-            <ToastStoreContext value={stores.toasts}>{children}</ToastStoreContext>
+            <SyncContext value={stores.sync}>
+              <CrashLogContext value={stores.crashLog}>
+                <PixelCacheContext value={stores.pixelCache}>
+                  <ToastStoreContext value={stores.toasts}>{children}</ToastStoreContext>
+                </PixelCacheContext>
+              </CrashLogContext>
+            </SyncContext>
           </ImportStoreContext>
         </ProjectStoreContext>
       </PreferencesStoreContext>

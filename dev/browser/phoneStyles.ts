@@ -1,3 +1,5 @@
+import { FORM_CSS } from "./formStyles";
+
 /** The safe-area provider reads the insets from the `env()` padding of a hidden element. */
 const INSET_PROBE = 'div[style*="safe-area-inset-top"]';
 
@@ -16,6 +18,6 @@ const PHONE_CSS = `
 /** Gives the page the safe-area insets of a phone of its size, and no browser-only decoration. */
 export function addPhoneStyles(): void {
   const style = document.createElement("style");
-  style.textContent = PHONE_CSS;
+  style.textContent = PHONE_CSS + FORM_CSS;
   document.head.append(style);
 }

@@ -3,6 +3,8 @@ import { useReducedMotion } from "react-native-reanimated";
 
 import { AppFrame } from "@/ui/AppFrame";
 
+export { RecoveryScreen as ErrorBoundary } from "@/crash-log/components/RecoveryScreen";
+
 /** A link to any screen has the project list behind it. */
 export const unstable_settings = { anchor: "index" };
 

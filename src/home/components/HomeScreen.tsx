@@ -18,6 +18,8 @@ import { useContentPadding } from "@/ui/useContentPadding";
 import { SaveFailureNotice } from "@/workspace/components/SaveFailureNotice";
 
 interface HomeScreenProps {
+  /** Shown under the title. */
+  notice: ReactNode;
   /** Shown while there are no projects. */
   importOptions: ReactNode;
   /** Shown in each row, after the edited time. */
@@ -39,6 +41,7 @@ export function HomeScreen(props: HomeScreenProps) {
           onPress={() => router.navigate("/settings")}
         />
       </View>
+      <View style={padding}>{props.notice}</View>
       <HomeContent {...props} />
       <SaveFailureNotice />
     </Screen>
