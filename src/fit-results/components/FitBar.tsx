@@ -1,0 +1,123 @@
+import { useEffect, useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import type { FitRun } from "@/fit-results/fitRunStore";
+import { useFitRun } from "@/fit-results/hooks/useFitRun";
+import { getModel, MODELS } from "@/fitting/catalog";
+import { useFitList } from "@/projects/fits/useFitList";
+import { useProject } from "@/projects/hooks/useSession";
+import { getActiveSeries } from "@/projects/sessionActions";
+import type { Series } from "@/projects/types";
+import { Button } from "@/ui/Button";
+import { FloatingSurface } from "@/ui/FloatingSurface";
+import { ProgressBar } from "@/ui/ProgressBar";
+import { Text } from "@/ui/Text";
+import { TOOLBAR_FONT_SCALE } from "@/ui/theme";
+import { useShowToast } from "@/ui/Toast";
+import { useBottomInset } from "@/ui/useBottomInset";
+import { useContentPadding } from "@/ui/useContentPadding";
+
+/** What a list keeps clear under its last row, besides the bottom inset. */
+export const FIT_BAR_CLEARANCE = 100;
+/** Cancel appears where "Fit all" was, so it ignores the second tap of a double tap. */
+const DOUBLE_TAP_INTERVAL_MS = 350;
+
+function RunProgress({ run, onCancel }: { run: FitRun; onCancel: () => void }) {
+  const { content } = useProject();
+  const series = getActiveSeries(content, run.seriesId);
+  const leader = useFitList(series).find(({ rank }) => rank === 1);
+  const [canCancel, setCanCancel] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setCanCancel(true), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  const { stage, completedCount, totalCount } = run;
+  const details = [
+    leader ? `Leading: ${getModel(leader.fit.modelId).name}` : "No result yet",
+    ...(content.series.length > 1 ? [series.name] : []),
+  ];
+  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: TOOLBAR_FONT_SCALE };
+  return (
+    <FloatingSurface style={styles.progress}>
+      <View style={styles.progressTexts}>
+        <Text variant="headline" isTabular {...textProps}>
+          {stage === "refining"
+            ? "Refining the leaders"
+            : `Fitting ${completedCount} of ${totalCount}`}
+        </Text>
+        <ProgressBar label="Fitting" fraction={completedCount / Math.max(totalCount, 1)} />
+        <Text variant="callout" color="secondaryText" {...textProps}>
+          {details.join(" · ")}
+        </Text>
+      </View>
+      <Button
+        title="Cancel"
+        variant="secondary"
+        isCompact
+        disabled={!canCancel}
+        onPress={onCancel}
+      />
+    </FloatingSurface>
+  );
+}
+
+interface FitBarProps {
+  series: Series;
+  isDisabled: boolean;
+  /** A button beside "Fit all". */
+  children?: ReactNode;
+}
+
+/** Floats at the bottom of a screen: "Fit all", or the progress of the project's run. */
+export function FitBar({ series, isDisabled, children }: FitBarProps) {
+  const { run, startRun, cancelRun } = useFitRun();
+  const currentFitCount = useFitList(series).filter(({ isStale }) => !isStale).length;
+  const showToast = useShowToast();
+  const bottom = useBottomInset();
+  const padding = useContentPadding();
+
+  function fitAll() {
+    if (currentFitCount === MODELS.length) showToast(`All ${MODELS.length} models are up to date.`);
+    else
+      void startRun(
+        series,
+        MODELS.map(({ id }) => id),
+      );
+  }
+
+  return (
+    <View style={[styles.bar, padding, { bottom }]}>
+      {run ? (
+        <RunProgress run={run} onCancel={cancelRun} />
+      ) : (
+        <>
+          {children}
+          <Button title="Fit all" disabled={isDisabled} onPress={fitAll} style={styles.fitAll} />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    position: "absolute",
+    left: 0,
+    right: 0,
+    flexDirection: "row",
+    gap: 10,
+    pointerEvents: "box-none",
+  },
+  fitAll: { flex: 1 },
+  progress: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+    borderRadius: 26,
+    paddingVertical: 12,
+    paddingLeft: 20,
+    paddingRight: 12,
+  },
+  progressTexts: { flex: 1, gap: 5 },
+});

@@ -1,0 +1,48 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { formatValue } from "@/charts/displayFormat";
+import { FitOptionsSheet } from "@/fit-results/components/FitOptionsSheet";
+import { getWeighting } from "@/projects/fits/fitSelection";
+import { useProject } from "@/projects/hooks/useSession";
+import type { FitOptions, Series } from "@/projects/types";
+import { Chip } from "@/ui/Chip";
+import { SeriesPicker } from "@/workspace/components/SeriesPicker";
+
+function describeRange({ minX, maxX }: FitOptions): string {
+  if (minX === null) return maxX === null ? "All X" : `X up to ${formatValue(maxX)}`;
+  return maxX === null
+    ? `X from ${formatValue(minX)}`
+    : `X ${formatValue(minX)} to ${formatValue(maxX)}`;
+}
+
+/** Says what the fits of `series` use: the series, the X range and the residuals. */
+export function FitOptionsRow({ series }: { series: Series }) {
+  const { content } = useProject();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isRelative = getWeighting(content, series) === "relative";
+  const titles = [
+    describeRange(series.fitOptions),
+    `${isRelative ? "Relative" : "Absolute"} residuals`,
+  ];
+  return (
+    <View style={styles.row}>
+      {content.series.length > 1 && <SeriesPicker />}
+      {titles.map((title, index) => (
+        <Chip
+          key={index}
+          title={title}
+          hasMenu
+          onPress={() => setIsSheetOpen(true)}
+          style={styles.chip}
+        />
+      ))}
+      {isSheetOpen && <FitOptionsSheet series={series} onClose={() => setIsSheetOpen(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", columnGap: 8, marginVertical: -4 },
+  chip: { maxWidth: "100%" },
+});

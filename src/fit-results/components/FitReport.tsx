@@ -1,0 +1,146 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { measureExtent } from "@/charts/axis";
+import { formatResidual, formatValue } from "@/charts/displayFormat";
+import { CopyFormulaCard } from "@/fit-results/components/CopyFormulaCard";
+import { EstimateRow } from "@/fit-results/components/EstimateRow";
+import { FitChart } from "@/fit-results/components/FitChart";
+import { FormulaHeading } from "@/fit-results/components/FormulaHeading";
+import { PredictionRow } from "@/fit-results/components/PredictionRow";
+import { StatTiles } from "@/fit-results/components/StatTiles";
+import { getModel } from "@/fitting/catalog";
+import { computeResiduals, getStoredCurve } from "@/fitting/curve";
+import { computeDerivedQuantities } from "@/fitting/derivedQuantities";
+import { computeLargestDeviation } from "@/fitting/deviation";
+import type { DerivedQuantity, FitData, FitResult } from "@/fitting/types";
+import { getFitData } from "@/projects/fits/fitDataCache";
+import type { FitListEntry } from "@/projects/fits/fitList";
+import { useProject, useSession } from "@/projects/hooks/useSession";
+import type { Series } from "@/projects/types";
+import { Card, ListCard } from "@/ui/Card";
+import { Notice } from "@/ui/Notice";
+import { Text } from "@/ui/Text";
+
+const CHART_HEIGHT = 170;
+
+function describeDeviation(fit: FitResult, data: FitData): string {
+  const { x, deviation } = computeLargestDeviation(fit, data);
+  return `Largest deviation: ${formatResidual(Math.abs(deviation), fit.weighting)}, at x = ${formatValue(x, 4)}.`;
+}
+
+function describeChart(fit: FitResult, residuals: Float64Array | null, hasBand: boolean): string {
+  const sentences = hasBand ? ["The shaded band is the curve’s 95% confidence interval."] : [];
+  if (residuals && fit.rmse !== 0) {
+    const { min, max } = measureExtent([residuals]);
+    sentences.push(`Residuals reach ${formatResidual(Math.max(-min, max), fit.weighting)}.`);
+  }
+  if (fit.weighting === "relative")
+    sentences.push("The fit and its metrics use residuals relative to y.");
+  return sentences.join(" ");
+}
+
+/** The knots of a spline are quantiles of x, and its formula cannot be evaluated without them. */
+function listKnots(fit: FitResult): DerivedQuantity[] {
+  const { knots, origin } = getStoredCurve(fit);
+  return knots.map((knot, index) => ({
+    label: `Knot ${index + 1}`,
+    value: knot + origin,
+    standardError: null,
+  }));
+}
+
+function useResiduals(series: Series, fit: FitResult, isStale: boolean) {
+  const { fitDataCache } = useSession();
+  const { content } = useProject();
+  if (isStale) return null;
+  const data = getFitData(fitDataCache, content, series);
+  return { x: data.x, y: computeResiduals(fit, data), data };
+}
+
+function SectionTitle({ children }: { children: string }) {
+  return (
+    <Text role="heading" variant="headline" style={styles.sectionTitle}>
+      {children}
+    </Text>
+  );
+}
+
+interface FitReportProps {
+  series: Series;
+  entry: FitListEntry;
+  /** The buttons, which follow the fitted values. */
+  actions: ReactNode;
+}
+
+/** Everything that Model Detail says about a converged fit. */
+export function FitReport({ series, entry, actions }: FitReportProps) {
+  const { fit, isStale } = entry;
+  const residuals = useResiduals(series, fit, isStale);
+  // The point count of a traced curve is arbitrary, and its standard errors would be too.
+  const isTraced = series.tracedLineWidth !== null;
+  const hasBand = !isTraced && !isStale && fit.standardErrors.some(Boolean);
+  const caption = describeChart(fit, residuals?.y ?? null, hasBand);
+  const derivedQuantities = [...listKnots(fit), ...computeDerivedQuantities(fit)];
+  return (
+    <>
+      <Card>
+        <FormulaHeading modelId={fit.modelId} />
+        {fit.formulaOrigin !== 0 && (
+          <Text variant="callout" color="secondaryText" isCentered style={styles.caption}>
+            {`In this formula, x is measured from ${formatValue(fit.formulaOrigin, 15)}.`}
+          </Text>
+        )}
+        <FitChart
+          series={series}
+          entry={entry}
+          height={CHART_HEIGHT}
+          hasBand={hasBand}
+          residuals={residuals}
+        />
+        {caption !== "" && (
+          <Text variant="caption" color="secondaryText" style={styles.caption}>
+            {caption}
+          </Text>
+        )}
+      </Card>
+      <StatTiles fit={fit} />
+      {isTraced && residuals && (
+        <Notice
+          tone="info"
+          message={`${describeDeviation(fit, residuals.data)} This curve was traced, so its number of points is arbitrary and standard errors don’t apply.`}
+        />
+      )}
+      <ListCard>
+        {getModel(fit.modelId).parameters.map(({ symbol, meaning }, index) => (
+          <EstimateRow
+            key={symbol}
+            label={meaning}
+            symbol={symbol}
+            estimate={{ value: fit.parameters[index], standardError: fit.standardErrors[index] }}
+            hasError={!isTraced}
+          />
+        ))}
+      </ListCard>
+      {derivedQuantities.length > 0 && (
+        <>
+          <SectionTitle>Derived values</SectionTitle>
+          <ListCard>
+            {derivedQuantities.map(({ label, ...estimate }) => (
+              <EstimateRow key={label} label={label} estimate={estimate} hasError={!isTraced} />
+            ))}
+          </ListCard>
+        </>
+      )}
+      {actions}
+      <PredictionRow fit={fit} hasErrors={!isTraced} />
+      <SectionTitle>Copy formula</SectionTitle>
+      <CopyFormulaCard fit={fit} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: { paddingHorizontal: 16, paddingBottom: 12 },
+  sectionTitle: { paddingLeft: 4, marginTop: 6, marginBottom: -4 },
+});

@@ -1,0 +1,128 @@
+import { useEffect, useEffectEvent } from "react";
+
+import { FitActions } from "@/fit-results/components/FitActions";
+import { FitReport } from "@/fit-results/components/FitReport";
+import { FormulaHeading } from "@/fit-results/components/FormulaHeading";
+import { useFitBlocker } from "@/fit-results/hooks/useFitBlocker";
+import { useSingleFit } from "@/fit-results/hooks/useSingleFit";
+import { findModel, getModel } from "@/fitting/catalog";
+import type { FitListEntry } from "@/projects/fits/fitList";
+import { useFitList } from "@/projects/fits/useFitList";
+import { useActiveSeries, useProject } from "@/projects/hooks/useSession";
+import { Button } from "@/ui/Button";
+import { Card } from "@/ui/Card";
+import { EmptyState, LoadingState } from "@/ui/EmptyState";
+import { navigateBack } from "@/ui/navigation";
+import { Notice } from "@/ui/Notice";
+import { SheetScreen } from "@/ui/SheetScreen";
+import { useShowToast } from "@/ui/Toast";
+
+function describeEntry({ fit, rank, isStale }: FitListEntry): string {
+  const status = fit.status === "failed" ? "Failed" : `AICc rank ${rank}`;
+  const pointCount = fit.pointCount.toLocaleString("en-US");
+  return `${isStale ? "Stale" : status} · n = ${pointCount} · k = ${fit.parameterCount}`;
+}
+
+function ModelDetail({ modelId }: { modelId: string }) {
+  const { content } = useProject();
+  const series = useActiveSeries();
+  const entry = useFitList(series).find(({ fit }) => fit.modelId === modelId);
+  const blocker = useFitBlocker(series);
+  const showToast = useShowToast();
+  const singleFit = useSingleFit(series);
+  const isFitting = singleFit.isFitting(modelId);
+  const isConverged = entry?.fit.status === "converged";
+
+  // A run screens large data on a reduced set, and refines only its leaders.
+  const needsRefinement = isConverged && !entry.isStale && !entry.fit.isRefined;
+  const refineFit = useEffectEvent(() => void singleFit.startFit(modelId));
+  useEffect(() => {
+    if (needsRefinement) refineFit();
+  }, [needsRefinement]);
+
+  async function refit() {
+    if ((await singleFit.startFit(modelId)) === "finished" && entry) showToast("Refit finished");
+  }
+  const cancelFit = () => singleFit.cancelFit(modelId);
+
+  function renderNotice() {
+    if (isFitting) {
+      const message = needsRefinement ? "Refining on all points…" : "Fitting…";
+      const action = { title: "Cancel", onPress: cancelFit };
+      return isConverged && <Notice tone="info" icon="refresh" message={message} action={action} />;
+    }
+    if (blocker) return <Notice tone="warning" message={`${blocker.title}. ${blocker.message}`} />;
+    const action = { title: "Refit", onPress: refit };
+    if (entry?.isStale) {
+      const message = "This fit is stale: the data or the fit options changed.";
+      return <Notice tone="warning" message={message} action={action} />;
+    }
+    if (needsRefinement) {
+      const message = "These values are provisional until the fit is refined on all points.";
+      return <Notice tone="warning" message={message} action={action} />;
+    }
+    return (
+      entry?.fit.message && (
+        <Notice tone="error" message={`Couldn’t fit this model: ${entry.fit.message}`} />
+      )
+    );
+  }
+
+  const subtitleParts = [content.series.length > 1 && series.name, entry && describeEntry(entry)];
+  return (
+    <SheetScreen
+      title={getModel(modelId).name}
+      subtitle={subtitleParts.filter(Boolean).join(" · ") || undefined}
+    >
+      {renderNotice()}
+      {isConverged ? (
+        <FitReport
+          series={series}
+          entry={entry}
+          actions={
+            <FitActions
+              savedFit={entry.savedFit}
+              canRefit={!blocker && !isFitting}
+              onRefit={refit}
+            />
+          }
+        />
+      ) : (
+        <>
+          <Card>
+            <FormulaHeading modelId={modelId} />
+          </Card>
+          {isFitting ? (
+            <>
+              <LoadingState message="Fitting…" />
+              <Button title="Cancel" variant="secondary" onPress={cancelFit} />
+            </>
+          ) : (
+            <>
+              <Button
+                title={entry ? "Refit" : "Fit this model"}
+                disabled={blocker !== null}
+                onPress={refit}
+              />
+              <Button title="Choose another model" variant="secondary" onPress={navigateBack} />
+            </>
+          )}
+        </>
+      )}
+    </SheetScreen>
+  );
+}
+
+/** Model Detail: the fit of one model to the active series. */
+export function ModelDetailSheet({ modelId }: { modelId: string }) {
+  if (findModel(modelId)) return <ModelDetail key={modelId} modelId={modelId} />;
+  return (
+    <SheetScreen title="Model" isScrollable={false}>
+      <EmptyState
+        icon="formula"
+        title="Model not found"
+        message="This version of Unplot doesn’t have this model. Choose another from the list of models."
+      />
+    </SheetScreen>
+  );
+}

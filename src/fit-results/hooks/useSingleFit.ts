@@ -1,0 +1,26 @@
+import { useSnapshot } from "valtio";
+
+import { useFitRunStore } from "@/fit-results/hooks/useFitRun";
+import { cancelSingleFit, getSingleFitKey, startSingleFit } from "@/fit-results/singleFit";
+import { useProject, useSession } from "@/projects/hooks/useSession";
+import type { Series } from "@/projects/types";
+import { useShowToast } from "@/ui/Toast";
+
+/** Returns the actions that fit one model to `series`. An unexpected error is shown as a toast. */
+export function useSingleFit(series: Series) {
+  const store = useFitRunStore();
+  const session = useSession();
+  const showToast = useShowToast();
+  const { id: projectId } = useProject();
+  const { singleFits } = useSnapshot(store.state, { sync: true });
+  const getKey = (modelId: string) => getSingleFitKey(projectId, series.id, modelId);
+  return {
+    isFitting: (modelId: string) => singleFits[getKey(modelId)] === true,
+    cancelFit: (modelId: string) => cancelSingleFit(store, getKey(modelId)),
+    async startFit(modelId: string) {
+      const outcome = await startSingleFit(store, session, series, modelId);
+      if (outcome === "failed") showToast("The fit stopped unexpectedly. Try again.");
+      return outcome;
+    },
+  };
+}

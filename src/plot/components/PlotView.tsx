@@ -1,0 +1,78 @@
+import { useState } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import { AxesPlot } from "@/plot/components/AxesPlot";
+import { AxisTitlesSheet } from "@/plot/components/AxisTitlesSheet";
+import { PiePlot } from "@/plot/components/PiePlot";
+import { countPoints } from "@/projects/content";
+import { describePointCount, getChartName } from "@/projects/descriptions";
+import { useProject } from "@/projects/hooks/useSession";
+import type { ProjectContent } from "@/projects/types";
+import { Button } from "@/ui/Button";
+import { EmptyState } from "@/ui/EmptyState";
+import { IconButton } from "@/ui/IconButton";
+import { useHeaderHeight } from "@/ui/ScreenHeader";
+import { useBottomInset } from "@/ui/useBottomInset";
+import { useContentPadding } from "@/ui/useContentPadding";
+import { ProjectTitle } from "@/workspace/components/ProjectTitle";
+import { showView } from "@/workspace/projectViews";
+
+const MAX_PLOT_WIDTH = 900;
+
+function describePlot(content: ProjectContent): string {
+  const { dataKind, xAxis, yAxis } = content;
+  if (xAxis.title && yAxis.title) {
+    const hasNumericX = dataKind === "points" || dataKind === "bins";
+    return `${yAxis.title} ${hasNumericX ? "against" : "by"} ${xAxis.title}`;
+  }
+  return `${getChartName(dataKind)} · ${describePointCount(countPoints(content), dataKind)}`;
+}
+
+/** The Plot view of a project. */
+export function PlotView() {
+  const { image, content } = useProject();
+  const [isEditingTitles, setIsEditingTitles] = useState(false);
+  const isPie = content.dataKind === "slices";
+  const headerHeight = useHeaderHeight();
+  const padding = { ...useContentPadding(MAX_PLOT_WIDTH), paddingBottom: useBottomInset() };
+  return (
+    <View style={[styles.container, { paddingTop: headerHeight }]}>
+      {countPoints(content) === 0 ? (
+        <EmptyState
+          icon={isPie ? "pieChart" : "scatterChart"}
+          title="Nothing to plot yet"
+          message={
+            image
+              ? "Mark the data on the image, and it appears here."
+              : "Add rows to the table, and they appear here."
+          }
+        >
+          <Button title="Add data" onPress={() => showView(image ? "image" : "table")} />
+        </EmptyState>
+      ) : (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, padding]}
+        >
+          <ProjectTitle
+            subtitle={describePlot(content)}
+            trailing={
+              !isPie && (
+                <IconButton
+                  icon="edit"
+                  label="Edit axis titles"
+                  color="accent"
+                  onPress={() => setIsEditingTitles(true)}
+                />
+              )
+            }
+          />
+          {isPie ? <PiePlot /> : <AxesPlot />}
+        </ScrollView>
+      )}
+      {isEditingTitles && <AxisTitlesSheet onClose={() => setIsEditingTitles(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ container: { flex: 1 }, content: { gap: 10 } });
