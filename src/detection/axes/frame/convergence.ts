@@ -1,0 +1,69 @@
+/**
+ * Perspective where a side of the plot is not drawn. Lines that are parallel on the page meet in a
+ * vanishing point, so their slopes change in proportion to their distance from the axis. Grid
+ * lines, bars, text and the edges of the page vote on that rate, here called the convergence.
+ */
+import { getLineLength, type Line } from "@/detection/axes/frame/line";
+import { evaluateLinear, type LinearFunction } from "@/detection/axes/linearFit";
+
+/** The largest change of slope over a distance of one axis length. */
+const MAX_CONVERGENCE = 0.5;
+/** A voter's ends may deviate by this many pixels, and its slope by this much in addition. */
+const END_TOLERANCE = 1;
+const SLOPE_TOLERANCE = 0.002;
+/** Nearer lines, in axis lengths, say too little. */
+const MIN_VOTER_DISTANCE = 0.05;
+const MIN_VOTER_COUNT = 2;
+
+function getMiddle({ start, end }: Line): number {
+  return (start + end) / 2;
+}
+
+function getDistanceFromAxis(axis: Line, line: LinearFunction): number {
+  return evaluateLinear(line, getMiddle(axis)) - evaluateLinear(axis, getMiddle(axis));
+}
+
+/** Returns the change of slope per pixel of distance from `axis`, or 0 without evidence. */
+export function estimateConvergence(axis: Line, lines: readonly Line[]): number {
+  const axisLength = getLineLength(axis);
+  const voters = lines
+    .filter((line) => line.start < axis.end && line.end > axis.start)
+    .map((line) => ({
+      distance: getDistanceFromAxis(axis, line),
+      slopeChange: line.slope - axis.slope,
+      tolerance: SLOPE_TOLERANCE + END_TOLERANCE / getLineLength(line),
+      weight: Math.min(line.support, axisLength) * (line.isStroke ? 2 : 1),
+    }))
+    .filter(({ distance }) => Math.abs(distance) > MIN_VOTER_DISTANCE * axisLength);
+  let best = { convergence: 0, weight: 0 };
+  for (const proposer of voters) {
+    const proposal = proposer.slopeChange / proposer.distance;
+    if (Math.abs(proposal) * axisLength > MAX_CONVERGENCE) continue;
+    const inliers = voters.filter(
+      ({ distance, slopeChange, tolerance }) =>
+        Math.abs(slopeChange - proposal * distance) < tolerance,
+    );
+    const sumOver = (getTerm: (voter: typeof proposer) => number) =>
+      inliers.reduce((sum, voter) => sum + voter.weight * getTerm(voter), 0);
+    const weight = sumOver(() => 1);
+    if (inliers.length < MIN_VOTER_COUNT || weight <= best.weight) continue;
+    const convergence =
+      sumOver(({ distance, slopeChange }) => distance * slopeChange) /
+      sumOver(({ distance }) => distance * distance);
+    best = { convergence, weight };
+  }
+  return best.convergence;
+}
+
+/** Returns the line through (`along`, `across`) that is parallel to `axis` on the page. */
+export function createParallelLine(
+  axis: Line,
+  convergence: number,
+  along: number,
+  across: number,
+): LinearFunction {
+  const distance =
+    (across - evaluateLinear(axis, along)) / (1 + convergence * (along - getMiddle(axis)));
+  const slope = axis.slope + convergence * distance;
+  return { intercept: across - slope * along, slope };
+}

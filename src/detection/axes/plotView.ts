@@ -1,0 +1,63 @@
+/**
+ * The image seen through the plot's perspective. Plot coordinates are rectified pixels: the plot
+ * area runs from (0, 0) at its top left to (`width`, `height`), and the labels lie around it.
+ */
+import type { GrayImage } from "@/detection/image/grayImage";
+import { measureCorners } from "@/detection/image/rectify";
+import { sampleGray } from "@/detection/image/sampling";
+import { createRectangleHomography, type Homography } from "@/geometry/homography";
+import type { Corners, Pixel } from "@/geometry/types";
+
+export type AxisName = "x" | "y";
+
+export interface PlotView {
+  readonly luminance: GrayImage;
+  readonly width: number;
+  readonly height: number;
+  readonly toImage: Homography;
+}
+
+/** The line beside which an axis has its labels. */
+export interface AxisLine {
+  readonly name: AxisName;
+  /** Its plot coordinate across the axis: `height` for the bottom side, 0 for the left side. */
+  readonly offset: number;
+}
+
+export function createPlotView(luminance: GrayImage, corners: Corners): PlotView {
+  const { width, height } = measureCorners(corners);
+  return { luminance, width, height, toImage: createRectangleHomography(corners, width, height) };
+}
+
+export function getAxisLength({ width, height }: PlotView, name: AxisName): number {
+  return name === "x" ? width : height;
+}
+
+/** Returns the plot coordinates at `position` along `axis`, `distance` towards its labels. */
+export function getAxisPoint({ name, offset }: AxisLine, position: number, distance = 0): Pixel {
+  return name === "x"
+    ? { px: position, py: offset + distance }
+    : { px: offset - distance, py: position };
+}
+
+/** Fills `levels` with samples one plot pixel apart, from `start` in the unit `direction`. */
+export function samplePlotLine(
+  { luminance, toImage }: PlotView,
+  start: Pixel,
+  direction: Pixel,
+  levels: Uint8Array | Float32Array,
+): void {
+  const [scaleX, shearX, shiftX, shearY, scaleY, shiftY, tiltX, tiltY, shiftWeight] = toImage;
+  const stepX = scaleX * direction.px + shearX * direction.py;
+  const stepY = shearY * direction.px + scaleY * direction.py;
+  const stepWeight = tiltX * direction.px + tiltY * direction.py;
+  let x = scaleX * start.px + shearX * start.py + shiftX;
+  let y = shearY * start.px + scaleY * start.py + shiftY;
+  let weight = tiltX * start.px + tiltY * start.py + shiftWeight;
+  for (let index = 0, count = levels.length; index < count; index++) {
+    levels[index] = sampleGray(luminance, x / weight, y / weight);
+    x += stepX;
+    y += stepY;
+    weight += stepWeight;
+  }
+}
