@@ -33,6 +33,8 @@ export interface LineLayer {
   /** In points; 0 draws only the fill. */
   readonly width?: number;
   readonly hasHalo?: boolean;
+  /** An SVG `strokeDasharray`, in points. */
+  readonly dashPattern?: string;
   readonly fillOpacity?: number;
   readonly opacity?: number;
 }
@@ -43,6 +45,8 @@ export type CanvasLayer = MarkLayer | LineLayer;
 export interface CanvasLabel extends Pixel {
   readonly text: string;
   readonly color: string;
+  /** Moves the capsule down the screen, in points. */
+  readonly offsetY?: number;
 }
 
 /** A position that the user can drag. The canvas draws it only if it has a `color`. */

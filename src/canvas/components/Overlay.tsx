@@ -78,6 +78,8 @@ function Lines({ layer, viewport }: LayerProps<LineLayer>) {
         stroke={color}
         strokeWidth={width}
         strokeOpacity={opacity}
+        strokeDasharray={layer.dashPattern}
+        strokeLinecap="round"
         fill={fillOpacity > 0 ? color : "none"}
         fillOpacity={fillOpacity}
       />

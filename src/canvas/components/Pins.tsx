@@ -42,10 +42,10 @@ export function LabelPin({
   label: CanvasLabel;
   viewport: SharedValue<Viewport>;
 }) {
-  const { px, py } = label;
+  const { px, py, offsetY = 0 } = label;
   const placement = useAnimatedStyle(() => {
     const { x, y } = convertToScreen(viewport.get(), { px, py });
-    return { transform: [{ translateX: x }, { translateY: y }] };
+    return { transform: [{ translateX: x }, { translateY: y + offsetY }] };
   });
   return (
     <Animated.View style={[styles.capsuleBox, placement]}>
