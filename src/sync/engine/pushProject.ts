@@ -4,9 +4,20 @@ import { isDeletion } from "@/projects/sync/versions";
 import type { FileUpload, RemoteFile } from "@/services/cloud/types";
 import { syncImage, trashUnusedImage } from "@/sync/engine/syncImage";
 import { getFiles, putFile, removeFile, type SyncRun } from "@/sync/engine/syncRun";
+import type { ProjectFile } from "@/sync/format/projectFile";
+import { readProjectFile } from "@/sync/format/readProjectFile";
 import { writeProjectFile } from "@/sync/format/writeProjectFile";
 
 type UploadContent = Omit<FileUpload, "id" | "isNew">;
+
+/** Reads the result back, so that a file which other devices would reject is never uploaded. */
+async function encodeReadableFile(run: SyncRun, file: ProjectFile): Promise<Uint8Array> {
+  const bytes = await run.runTask(writeProjectFile(file));
+  await run.runTask(readProjectFile(bytes)).catch((cause: unknown) => {
+    throw new Error(`Project ${file.projectId} does not match the file format`, { cause });
+  });
+  return bytes;
+}
 
 /** Also uploads the image, so that no device finds the project before its image. */
 async function prepareUpload(run: SyncRun, record: SyncRecord): Promise<UploadContent> {
@@ -17,7 +28,7 @@ async function prepareUpload(run: SyncRun, record: SyncRecord): Promise<UploadCo
     name: `${project?.name ?? "Deleted project"}.json`,
     mimeType: "application/json",
     label: { kind: "project", key: projectId, imageId: project?.image?.id ?? null },
-    bytes: await run.runTask(writeProjectFile({ projectId, version, project })),
+    bytes: await encodeReadableFile(run, { projectId, version, project }),
   };
 }
 

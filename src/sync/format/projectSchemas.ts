@@ -65,7 +65,7 @@ const seriesSchema = z.object({
 
 /** A project without its points and fits, which follow in records of their own. */
 const projectOutlineSchema = z.object({
-  name: z.string().min(1).max(MAX_NAME_LENGTH),
+  name: z.string().max(MAX_NAME_LENGTH),
   source: z.enum(["gallery", "camera", "csv"]),
   image: z
     .object({

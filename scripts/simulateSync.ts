@@ -1,0 +1,23 @@
+/** Usage: npm run simulate-sync -- SEED_COUNT [FIRST_SEED] */
+import { runSimulation, type SimulationCounts } from "../test/sync/simulation/runSimulation";
+
+async function simulateSeeds(seedCount: number, firstSeed: number): Promise<void> {
+  const totals = { editCount: 0, conflictCopyCount: 0, deletedEditCount: 0, restartCount: 0 };
+  let failureCount = 0;
+  for (let seed = firstSeed; seed < firstSeed + seedCount; seed++) {
+    try {
+      const counts = await runSimulation(seed);
+      for (const key of Object.keys(totals) as (keyof SimulationCounts)[]) {
+        totals[key] += counts[key];
+      }
+    } catch (error) {
+      failureCount++;
+      console.error(`Seed ${seed} failed: ${error}`);
+    }
+  }
+  console.log({ seedCount, failureCount, ...totals });
+  process.exitCode = failureCount === 0 ? 0 : 1;
+}
+
+const [seedCount = 100, firstSeed = 1] = process.argv.slice(2).map(Number);
+void simulateSeeds(seedCount, firstSeed);
