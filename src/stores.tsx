@@ -4,6 +4,8 @@ import { PixelCacheContext } from "@/canvas/hooks/usePixelCache";
 import { createPixelCache } from "@/canvas/pixelCache";
 import { createCrashLog, startCrashLog } from "@/crash-log/crashLog";
 import { CrashLogContext } from "@/crash-log/hooks/useCrashLog";
+import { createFitRunStore } from "@/fit-results/fitRunStore";
+import { FitRunStoreContext } from "@/fit-results/hooks/useFitRun";
 import { ImportStoreContext } from "@/import/hooks/useImportStore";
 import { createImportStore } from "@/import/importStore";
 import { createPreferencesStore, loadPreferences } from "@/preferences/preferencesStore";
@@ -29,6 +31,7 @@ export function createStores(services: Services) {
     sync: createSyncController(services, projects, preferences),
     crashLog: createCrashLog(services, preferences, projects),
     pixelCache: createPixelCache(services),
+    fitRuns: createFitRunStore(),
     toasts: createToastStore(),
   };
 }
@@ -68,7 +71,9 @@ export function StoresProvider({ stores, children }: { stores: Stores; children:
             <SyncContext value={stores.sync}>
               <CrashLogContext value={stores.crashLog}>
                 <PixelCacheContext value={stores.pixelCache}>
-                  <ToastStoreContext value={stores.toasts}>{children}</ToastStoreContext>
+                  <FitRunStoreContext value={stores.fitRuns}>
+                    <ToastStoreContext value={stores.toasts}>{children}</ToastStoreContext>
+                  </FitRunStoreContext>
                 </PixelCacheContext>
               </CrashLogContext>
             </SyncContext>

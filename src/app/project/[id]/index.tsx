@@ -1,11 +1,15 @@
 import { DigitizeView } from "@/digitize/components/DigitizeView";
+import { FitView } from "@/fit-results/components/FitView";
+import { PlotView } from "@/plot/components/PlotView";
 import { ProjectGate } from "@/workspace/components/ProjectGate";
 import { ProjectScreen } from "@/workspace/components/ProjectScreen";
 
 export default function ProjectRoute() {
   return (
     <ProjectGate>
-      <ProjectScreen views={{ image: <DigitizeView />, table: null, plot: null, fit: null }} />
+      <ProjectScreen
+        views={{ image: <DigitizeView />, table: null, plot: <PlotView />, fit: <FitView /> }}
+      />
     </ProjectGate>
   );
 }
