@@ -97,7 +97,7 @@ export async function startFitRun(
   const controller = new AbortController();
   store.controllers.set(projectId, controller);
   store.state.failures[projectId] = false;
-  store.state.runs[projectId] = ref({
+  store.state.runs[projectId] = ref<FitRun>({
     seriesId: series.id,
     stage: "screening",
     completedCount: 0,

@@ -2,7 +2,7 @@ import { useDeferredValue, useState } from "react";
 import { SectionList, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { CardSegment } from "@/fit-results/components/CardSegment";
-import { FIT_BAR_CLEARANCE, FitBar } from "@/fit-results/components/FitBar";
+import { FitBar } from "@/fit-results/components/FitBar";
 import { ModelRow } from "@/fit-results/components/ModelRow";
 import { RunNotice } from "@/fit-results/components/RunNotice";
 import { useFitBlocker } from "@/fit-results/hooks/useFitBlocker";
@@ -18,7 +18,7 @@ import { Screen } from "@/ui/Screen";
 import { ScreenHeader } from "@/ui/ScreenHeader";
 import { SearchField } from "@/ui/SearchField";
 import { Text } from "@/ui/Text";
-import { useBottomInset, useKeyboardHeight } from "@/ui/useBottomInset";
+import { useKeyboardHeight } from "@/ui/useBottomInset";
 import { useContentPadding } from "@/ui/useContentPadding";
 import { SaveFailureNotice } from "@/workspace/components/SaveFailureNotice";
 import { returnToView } from "@/workspace/projectViews";
@@ -40,8 +40,7 @@ export function CatalogScreen() {
   const { startFit } = useSingleFit(series);
   const padding = useContentPadding();
   const rowWidth = useWindowDimensions().width - 2 * padding.paddingHorizontal;
-  const paddingBottom = useBottomInset() + FIT_BAR_CLEARANCE;
-  const isKeyboardVisible = useKeyboardHeight() > 0;
+  const keyboardHeight = useKeyboardHeight();
   const entriesByModelId = new Map(entries.map((entry) => [entry.fit.modelId, entry]));
 
   function openModel(modelId: string, needsFit: boolean) {
@@ -100,9 +99,9 @@ export function CatalogScreen() {
         windowSize={5}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[padding, { paddingBottom }]}
+        contentContainerStyle={[padding, { paddingBottom: keyboardHeight + 8 }]}
       />
-      {!isKeyboardVisible && (
+      {keyboardHeight === 0 && (
         <FitBar series={series} isDisabled={isBlocked}>
           {entries.length > 0 && (
             <Button

@@ -39,7 +39,7 @@ export function EstimateRow({ label, symbol, estimate, hasError }: EstimateRowPr
           {value}
         </Text>
         {error !== "" && (
-          <Text variant="callout" color="secondaryText" isTabular selectable>
+          <Text variant="callout" color="secondaryText" isTabular selectable style={styles.error}>
             {error}
           </Text>
         )}
@@ -58,11 +58,19 @@ const styles = StyleSheet.create({
     alignItems: "center",
     columnGap: 12,
   },
-  name: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: 8 },
+  name: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 116,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 8,
+  },
   symbol: { minWidth: 24 },
   label: { flexShrink: 1 },
+  error: { minWidth: 86 },
   values: {
-    flexGrow: 1,
+    marginLeft: "auto",
     flexShrink: 1,
     flexDirection: "row",
     flexWrap: "wrap",

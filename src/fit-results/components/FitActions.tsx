@@ -7,14 +7,7 @@ import type { SavedFit } from "@/projects/types";
 import { Button } from "@/ui/Button";
 import { returnToView } from "@/workspace/projectViews";
 
-interface FitActionsProps {
-  /** A converged fit. */
-  savedFit: SavedFit;
-  canRefit: boolean;
-  onRefit: () => unknown;
-}
-
-export function FitActions({ savedFit, canRefit, onRefit }: FitActionsProps) {
+export function ShowOnGraphButton({ savedFit }: { savedFit: SavedFit }) {
   const session = useSession();
   const { id: projectId } = useProject();
 
@@ -23,10 +16,28 @@ export function FitActions({ savedFit, canRefit, onRefit }: FitActionsProps) {
     returnToView(projectId, "plot");
   }
 
+  return <Button title="Show on graph" onPress={showOnGraph} />;
+}
+
+interface FitActionsProps {
+  /** A converged fit. */
+  savedFit: SavedFit;
+  canRefit: boolean;
+  isFitting: boolean;
+  onRefit: () => unknown;
+}
+
+export function FitActions({ savedFit, canRefit, isFitting, onRefit }: FitActionsProps) {
+  const { id: projectId } = useProject();
   return (
     <View style={styles.actions}>
-      <Button title="Show on graph" onPress={showOnGraph} style={styles.main} />
-      <Button title="Refit" variant="secondary" disabled={!canRefit} onPress={onRefit} />
+      <Button
+        title="Refit"
+        variant="secondary"
+        disabled={!canRefit}
+        isBusy={isFitting}
+        onPress={onRefit}
+      />
       <Button
         title="Export curve CSV"
         variant="secondary"
@@ -38,7 +49,6 @@ export function FitActions({ savedFit, canRefit, onRefit }: FitActionsProps) {
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
-  main: { width: "100%" },
+  actions: { flexDirection: "row", gap: 8 },
   export: { flex: 1 },
 });

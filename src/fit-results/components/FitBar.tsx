@@ -17,8 +17,6 @@ import { useShowToast } from "@/ui/Toast";
 import { useBottomInset } from "@/ui/useBottomInset";
 import { useContentPadding } from "@/ui/useContentPadding";
 
-/** What a list keeps clear under its last row, besides the bottom inset. */
-export const FIT_BAR_CLEARANCE = 100;
 /** Cancel appears where "Fit all" was, so it ignores the second tap of a double tap. */
 const DOUBLE_TAP_INTERVAL_MS = 350;
 
@@ -68,12 +66,12 @@ interface FitBarProps {
   children?: ReactNode;
 }
 
-/** Floats at the bottom of a screen: "Fit all", or the progress of the project's run. */
+/** The foot of a screen: "Fit all", or the progress of the project's run. */
 export function FitBar({ series, isDisabled, children }: FitBarProps) {
   const { run, startRun, cancelRun } = useFitRun();
   const currentFitCount = useFitList(series).filter(({ isStale }) => !isStale).length;
   const showToast = useShowToast();
-  const bottom = useBottomInset();
+  const paddingBottom = useBottomInset();
   const padding = useContentPadding();
 
   function fitAll() {
@@ -86,7 +84,7 @@ export function FitBar({ series, isDisabled, children }: FitBarProps) {
   }
 
   return (
-    <View style={[styles.bar, padding, { bottom }]}>
+    <View style={[styles.bar, padding, { paddingBottom }]}>
       {run ? (
         <RunProgress run={run} onCancel={cancelRun} />
       ) : (
@@ -101,12 +99,9 @@ export function FitBar({ series, isDisabled, children }: FitBarProps) {
 
 const styles = StyleSheet.create({
   bar: {
-    position: "absolute",
-    left: 0,
-    right: 0,
     flexDirection: "row",
     gap: 10,
-    pointerEvents: "box-none",
+    paddingTop: 8,
   },
   fitAll: { flex: 1 },
   progress: {

@@ -3,7 +3,7 @@ import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { METRIC_LABELS } from "@/charts/displayFormat";
 import { CardSegment } from "@/fit-results/components/CardSegment";
-import { FIT_BAR_CLEARANCE, FitBar } from "@/fit-results/components/FitBar";
+import { FitBar } from "@/fit-results/components/FitBar";
 import { FitChart } from "@/fit-results/components/FitChart";
 import { FitOptionsRow } from "@/fit-results/components/FitOptionsRow";
 import { LeaderNotice } from "@/fit-results/components/LeaderNotice";
@@ -23,7 +23,7 @@ import { Card } from "@/ui/Card";
 import { useHeaderHeight } from "@/ui/ScreenHeader";
 import { SegmentedControl } from "@/ui/SegmentedControl";
 import { Text } from "@/ui/Text";
-import { useBottomInset } from "@/ui/useBottomInset";
+
 import { useContentPadding } from "@/ui/useContentPadding";
 
 const TOP_FIT_COUNT = 10;
@@ -61,11 +61,8 @@ export function FitRanking({ series, isBlocked }: { series: Series; isBlocked: b
     useWindowDimensions().height * CHART_HEIGHT_FRACTION,
     MIN_CHART_HEIGHT,
   );
-  const padding = {
-    ...useContentPadding(),
-    paddingTop: useHeaderHeight() + 4,
-    paddingBottom: useBottomInset() + FIT_BAR_CLEARANCE,
-  };
+  const padding = useContentPadding();
+  const paddingTop = useHeaderHeight();
 
   // The point count of a traced curve is arbitrary, so statistical ties mean nothing for it.
   const isTraced = series.tracedLineWidth !== null;
@@ -115,7 +112,7 @@ export function FitRanking({ series, isBlocked }: { series: Series; isBlocked: b
   );
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, { paddingTop }]}>
       <FlatList
         data={visibleEntries}
         keyExtractor={({ fit }) => fit.modelId}
@@ -146,7 +143,7 @@ export function FitRanking({ series, isBlocked }: { series: Series; isBlocked: b
         }
         windowSize={7}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={padding}
+        contentContainerStyle={[styles.content, padding]}
       />
       <FitBar series={series} isDisabled={isBlocked}>
         <Button
@@ -162,6 +159,7 @@ export function FitRanking({ series, isBlocked }: { series: Series; isBlocked: b
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
+  content: { paddingVertical: 4 },
   header: { gap: 10, marginBottom: 10 },
   titleRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 8 },
   title: { flexGrow: 1, paddingLeft: 4 },

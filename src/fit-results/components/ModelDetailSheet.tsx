@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from "react";
 
-import { FitActions } from "@/fit-results/components/FitActions";
+import { FitActions, ShowOnGraphButton } from "@/fit-results/components/FitActions";
 import { FitReport } from "@/fit-results/components/FitReport";
 import { FormulaHeading } from "@/fit-results/components/FormulaHeading";
 import { useFitBlocker } from "@/fit-results/hooks/useFitBlocker";
@@ -73,6 +73,7 @@ function ModelDetail({ modelId }: { modelId: string }) {
     <SheetScreen
       title={getModel(modelId).name}
       subtitle={subtitleParts.filter(Boolean).join(" · ") || undefined}
+      footer={isConverged && <ShowOnGraphButton savedFit={entry.savedFit} />}
     >
       {renderNotice()}
       {isConverged ? (
@@ -82,7 +83,8 @@ function ModelDetail({ modelId }: { modelId: string }) {
           actions={
             <FitActions
               savedFit={entry.savedFit}
-              canRefit={!blocker && !isFitting}
+              canRefit={!blocker}
+              isFitting={isFitting}
               onRefit={refit}
             />
           }

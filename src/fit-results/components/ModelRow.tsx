@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { describeMetrics } from "@/charts/displayFormat";
-import { Formula } from "@/fit-results/components/Formula";
+import { TruncatedFormula } from "@/fit-results/components/Formula";
 import { SHAPE_PREVIEW_WIDTH, ShapePreview } from "@/fit-results/components/ShapePreview";
 import { getModel } from "@/fitting/catalog";
 import { getShapePreview } from "@/fitting/shapePreview";
@@ -17,7 +17,7 @@ const GAP = 10;
 const ICON_SIZE = 26;
 const FORMULA_FONT_SIZE = 15;
 /** A longer formula is cut off. Model Detail shows all of it. */
-const MIN_FORMULA_SCALE = 0.6;
+const MIN_FORMULA_SCALE = 0.85;
 
 function describeFit(fit: FitResult, isStale: boolean): string {
   if (isStale) return "Stale";
@@ -52,7 +52,7 @@ export function ModelRow({ modelId, fit, isStale, isDisabled, width, onPress }: 
       <ShapePreview heights={heights} color={actionColor} />
       <View style={styles.texts}>
         <Text variant="headline">{name}</Text>
-        <Formula
+        <TruncatedFormula
           math={math}
           fontSize={FORMULA_FONT_SIZE}
           color="secondaryText"
@@ -79,5 +79,5 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: GAP,
   },
-  texts: { flex: 1, gap: 3, overflow: "hidden" },
+  texts: { flex: 1, gap: 3 },
 });

@@ -15,6 +15,7 @@ import { Touchable } from "@/ui/Touchable";
 export const METRICS: readonly RankingMetric[] = ["aicc", "rSquared", "rmse"];
 
 const PREVIEW_SAMPLE_COUNT = 40;
+const MIN_ROUNDED_DELTA = 100;
 /** The narrowest screen, at the normal text size, whose rows have room for the preview. */
 const MIN_PREVIEW_SCREEN_WIDTH = 360;
 
@@ -49,7 +50,7 @@ export function RankingRow(props: RankingRowProps) {
   const { name } = getModel(fit.modelId);
   const isMuted = rank === null;
   const value = formatMetric(fit, metric);
-  const delta = deltaAicc ? `Δ\u00A0${deltaAicc.toFixed(1)}` : "";
+  const delta = deltaAicc ? `Δ${deltaAicc.toFixed(deltaAicc < MIN_ROUNDED_DELTA ? 1 : 0)}` : "";
   const subtitle =
     fit.message ??
     describeMetrics(
@@ -105,21 +106,23 @@ export function RankingRow(props: RankingRowProps) {
             {value}
           </Text>
         )}
-        {mark && (
-          <Text
-            variant="caption"
-            weight="semibold"
-            color={MARK_COLORS[mark]}
-            maxFontSizeMultiplier={1.4}
-          >
-            {mark}
-          </Text>
-        )}
-        {delta !== "" && (
-          <Text variant="caption" color="secondaryText" isTabular maxFontSizeMultiplier={1.4}>
-            {delta}
-          </Text>
-        )}
+        <View style={styles.remarks}>
+          {mark && (
+            <Text
+              variant="caption"
+              weight="semibold"
+              color={MARK_COLORS[mark]}
+              maxFontSizeMultiplier={1.4}
+            >
+              {mark}
+            </Text>
+          )}
+          {delta !== "" && (
+            <Text variant="caption" color="secondaryText" isTabular maxFontSizeMultiplier={1.4}>
+              {delta}
+            </Text>
+          )}
+        </View>
       </View>
     </Touchable>
   );
@@ -137,5 +140,6 @@ const styles = StyleSheet.create({
   },
   rank: { minWidth: 20 },
   texts: { flex: 1, gap: 1 },
-  values: { alignItems: "flex-end" },
+  values: { alignItems: "flex-end", gap: 1 },
+  remarks: { flexDirection: "row", gap: 4 },
 });
