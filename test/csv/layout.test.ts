@@ -84,6 +84,10 @@ describe("header", () => {
     });
   });
 
+  it.each(["n/a", "#DIV/0!", "<0.5"])("is not a first labelled row whose value is %p", (cell) => {
+    expect(importText(`fuel,share\nCoal,${cell}\nGas,3`).names).toEqual(["fuel", "share"]);
+  });
+
   it("takes the first row when the user turns it on", () => {
     const table = runTaskSync(readTable("1,2\n3,4", { hasHeader: true }));
 

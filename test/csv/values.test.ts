@@ -74,6 +74,7 @@ describe("decimal separator", () => {
     ["x;y\n1;1,500\n2;2,250", "1,500 is read as 1.5"],
     ['x,y\n1,"1,500"\n2,"2,250"', "1,500 is read as 1500"],
     ["x;y\n0,5;1.500\n1,5;2.250", "1.500 is read as 1500"],
+    ["x;y\n1;4.000\n2;6,125", "4.000 is read as 4000"],
     ["x\ty\n1\t1,500\n2\t950", "1,500 is read as 1500"],
     ["x\ty\n1\t1,500\n2\t2,250", "1,500 is read as 1.5"],
   ])("says how it read the ambiguous column of %p", (text, reading) => {

@@ -39,6 +39,7 @@ function scoreRow(row: Row, delimiter: Delimiter): number {
 
 function hasMatchingHeader(rows: readonly Row[]): boolean {
   if (rows.length < 2 || rows[0].length < 2 || rows[0].length !== rows[1].length) return false;
+  if (rows[0].some((cell) => cell.includes("\t"))) return false;
   return classifyRow(rows[0]).every((kind) => kind === "text");
 }
 

@@ -20,8 +20,9 @@ interface SampleRow {
 }
 
 const UNIT =
-  "(?:[pnµμumcdkMG]?(?:m|s|g|l|L|A|V|W|J|N|K|F|M|Pa|Hz|Ω|ohm|mol|eV|bar)|°[CF]?|%|sec|min|h|days?|deg[CF]?|rad|dB|ppm|rpm|counts?|a\\.u\\.|[Uu]nits?|Volts?|Seconds?|1)(?:\\^?-?\\d|[²³])?";
+  "(?:[pnµμumcdkMG]?(?:m|s|g|l|L|A|V|W|J|N|K|F|M|Pa|Hz|Ω|ohm|mol|eV|bar)|°[CF]?|[%$€£¥]|sec|min|h|days?|deg[CF]?|rad|dB|ppm|rpm|counts?|a\\.u\\.|[Uu]nits?|Volts?|Seconds?|1)(?:\\^?-?\\d|[²³])?";
 const UNIT_PATTERN = new RegExp(`^(?:|-|[[(].*[\\])]|${UNIT}(?:[/·* ]${UNIT})*)$`);
+const QUALIFIED_NUMBER_PATTERN = /^(?:[<>≤≥~≈]|approx\.?|about|ca\.) ?-?[\d.,]+$/i;
 const YEAR_PATTERN = /^(?:19|20)\d\d$/;
 
 function getValueIndexes({ kinds }: SampleRow): number[] {
@@ -68,7 +69,13 @@ export function* detectLayout(rows: readonly Row[], hasHeader?: boolean): Task<L
     valueIndexes.some((index) => isValueKind(kinds[index])) &&
     valueIndexes.every((index) => kinds[index] !== "text");
   const bodyWidth = findMode(sample.filter(isBodyRow).map((row) => row.cells.length)) ?? 1;
-  const nameIndexes = sample.flatMap((row, index) => (isNameRow(row, bodyWidth) ? [index] : []));
+  // "Coal,n/a" and "Coal,<0.5" are data rows without a value.
+  const hasInvalidValue = ({ cells, kinds }: SampleRow) =>
+    valueIndexes.every((index) => cells[index] && kinds[index] === "missing") ||
+    valueIndexes.some((index) => QUALIFIED_NUMBER_PATTERN.test(cells[index] ?? ""));
+  const nameIndexes = sample.flatMap((row, index) =>
+    isNameRow(row, bodyWidth) && !hasInvalidValue(row) ? [index] : [],
+  );
 
   let bodyIndex = sample.findIndex(isBodyRow);
   // Above the header of a table of labels and values, "Gain,2" has the pattern of a data row.

@@ -31,7 +31,8 @@ function* guessSeparator(
     if (winner) return winner;
     yield;
   }
-  if (cell.includes(".") || table.delimiter === ",") return ".";
+  const hasCommas = cell.includes(",") || sample.some((row) => row[columnIndex]?.includes(","));
+  if (!hasCommas || table.delimiter === ",") return ".";
   if (table.delimiter === ";") return ",";
   // Three fixed decimals put a comma in every cell; digit groups leave small numbers without one.
   return sample.some((row) => /^-?\d+$/.test(row[columnIndex] ?? "")) ? "." : ",";

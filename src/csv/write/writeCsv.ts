@@ -35,6 +35,10 @@ function formatRow(
   return line;
 }
 
+export function countRows(dataset: Dataset): number {
+  return dataset.series.reduce((count, { points }) => count + points.length, 0);
+}
+
 /** Returns a header and one line per point, up to `maxRowCount` of them, each ending in "\n". */
 export function* writeCsv(
   dataset: Dataset,
@@ -47,7 +51,7 @@ export function* writeCsv(
     );
   }
   const columns = getDatasetColumns(dataset);
-  const rowCount = dataset.series.reduce((count, { points }) => count + points.length, 0);
+  const rowCount = countRows(dataset);
   const lines = [columns.map(({ name }) => formatTextCell(name)).join(format.delimiter)];
   for (const { name, points } of dataset.series) {
     for (let index = 0; index < points.length && lines.length <= maxRowCount; index++) {

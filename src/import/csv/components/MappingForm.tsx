@@ -1,0 +1,46 @@
+import { ScrollView, StyleSheet } from "react-native";
+
+import { setColumnRole } from "@/csv/read/editMapping";
+import { ImportFooter } from "@/import/csv/components/ImportFooter";
+import { MappingSettings } from "@/import/csv/components/MappingSettings";
+import { PreviewTable } from "@/import/csv/components/PreviewTable";
+import { changeMapping, type CsvImportStore } from "@/import/csv/csvImportStore";
+import { useCsvImportState } from "@/import/csv/hooks/useCsvImport";
+import { Notice } from "@/ui/Notice";
+import { useContentPadding } from "@/ui/useContentPadding";
+
+export function MappingForm({ store }: { store: CsvImportStore }) {
+  const { table, mapping, result, refusal } = useCsvImportState(store);
+  const padding = useContentPadding();
+  return (
+    <>
+      <ScrollView contentContainerStyle={[styles.content, padding]}>
+        <MappingSettings store={store} />
+        {refusal && (
+          <Notice
+            tone="error"
+            message={`${refusal.title} with this delimiter. Choose another one.`}
+          />
+        )}
+        {result?.notices.map(({ tone, text }) => (
+          <Notice key={text} tone={tone} message={text} />
+        ))}
+        {table && mapping && (
+          <PreviewTable
+            table={table}
+            roles={mapping.roles}
+            invalidRowIndexes={result?.invalidRowIndexes}
+            onRoleChange={(index, role) =>
+              void changeMapping(store, setColumnRole(mapping, index, role))
+            }
+          />
+        )}
+      </ScrollView>
+      <ImportFooter store={store} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: 4, paddingBottom: 8, gap: 12 },
+});

@@ -1,0 +1,80 @@
+import type { Ref } from "react";
+import { FlatList, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { usePreferences } from "@/preferences/usePreferences";
+import { useActiveSeries, useProject } from "@/projects/hooks/useSession";
+import type { DataPoint } from "@/projects/types";
+import { HEADER_HEIGHT, TableHeader } from "@/table/components/TableHeader";
+import { TableRow } from "@/table/components/TableRow";
+import { computeTableLayout } from "@/table/tableLayout";
+import { Card } from "@/ui/Card";
+
+interface DataTableProps {
+  listRef: Ref<FlatList<DataPoint>>;
+  /** Null outside selection mode. */
+  selectedIds: ReadonlySet<number> | null;
+  overlappingIds: ReadonlySet<number> | null;
+  highlightedId: number | null;
+  onRowPress: (point: DataPoint) => void;
+  onRowLongPress: (point: DataPoint) => void;
+}
+
+/** The rows of the active series. They are virtualized, and scroll sideways when they are wide. */
+export function DataTable({
+  listRef,
+  selectedIds,
+  overlappingIds,
+  highlightedId,
+  onRowPress,
+  onRowLongPress,
+}: DataTableProps) {
+  const { content } = useProject();
+  const { points } = useActiveSeries();
+  const { decimals } = usePreferences();
+  const { fontScale } = useWindowDimensions();
+  const layout = computeTableLayout(content, points, { decimals, fontScale });
+  const { rowHeight } = layout;
+
+  return (
+    <Card style={[styles.card, { maxHeight: HEADER_HEIGHT + points.length * rowHeight }]}>
+      <ScrollView horizontal bounces={false} contentContainerStyle={styles.scrollContent}>
+        <View style={[styles.scrollContent, { width: layout.width }]}>
+          <TableHeader layout={layout} />
+          <FlatList
+            ref={listRef}
+            data={points}
+            keyExtractor={(point) => String(point.id)}
+            getItemLayout={(_points, index) => ({
+              index,
+              length: rowHeight,
+              offset: index * rowHeight,
+            })}
+            initialNumToRender={16}
+            windowSize={5}
+            nestedScrollEnabled
+            style={styles.list}
+            renderItem={({ item: point, index }) => (
+              <TableRow
+                point={point}
+                index={index}
+                layout={layout}
+                decimals={decimals}
+                isChecked={selectedIds?.has(point.id)}
+                isHighlighted={point.id === highlightedId}
+                isOverlapping={overlappingIds?.has(point.id) ?? false}
+                onPress={onRowPress}
+                onLongPress={onRowLongPress}
+              />
+            )}
+          />
+        </View>
+      </ScrollView>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1 },
+  scrollContent: { flexGrow: 1 },
+  list: { flex: 1 },
+});
