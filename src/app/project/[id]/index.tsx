@@ -1,6 +1,7 @@
 import { DigitizeView } from "@/digitize/components/DigitizeView";
 import { FitView } from "@/fit-results/components/FitView";
 import { PlotView } from "@/plot/components/PlotView";
+import { TableView } from "@/table/components/TableView";
 import { ProjectGate } from "@/workspace/components/ProjectGate";
 import { ProjectScreen } from "@/workspace/components/ProjectScreen";
 
@@ -8,7 +9,12 @@ export default function ProjectRoute() {
   return (
     <ProjectGate>
       <ProjectScreen
-        views={{ image: <DigitizeView />, table: null, plot: <PlotView />, fit: <FitView /> }}
+        views={{
+          image: <DigitizeView />,
+          table: <TableView />,
+          plot: <PlotView />,
+          fit: <FitView />,
+        }}
       />
     </ProjectGate>
   );
