@@ -1,6 +1,8 @@
 import { useEffect, useState, type ReactNode } from "react";
 
+import { AnalysisCacheContext } from "@/canvas/hooks/useImageAnalysis";
 import { PixelCacheContext } from "@/canvas/hooks/usePixelCache";
+import { createAnalysisCache } from "@/canvas/imageAnalysis";
 import { createPixelCache } from "@/canvas/pixelCache";
 import { createCrashLog, startCrashLog } from "@/crash-log/crashLog";
 import { CrashLogContext } from "@/crash-log/hooks/useCrashLog";
@@ -23,6 +25,7 @@ import { createToastStore, ToastStoreContext } from "@/ui/Toast";
 export function createStores(services: Services) {
   const preferences = createPreferencesStore(services.keyValueStorage);
   const projects = createProjectStore(services);
+  const pixelCache = createPixelCache(services);
   return {
     services,
     preferences,
@@ -30,7 +33,8 @@ export function createStores(services: Services) {
     imports: createImportStore(),
     sync: createSyncController(services, projects, preferences),
     crashLog: createCrashLog(services, preferences, projects),
-    pixelCache: createPixelCache(services),
+    pixelCache,
+    analysisCache: createAnalysisCache(pixelCache),
     fitRuns: createFitRunStore(),
     toasts: createToastStore(),
   };
@@ -72,7 +76,9 @@ export function StoresProvider({ stores, children }: { stores: Stores; children:
               <CrashLogContext value={stores.crashLog}>
                 <PixelCacheContext value={stores.pixelCache}>
                   <FitRunStoreContext value={stores.fitRuns}>
-                    <ToastStoreContext value={stores.toasts}>{children}</ToastStoreContext>
+                    <AnalysisCacheContext value={stores.analysisCache}>
+                      <ToastStoreContext value={stores.toasts}>{children}</ToastStoreContext>
+                    </AnalysisCacheContext>
                   </FitRunStoreContext>
                 </PixelCacheContext>
               </CrashLogContext>

@@ -40,6 +40,8 @@ const MESSAGES = {
   centreOutsideOutline: "The centre must be well inside the outline, where the slices meet.",
 };
 
+export const NONPOSITIVE_LOG_MESSAGE = MESSAGES.nonpositiveLogValue;
+
 export type CalibrationProblemKind = keyof typeof MESSAGES;
 
 /** The value axis of a category calibration is "y". */

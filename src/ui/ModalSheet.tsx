@@ -40,7 +40,10 @@ export function ModalSheet({ title, subtitle, onClose, children }: ModalSheetPro
         <Animated.View
           entering={FadeInDown.duration(180)}
           onAccessibilityEscape={onClose}
-          style={[styles.sheet, { paddingBottom, backgroundColor: theme.background }]}
+          style={[
+            styles.sheet,
+            { paddingBottom, backgroundColor: theme.background, borderColor: theme.divider },
+          ]}
         >
           <SheetTitle title={title} subtitle={subtitle} onClose={onClose} />
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
@@ -58,6 +61,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     width: "100%",
     maxWidth: 520,
+    borderTopWidth: 1,
     borderTopLeftRadius: 28,
     borderTopRightRadius: 28,
   },

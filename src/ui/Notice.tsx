@@ -53,11 +53,14 @@ const styles = StyleSheet.create({
     borderRadius: 16,
     paddingHorizontal: 14,
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
-    gap: 10,
+    columnGap: 10,
   },
-  message: { flex: 1, paddingVertical: 12 },
+  // An action that leaves the message less than this width moves under it.
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 180, paddingVertical: 12 },
   action: {
+    marginLeft: "auto",
     minHeight: MIN_TARGET_SIZE,
     minWidth: MIN_TARGET_SIZE,
     alignItems: "center",

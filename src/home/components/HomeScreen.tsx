@@ -42,8 +42,8 @@ export function HomeScreen(props: HomeScreenProps) {
         />
       </View>
       <View style={padding}>{props.notice}</View>
-      <HomeContent {...props} />
       <SaveFailureNotice />
+      <HomeContent {...props} />
     </Screen>
   );
 }

@@ -2,12 +2,13 @@ import { Redirect, router } from "expo-router";
 import { useState } from "react";
 import { useSnapshot } from "valtio";
 
+import { useImageAnalysis } from "@/canvas/hooks/useImageAnalysis";
 import { useImportStore } from "@/import/hooks/useImportStore";
 import type { ImageDraft } from "@/import/importStore";
 import { createEmptyContent, getChartType } from "@/projects/content";
 import { useProjectStore } from "@/projects/hooks/useProjectStore";
 import { createProject } from "@/projects/projectActions";
-import type { ChartType, DataKind } from "@/projects/types";
+import type { DataKind } from "@/projects/types";
 import { useServices } from "@/services/useServices";
 import { ListCard } from "@/ui/Card";
 import type { IconName } from "@/ui/Icon";
@@ -37,7 +38,7 @@ function ChartTypeChoices({ draft }: { draft: ImageDraft }) {
   const services = useServices();
   const projects = useProjectStore();
   const [status, setStatus] = useState<"idle" | "saving" | "failed">("idle");
-  const likelyChartType = null as ChartType | null;
+  const likelyChartType = useImageAnalysis(draft.image)?.likelyChartType;
 
   function startProject(dataKind: DataKind) {
     if (status === "saving") return;

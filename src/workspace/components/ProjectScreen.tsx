@@ -4,6 +4,8 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useProject } from "@/projects/hooks/useSession";
 import { Screen } from "@/ui/Screen";
+import { useHeaderHeight } from "@/ui/ScreenHeader";
+import { useTheme } from "@/ui/theme";
 import { PaneWidthContext } from "@/ui/useContentPadding";
 import { ProjectHeader } from "@/workspace/components/ProjectHeader";
 import { SaveFailureNotice } from "@/workspace/components/SaveFailureNotice";
@@ -15,18 +17,21 @@ const MIN_SPLIT_HEIGHT = 600;
 const TABLE_PANE_WIDTH = 380;
 
 export function ProjectScreen({ views }: { views: Record<ProjectView, ReactNode> }) {
+  const theme = useTheme();
   const project = useProject();
   const view = resolveView(project, useLocalSearchParams<{ view?: string }>().view);
   const { width, height } = useWindowDimensions();
+  const headerHeight = useHeaderHeight();
   const isSplit = view === "image" && width >= MIN_SPLIT_WIDTH && height >= MIN_SPLIT_HEIGHT;
 
   if (project.image && !project.content.calibration) {
     return <Redirect href={{ pathname: "/project/[id]/calibrate", params: { id: project.id } }} />;
   }
   return (
-    <Screen>
+    <Screen backgroundColor={view === "image" ? "canvasBackground" : "background"}>
       <ProjectHeader view={view} />
-      <SaveFailureNotice />
+      {/* Every view keeps the header's height clear, so the notice takes that gap's lower end. */}
+      <SaveFailureNotice style={{ top: headerHeight, zIndex: 1 }} />
       <View style={styles.panes}>
         <PaneWidthContext value={isSplit ? width - TABLE_PANE_WIDTH : width}>
           <View key={view} style={styles.mainPane}>
@@ -35,7 +40,9 @@ export function ProjectScreen({ views }: { views: Record<ProjectView, ReactNode>
         </PaneWidthContext>
         {isSplit && (
           <PaneWidthContext value={TABLE_PANE_WIDTH}>
-            <View style={styles.tablePane}>{views.table}</View>
+            <View style={{ width: TABLE_PANE_WIDTH, backgroundColor: theme.background }}>
+              {views.table}
+            </View>
           </PaneWidthContext>
         )}
       </View>
@@ -46,5 +53,4 @@ export function ProjectScreen({ views }: { views: Record<ProjectView, ReactNode>
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: "row" },
   mainPane: { flex: 1, overflow: "hidden" },
-  tablePane: { width: TABLE_PANE_WIDTH },
 });

@@ -1,0 +1,228 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
+
+import { createFakeDevice } from "../fakes/fakeDevice";
+import { createBlankPng } from "../fakes/fakeImageProcessor";
+import { dragPixel, tapPixel } from "../support/canvasGestures";
+import { buildSampleProject } from "../support/projects";
+import { advanceTime, killApp, press, renderApp, typeText } from "../support/renderApp";
+
+const url = "/project/project-1/calibrate";
+const image = { id: "blank", format: "png", width: 800, height: 600 };
+const imageBytes = createBlankPng(800, 600);
+
+const REFERENCES = {
+  X1: [{ px: 100, py: 500 }, "0"],
+  X2: [{ px: 300, py: 500 }, "10"],
+  Y1: [{ px: 60, py: 400 }, "1"],
+  Y2: [{ px: 60, py: 100 }, "100"],
+};
+
+function renderNewProject({ dataKind = "points", source = "gallery", device } = {}) {
+  const project = buildSampleProject(0, { image, source }, { calibration: null, dataKind });
+  return renderApp({ url, projects: [project], imageBytes, device });
+}
+
+async function enterReferences(references = REFERENCES) {
+  await screen.findByTestId("canvas");
+  for (const [label, [pixel, text]] of Object.entries(references)) {
+    await tapPixel(pixel);
+    await typeText(label, text);
+  }
+}
+
+async function chooseLogY() {
+  fireEvent.press(screen.getAllByRole("tab", { name: "Log" }).at(-1));
+  await advanceTime(1000);
+}
+
+const getDoneButton = () => screen.getByRole("button", { name: "Done" });
+
+describe("axes", () => {
+  it("reads 5.000000 midway between 0 and 10 (acceptance check 3)", async () => {
+    await renderNewProject();
+    await enterReferences();
+    await press("Done");
+
+    await tapPixel({ px: 200, py: 300 });
+
+    expect(await screen.findByText("5.000000")).toBeOnTheScreen();
+  });
+
+  it("reads 10 midway between 1 and 100 on a log axis (acceptance check 4)", async () => {
+    await renderNewProject();
+    await enterReferences();
+    await chooseLogY();
+    await press("Done");
+
+    await tapPixel({ px: 180, py: 250 });
+
+    expect(await screen.findByText("10.000000")).toBeOnTheScreen();
+  });
+
+  it("disables Done and explains a 0 on a log axis (acceptance check 5)", async () => {
+    await renderNewProject();
+    await enterReferences();
+    await typeText("Y1", "0");
+
+    await chooseLogY();
+
+    expect(screen.getByText(/log axis can’t include 0/)).toBeOnTheScreen();
+    expect(getDoneButton()).toBeDisabled();
+  });
+
+  it("shows an error beside text that is not a number", async () => {
+    await renderNewProject();
+    await enterReferences();
+
+    await typeText("X2", "5k");
+    await advanceTime(1000);
+
+    expect(screen.getByText(/^Enter a number/)).toBeOnTheScreen();
+    expect(getDoneButton()).toBeDisabled();
+  });
+
+  it.each([
+    [".", "Read as 1500"],
+    [",", "Read as 1.5"],
+  ])(
+    "shows how 1,500 is read where the decimal separator is %s",
+    async (separator, expectedHint) => {
+      const device = createFakeDevice();
+      device.decimalSeparator = separator;
+      await renderNewProject({ device });
+
+      await typeText("X1", "1,500");
+
+      expect(screen.getByText(expectedHint)).toBeOnTheScreen();
+    },
+  );
+
+  it("opens a keyboard that has a minus sign and letters", async () => {
+    await renderNewProject();
+
+    expect((await screen.findByLabelText("X1")).props.keyboardType).toBe(
+      Platform.select({ ios: "numbers-and-punctuation", android: "default" }),
+    );
+  });
+
+  it("starts a camera photo with the corner step", async () => {
+    await renderNewProject({ source: "camera" });
+
+    expect(await screen.findByRole("button", { name: "Use corners" })).toBeOnTheScreen();
+  });
+
+  it("calibrates only the value axis of categories", async () => {
+    const app = await renderNewProject({ dataKind: "bins" });
+    await press("Categories", "tab");
+    await enterReferences({ V1: REFERENCES.Y1, V2: REFERENCES.Y2 });
+
+    await press("Done");
+
+    expect(app.getProject().content.dataKind).toBe("categories");
+  });
+
+  it("restores an unfinished calibration after a force-close", async () => {
+    const { device } = await renderNewProject();
+    await enterReferences();
+    await killApp(device);
+
+    await renderApp({ url, device });
+
+    expect(await screen.findByDisplayValue("100")).toBeOnTheScreen();
+    expect(getDoneButton()).toBeEnabled();
+  });
+});
+
+describe("saved points", () => {
+  async function addPoint() {
+    const app = await renderNewProject();
+    await enterReferences();
+    await press("Done");
+    await tapPixel({ px: 200, py: 300 });
+    return app;
+  }
+
+  it("restores them after a force-close (acceptance check 10)", async () => {
+    const { device } = await addPoint();
+    await advanceTime(1000);
+    await killApp(device);
+
+    await renderApp({ url: "/project/project-1?view=table", device });
+
+    expect(await screen.findByText("5.000000")).toBeOnTheScreen();
+  });
+
+  it("saves them at once when the app goes to the background", async () => {
+    const app = await addPoint();
+
+    await act(async () => app.device.setForeground(false));
+
+    expect((await app.readSavedProject()).content.series[0].points).toHaveLength(1);
+  });
+
+  it("shows a failed save until a retry succeeds", async () => {
+    const { device } = await addPoint();
+    device.connection.isDiskFull = true;
+    await advanceTime(1000);
+    expect(screen.getByText(/^Couldn’t save/)).toBeOnTheScreen();
+
+    device.connection.isDiskFull = false;
+    await press("Retry");
+
+    expect(screen.queryByText(/^Couldn’t save/)).toBeNull();
+  });
+
+  it("updates them on recalibration, which Undo reverses", async () => {
+    const app = await addPoint();
+    const getX = () => app.getProject().content.series[0].points[0].x;
+
+    await press("Recalibrate");
+    await press(/^Correct the calibration/);
+    await typeText("X2", "20");
+    await press("Done");
+    expect(getX()).toBeCloseTo(10);
+    await press("Undo");
+
+    expect(getX()).toBeCloseTo(5);
+  });
+
+  it("starts a new project on the same image for another panel", async () => {
+    const { stores } = await addPoint();
+
+    await press("Recalibrate");
+    await press(/^Another panel or axis/);
+
+    expect(stores.projects.state.summaries.map(({ imageId }) => imageId)).toEqual([
+      "blank",
+      "blank",
+    ]);
+  });
+
+  it("asks before it discards a changed recalibration", async () => {
+    await addPoint();
+    await press("Recalibrate");
+    await press(/^Correct the calibration/);
+    await typeText("X2", "20");
+
+    await press("Back");
+
+    expect(screen.getByText("Discard your changes?")).toBeOnTheScreen();
+  });
+});
+
+describe("pie", () => {
+  it("stores the outline that the user drags onto the rim", async () => {
+    const app = await renderNewProject({ dataKind: "slices" });
+    await screen.findByTestId("canvas");
+    await tapPixel({ px: 400, py: 300 });
+    await tapPixel({ px: 600, py: 300 });
+    await press("Adjust outline");
+
+    await dragPixel({ px: 600, py: 300 }, { px: 660, py: 300 });
+    await press("Done");
+
+    const { radiusX, radiusY } = app.getProject().content.calibration.outline;
+    expect(Math.abs(radiusX - radiusY)).toBeGreaterThan(20);
+  });
+});
