@@ -2,72 +2,38 @@
  * Measures the edges of bars on the plot itself, from median colour profiles. A silhouette
  * includes blur and the whole outline; these edges lie on the outline's centre line.
  */
-import { getHeights, getMinBarWidth } from "@/detection/bars/plateaus";
-import { type Bar, getRow, type Silhouette } from "@/detection/bars/silhouette";
-import { RIGHT, sampleMedianProfile, spaceEvenly } from "@/detection/image/profile";
-import { findEdges, getEdgeContrast, type ProfileEdge } from "@/detection/image/profileEdges";
+import { type Bar, getHeights, getMinBarWidth, type Silhouette } from "@/detection/bars/silhouette";
+import {
+  EDGE_REACH,
+  findHorizontalEdges,
+  findVerticalEdges,
+  getRangeAround,
+  type Range,
+} from "@/detection/bars/silhouetteEdges";
+import { getEdgeContrast, type ProfileEdge } from "@/detection/image/profileEdges";
 import { findMinimum, getMedian } from "@/detection/image/statistics";
 
-const PROFILE_COUNT = 7;
-/** How far an edge may be from the silhouette, and how far its blur may reach, in pixels. */
-export const EDGE_REACH = 7;
-/** A separator and a line above the bar are one line if their columns differ by less than this. */
+/** Edges whose columns differ by at most this many pixels are parts of one line. */
 const ALIGNMENT_TOLERANCE = 2;
-
-type Range = readonly [start: number, end: number];
-
-/** Returns the vertical edges that cross most of `heights`. Their positions are columns. */
-export function findVerticalEdges(
-  silhouette: Silhouette,
-  columns: Range,
-  heights: Range,
-): ProfileEdge[] {
-  const px = Math.floor(columns[0]) + 0.5;
-  const starts = spaceEvenly(...heights, PROFILE_COUNT).map((height) => ({
-    px,
-    py: getRow(silhouette, height),
-  }));
-  const profile = sampleMedianProfile(
-    silhouette.plot,
-    starts,
-    RIGHT,
-    Math.ceil(columns[1] - px) + 1,
-  );
-  return findEdges(profile, silhouette.minContrast).map((edge) => ({
-    ...edge,
-    position: px + edge.position,
-  }));
-}
-
-/** Returns the horizontal edges that cross most of `columns`. Their positions are heights. */
-export function findHorizontalEdges(
-  silhouette: Silhouette,
-  columns: Range,
-  heights: Range,
-): ProfileEdge[] {
-  const startHeight = Math.floor(heights[0]) + 0.5;
-  const py = getRow(silhouette, startHeight);
-  const starts = spaceEvenly(...columns, PROFILE_COUNT).map((px) => ({ px, py }));
-  const direction = { px: 0, py: silhouette.rowStep };
-  const profile = sampleMedianProfile(
-    silhouette.plot,
-    starts,
-    direction,
-    Math.ceil(heights[1] - startHeight) + 1,
-  );
-  return findEdges(profile, silhouette.minContrast).map((edge) => ({
-    ...edge,
-    position: startHeight + edge.position,
-  }));
-}
+/** A separator has at least this share of the contrast of its bar's end. Less is ringing. */
+const MIN_SEPARATOR_CONTRAST_RATIO = 0.15;
+/** The share of a bar's height, at either end, in which a separator must show. */
+const SEPARATOR_PROBE_SHARE = 0.4;
 
 /** Locates the side of a bar at `column`, in the rows where it differs from its neighbour. */
 function locateSide(silhouette: Silhouette, column: number, height: number, outwardStep: number) {
   const outside = column + (outwardStep * EDGE_REACH) / 2;
   const neighbourHeight = getMedian(getHeights(silhouette, outside - 2, outside + 2));
   if (Number.isNaN(neighbourHeight)) return column;
-  const columns: Range = [column - EDGE_REACH, column + EDGE_REACH];
-  const edges = findVerticalEdges(silhouette, columns, [height, neighbourHeight]);
+  // Only a taller neighbour hides part of a bar. Otherwise, an edge further out is the gap's.
+  const facesGap = getHeights(silhouette, column - 2, column + 2).some(
+    (other) => other < height / 2,
+  );
+  const maxOutwardShift = facesGap ? 1 : EDGE_REACH;
+  const edges = findVerticalEdges(silhouette, getRangeAround(column), [
+    height,
+    neighbourHeight,
+  ]).filter(({ position }) => (position - column) * outwardStep <= maxOutwardShift);
   return findMinimum(edges, ({ position }) => Math.abs(position - column))?.position ?? column;
 }
 
@@ -77,35 +43,70 @@ export function refineSides(silhouette: Silhouette, bar: Bar): Bar {
   return right - left > (bar.right - bar.left) / 2 ? { ...bar, left, right } : bar;
 }
 
-/** Returns `bar` with the height of its end edge, or null if it has no such edge. */
-export function refineEnd(silhouette: Silhouette, bar: Bar): Bar | null {
-  const heights: Range = [Math.max(0, bar.height - 2 * EDGE_REACH), bar.height + EDGE_REACH / 2];
-  const edges = findHorizontalEdges(silhouette, [bar.left, bar.right], heights);
-  const end = findMinimum(edges, (edge) => -getEdgeContrast(edge) - edge.stepContrast);
-  return end && { ...bar, height: end.position };
+/** Returns the edge at the end of `bar`, whose position is the exact height, or null. */
+export function findEndEdge(
+  silhouette: Silhouette,
+  { left, right, height }: Bar,
+): ProfileEdge | null {
+  const heights: Range = [
+    Math.max(silhouette.floorHeight + 1, height - 2 * EDGE_REACH),
+    height + EDGE_REACH / 2,
+  ];
+  const edges = findHorizontalEdges(silhouette, [left, right], heights);
+  // A grid line just beyond the end is part of the silhouette, but has no step.
+  const getCost = ({ position, stepContrast }: ProfileEdge) =>
+    Math.abs(position - height) + (stepContrast < silhouette.minContrast ? 2 * EDGE_REACH : 0);
+  return findMinimum(edges, getCost);
 }
 
-/** Returns whether a line or a change of colour runs along `column`, up to `height`. */
+/** Returns the exact height of `bar`, or null if it has no end edge. */
+export function measureHeight(silhouette: Silhouette, bar: Bar): number | null {
+  const position = findEndEdge(silhouette, bar)?.position ?? null;
+  // The end of a very low bar merges with the axis line, so its silhouette is the better measure.
+  const isLow = bar.height < 2 * EDGE_REACH;
+  const isMerged = position === null || bar.height - position > EDGE_REACH / 2;
+  return isLow && isMerged ? bar.height - 1 : position;
+}
+
+function hasEdgeAt(silhouette: Silhouette, column: number, heights: Range): boolean {
+  return findVerticalEdges(silhouette, getRangeAround(column), heights).some(
+    ({ position }) => Math.abs(position - column) <= ALIGNMENT_TOLERANCE,
+  );
+}
+
+/** Returns whether a line or a change of colour runs near `column`, up to `height`. */
 export function hasSeparator(silhouette: Silhouette, column: number, height: number): boolean {
-  const columns: Range = [column - EDGE_REACH, column + EDGE_REACH];
-  return findVerticalEdges(silhouette, columns, [silhouette.floorHeight, height]).length > 0;
+  return (
+    findVerticalEdges(silhouette, getRangeAround(column), [silhouette.floorHeight, height]).length >
+    0
+  );
 }
 
-/** Splits a plateau where a line or a change of colour divides it and ends with it. */
+/**
+ * Splits a plateau where a line or a change of colour runs from the baseline to its end and no
+ * further. That rules out ticks, error bars and grid lines.
+ */
 export function splitAtSeparators(silhouette: Silhouette, bar: Bar): Bar[] {
   const { left, right, height } = bar;
-  const margin = getMinBarWidth(silhouette);
-  const separators = findVerticalEdges(silhouette, [left, right], [silhouette.floorHeight, height])
+  const margin = Math.max(EDGE_REACH, getMinBarWidth(silhouette));
+  const end = findEndEdge(silhouette, bar);
+  const minContrast = end ? MIN_SEPARATOR_CONTRAST_RATIO * getEdgeContrast(end) : 0;
+  const probeLength = SEPARATOR_PROBE_SHARE * height;
+  const separators = findVerticalEdges(
+    silhouette,
+    [left, right],
+    [silhouette.floorHeight, probeLength],
+  )
+    .filter((edge) => getEdgeContrast(edge) >= minContrast)
     .map(({ position }) => position)
-    .filter((column) => column > left + margin && column < right - margin)
-    .filter((column) => {
-      const columns: Range = [column - EDGE_REACH, column + EDGE_REACH];
-      const linesAbove = findVerticalEdges(silhouette, columns, [
-        height + 2,
-        height + 2 * EDGE_REACH,
-      ]);
-      return linesAbove.every(({ position }) => Math.abs(position - column) > ALIGNMENT_TOLERANCE);
-    });
+    .filter(
+      (column) =>
+        column > left + margin &&
+        column < right - margin &&
+        hasEdgeAt(silhouette, column, [height - probeLength, height]) &&
+        !hasEdgeAt(silhouette, column, [height + 1, height + EDGE_REACH]) &&
+        !hasEdgeAt(silhouette, column, [height + EDGE_REACH, height + 4 * EDGE_REACH]),
+    );
   const sides = [left, ...separators, right];
   return sides.slice(1).map((side, index) => ({ left: sides[index], right: side, height }));
 }

@@ -4,9 +4,16 @@
  * that add up to a width are joined, since a curve across a bar breaks its plateau. Charts whose
  * bars have no common width are left as they are.
  */
-import { EDGE_REACH, hasSeparator } from "@/detection/bars/barEdges";
-import { createBar, getHeights, LEVEL_TOLERANCE } from "@/detection/bars/plateaus";
-import { type Bar, getMaxAxisThickness, type Silhouette } from "@/detection/bars/silhouette";
+import { hasSeparator } from "@/detection/bars/barEdges";
+import { LEVEL_TOLERANCE } from "@/detection/bars/plateaus";
+import {
+  type Bar,
+  createBar,
+  getHeights,
+  getMaxAxisThickness,
+  type Silhouette,
+} from "@/detection/bars/silhouette";
+import { EDGE_REACH } from "@/detection/bars/silhouetteEdges";
 import { findMinimum, getMedian } from "@/detection/image/statistics";
 
 /** The allowed deviation from a whole number of bins, as a fraction of one bin. */
@@ -47,7 +54,10 @@ export function estimateBinWidth(bars: readonly Bar[]): number | null {
 
 function areTouching(silhouette: Silhouette, first: Bar, second: Bar): boolean {
   const minHeight = silhouette.floorHeight + LEVEL_TOLERANCE;
-  return getHeights(silhouette, first.right, second.left).every((height) => height > minHeight);
+  const gapColumns = getHeights(silhouette, first.right, second.left).filter(
+    (height) => height <= minHeight,
+  );
+  return gapColumns.length < EDGE_REACH / 2;
 }
 
 /** Returns whether touching bars are drawn with a line between them. */

@@ -20,6 +20,11 @@ const MAX_LIGHT_SLOPE = 0.4;
 const MAX_UNSEEN_LENGTH = 30;
 /** Added to channel sums, so that noise in a dark run does not read as a change of light. */
 const DARK_LEVEL = 60;
+/**
+ * Blur and JPEG surround a bar with a halo. It is the part of a span that is fainter than a ratio
+ * of the fill's contrast, and at most a ratio of the tolerance.
+ */
+const HALO = { fillRatio: 0.45, maxToleranceRatio: 4 };
 /** The strip of the plot's height in which the background is first sampled. */
 const MARGIN_STRIP = { start: 0.008, end: 0.04 };
 const MARGIN_SAMPLE_COUNT = 48;
@@ -69,24 +74,56 @@ function getBrightness([red, green, blue]: Color): number {
   return red + green + blue + DARK_LEVEL;
 }
 
-function findSpans(runs: readonly Run[], height: number, marginColor: Color, tolerance: number) {
+/** Returns the first row from `row` towards `limit` that differs enough from `background`. */
+function skipFaintRows(
+  plot: RgbImage,
+  column: number,
+  [row, limit]: readonly [number, number],
+  background: Color,
+  minContrast: number,
+): number {
+  const step = Math.sign(limit - row);
+  let current = row;
+  while (
+    current !== limit &&
+    getColorDistance(getPixelColor(plot, column, current), background) < minContrast
+  ) {
+    current += step;
+  }
+  return current;
+}
+
+function findSpans(plot: RgbImage, column: number, marginColor: Color, tolerance: number): Span[] {
   const spans: Span[] = [];
   let background = marginColor;
+  let colorAbove = marginColor;
   let spanStart = 0;
+  let fillContrast = 0;
+  const closeSpan = (spanEnd: number, colorBelow: Color) => {
+    const minContrast = Math.max(
+      tolerance,
+      Math.min(HALO.fillRatio * fillContrast, HALO.maxToleranceRatio * tolerance),
+    );
+    const start = skipFaintRows(plot, column, [spanStart, spanEnd], colorAbove, minContrast);
+    const end = skipFaintRows(plot, column, [spanEnd - 1, start - 1], colorBelow, minContrast) + 1;
+    if (end > start) spans.push({ start, end });
+  };
   let previousEnd = 0;
-  for (const { start, end, startColor, endColor } of runs) {
+  for (const { start, end, startColor, endColor } of findRuns(plot, column, tolerance)) {
     const unseenLength = Math.min(MAX_UNSEEN_LENGTH, start - previousEnd);
-    if (getColorDistance(startColor, background) <= tolerance + MAX_LIGHT_SLOPE * unseenLength) {
-      if (start > spanStart) spans.push({ start: spanStart, end: start });
-      spanStart = end;
+    const contrast = getColorDistance(startColor, background);
+    if (contrast <= tolerance + MAX_LIGHT_SLOPE * unseenLength) {
+      closeSpan(start, startColor);
       if (end - start > SETTLING_LENGTH) background = endColor;
+      [spanStart, colorAbove, fillContrast] = [end, background, 0];
     } else {
       const gain = getBrightness(endColor) / getBrightness(startColor);
       background = [background[0] * gain, background[1] * gain, background[2] * gain];
+      fillContrast = Math.max(fillContrast, contrast);
     }
     previousEnd = end;
   }
-  if (spanStart < height) spans.push({ start: spanStart, end: height });
+  closeSpan(plot.height, background);
   return spans;
 }
 
@@ -108,7 +145,7 @@ export function* findColumnSpans(plot: RgbImage, tolerance: number): Task<Span[]
   const columns: Span[][] = [];
   for (let column = 0; column < plot.width; column++) {
     const marginColor = marginColors[Math.floor((column / plot.width) * MARGIN_SAMPLE_COUNT)];
-    columns.push(findSpans(findRuns(plot, column, tolerance), plot.height, marginColor, tolerance));
+    columns.push(findSpans(plot, column, marginColor, tolerance));
     if (column % COLUMNS_PER_CHUNK === 0) yield column / plot.width;
   }
   return columns;

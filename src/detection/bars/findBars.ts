@@ -1,5 +1,5 @@
 /** The stages of bar detection, on an upright plot whose bars are vertical. */
-import { refineEnd, refineSides, splitAtSeparators } from "@/detection/bars/barEdges";
+import { measureHeight, refineSides, splitAtSeparators } from "@/detection/bars/barEdges";
 import { applyBinWidth, estimateBinWidth } from "@/detection/bars/binWidth";
 import { findColumnSpans } from "@/detection/bars/columnSpans";
 import { fillHollowBars } from "@/detection/bars/hollowBars";
@@ -42,7 +42,7 @@ function isMadeOfPlateaus({ heights, floorHeight, plot }: Silhouette, plateaus: 
 }
 
 function* findSilhouetteBars(silhouette: Silhouette): Task<PlotBar[]> {
-  const plateaus = findPlateaus(silhouette);
+  const plateaus = yield* findPlateaus(silhouette);
   if (!isMadeOfPlateaus(silhouette, plateaus)) return [];
   const pieces: Bar[] = [];
   for (const plateau of plateaus) {
@@ -54,14 +54,14 @@ function* findSilhouetteBars(silhouette: Silhouette): Task<PlotBar[]> {
   for (const candidate of binWidth === null
     ? pieces
     : applyBinWidth(silhouette, pieces, binWidth)) {
-    const bar = refineEnd(silhouette, candidate);
-    const { baselineRow } = silhouette;
-    if (bar)
+    const height = measureHeight(silhouette, candidate);
+    const { left, right } = candidate;
+    if (height !== null)
       bars.push({
-        left: bar.left,
-        right: bar.right,
-        endRow: getRow(silhouette, bar.height),
-        baselineRow,
+        left,
+        right,
+        endRow: getRow(silhouette, height),
+        baselineRow: silhouette.baselineRow,
       });
     yield;
   }
@@ -75,8 +75,7 @@ export function* findBars(plot: RgbImage, thresholdFactor: number): Task<PlotBar
   const minContrast = thresholdFactor * Math.max(MIN_CONTRAST, CONTRAST_TO_NOISE_RATIO * noise);
   const columns = yield* scaleProgress(findColumnSpans(plot, minContrast), 0, SPAN_PROGRESS);
   const bars: PlotBar[] = [];
-  for (const silhouette of createSilhouettes(plot, columns, minContrast)) {
-    yield;
+  for (const silhouette of yield* createSilhouettes(plot, columns, minContrast)) {
     bars.push(...(yield* findSilhouetteBars(yield* fillHollowBars(silhouette))));
   }
   return bars.sort((first, second) => first.left - second.left);

@@ -1,27 +1,29 @@
 /**
- * Finds the level stretches of a silhouette. Each is one bar, or several of equal height. Narrow
- * peaks, such as ticks, error bars and grid lines, are dropped and do not interrupt a plateau.
+ * Finds the level stretches of a silhouette. Each is one bar, or several of equal height. Whatever
+ * stands on a bar, such as an error bar, a value label or a grid line, does not interrupt it.
  */
-import type { Bar, Silhouette } from "@/detection/bars/silhouette";
-import { getMedian } from "@/detection/image/statistics";
+import { findEndEdge } from "@/detection/bars/barEdges";
+import {
+  type Bar,
+  createBar,
+  getHeights,
+  getMinBarWidth,
+  getRow,
+  type Silhouette,
+} from "@/detection/bars/silhouette";
+import { getColorDistance } from "@/detection/image/color";
+import { getEdgeContrast } from "@/detection/image/profileEdges";
+import { getPixelColor } from "@/detection/image/sampling";
+import type { Task } from "@/tasks/task";
 
 /** Heights that differ by at most this many pixels are level. */
 export const LEVEL_TOLERANCE = 1.5;
-/** The narrowest bar: pixels, plus a fraction of the plot's width. */
-const MIN_BAR_WIDTH = { pixels: 3, fraction: 0.004 };
-
-export function getMinBarWidth({ plot }: Silhouette): number {
-  return MIN_BAR_WIDTH.pixels + MIN_BAR_WIDTH.fraction * plot.width;
-}
-
-export function getHeights({ heights }: Silhouette, left: number, right: number): number[] {
-  return heights.slice(Math.max(0, Math.round(left)), Math.max(0, Math.round(right)));
-}
-
-/** Returns the bar from `left` to `right`, at the median height of its columns. */
-export function createBar(silhouette: Silhouette, left: number, right: number): Bar {
-  return { left, right, height: getMedian(getHeights(silhouette, left, right)) };
-}
+/** The widest thing that can stand on a bar, as a fraction of the plot's width. */
+const MAX_OBSTACLE_WIDTH = 0.1;
+/** A blurred line up to this many pixels wide may hide the end of a bar entirely. */
+const MAX_LINE_WIDTH = 14;
+/** Under an obstacle, the end of a bar keeps at least this share of its contrast. */
+const MIN_CONTINUED_CONTRAST = 0.4;
 
 function findLevelStretches(silhouette: Silhouette): Bar[] {
   const { heights } = silhouette;
@@ -38,27 +40,54 @@ function findLevelStretches(silhouette: Silhouette): Bar[] {
   return stretches;
 }
 
-function isContinuation(silhouette: Silhouette, previous: Bar, next: Bar): boolean {
-  const dipHeight = Math.max(previous.height / 2, silhouette.floorHeight);
+/** Returns whether what rises between `first` and `second` has their colour, as a bar would. */
+function isFilledAlike(silhouette: Silhouette, first: Bar, second: Bar): boolean {
+  const { plot, minContrast } = silhouette;
+  const fill = getPixelColor(
+    plot,
+    (first.left + first.right) / 2,
+    getRow(silhouette, first.height / 2),
+  );
+  const between = getPixelColor(
+    plot,
+    (first.right + second.left) / 2,
+    getRow(silhouette, first.height - 1),
+  );
+  return getColorDistance(fill, between) < 2 * minContrast;
+}
+
+/** Returns whether the end edge of `first` runs on to `second`. */
+function isContinuation(silhouette: Silhouette, first: Bar, second: Bar): boolean {
+  const gapWidth = second.left - first.right;
+  const dipHeight = Math.max(first.height / 2, silhouette.floorHeight);
+  const isCandidate =
+    Math.abs(first.height - second.height) < LEVEL_TOLERANCE &&
+    gapWidth <= MAX_OBSTACLE_WIDTH * silhouette.plot.width &&
+    getHeights(silhouette, first.right, second.left).every((height) => height > dipHeight);
+  if (!isCandidate) return false;
+  if (gapWidth <= getMinBarWidth(silhouette)) return true;
+  if (gapWidth <= MAX_LINE_WIDTH && !isFilledAlike(silhouette, first, second)) return true;
+  const end = findEndEdge(silhouette, first);
+  const continued = findEndEdge(silhouette, { ...first, left: first.right, right: second.left });
   return (
-    Math.abs(previous.height - next.height) < LEVEL_TOLERANCE &&
-    next.left - previous.right <= getMinBarWidth(silhouette) &&
-    getHeights(silhouette, previous.right, next.left).every((height) => height > dipHeight)
+    end !== null &&
+    continued !== null &&
+    Math.abs(continued.position - end.position) <= 2 * LEVEL_TOLERANCE &&
+    continued.stepContrast >= MIN_CONTINUED_CONTRAST * end.stepContrast &&
+    getEdgeContrast(continued) >= MIN_CONTINUED_CONTRAST * getEdgeContrast(end)
   );
 }
 
-export function findPlateaus(silhouette: Silhouette): Bar[] {
+export function* findPlateaus(silhouette: Silhouette): Task<Bar[]> {
   const minWidth = getMinBarWidth(silhouette);
   const plateaus: Bar[] = [];
   for (const stretch of findLevelStretches(silhouette)) {
     const isRaised = stretch.height > silhouette.floorHeight + LEVEL_TOLERANCE;
     if (!isRaised || stretch.right - stretch.left < minWidth / 2) continue;
-    const previous = plateaus[plateaus.length - 1];
-    if (previous && isContinuation(silhouette, previous, stretch)) {
-      plateaus[plateaus.length - 1] = createBar(silhouette, previous.left, stretch.right);
-    } else {
-      plateaus.push(stretch);
-    }
+    const index = plateaus.findIndex((plateau) => isContinuation(silhouette, plateau, stretch));
+    const [continued] = index < 0 ? [] : plateaus.splice(index);
+    plateaus.push(continued ? { ...continued, right: stretch.right } : stretch);
+    yield;
   }
   return plateaus.filter(({ left, right }) => right - left >= minWidth);
 }

@@ -4,11 +4,15 @@
  * drop out, and bars may stand on it or hang from it.
  */
 import type { Span } from "@/detection/bars/columnSpans";
-import { getQuantile } from "@/detection/image/statistics";
+import { measureHatching } from "@/detection/bars/hatching";
+import { getMedian, getQuantile } from "@/detection/image/statistics";
 import type { RgbImage } from "@/detection/types";
+import type { Task } from "@/tasks/task";
 
 /** An axis line, blur included, is at most this thick: pixels, plus a fraction of the height. */
 const MAX_AXIS_THICKNESS = { pixels: 4, fraction: 0.008 };
+/** The narrowest bar: pixels, plus a fraction of the plot's width. */
+const MIN_BAR_WIDTH = { pixels: 3, fraction: 0.004 };
 /** Ends count a little more than starts: a lone bar stands rather than hangs. */
 const START_VOTE_WEIGHT = 0.9;
 const FLOOR_QUANTILE = 0.3;
@@ -41,6 +45,19 @@ export function getMaxAxisThickness(plot: RgbImage): number {
   return Math.round(MAX_AXIS_THICKNESS.pixels + MAX_AXIS_THICKNESS.fraction * plot.height);
 }
 
+export function getMinBarWidth({ plot }: Silhouette): number {
+  return MIN_BAR_WIDTH.pixels + MIN_BAR_WIDTH.fraction * plot.width;
+}
+
+export function getHeights({ heights }: Silhouette, left: number, right: number): number[] {
+  return heights.slice(Math.max(0, Math.round(left)), Math.max(0, Math.round(right)));
+}
+
+/** Returns the bar from `left` to `right`, at the median height of its columns. */
+export function createBar(silhouette: Silhouette, left: number, right: number): Bar {
+  return { left, right, height: getMedian(getHeights(silhouette, left, right)) };
+}
+
 function findBaselineRow(plot: RgbImage, columns: readonly Span[][]): number {
   const reach = getMaxAxisThickness(plot);
   const votes = new Float64Array(plot.height + 1);
@@ -61,27 +78,37 @@ function findBaselineRow(plot: RgbImage, columns: readonly Span[][]): number {
   return best.row;
 }
 
+/** Returns the `spans` on one side of the baseline, as heights, from the baseline outwards. */
+function convertToHeights(spans: readonly Span[], baselineRow: number, rowStep: -1 | 1): Span[] {
+  const converted =
+    rowStep < 0
+      ? spans
+          .map(({ start, end }) => ({ start: baselineRow - end, end: baselineRow - start }))
+          .reverse()
+      : spans.map(({ start, end }) => ({ start: start - baselineRow, end: end - baselineRow }));
+  return converted.filter(({ end }) => end > 0);
+}
+
 /** Returns the silhouettes above and below the baseline. */
-export function createSilhouettes(
+export function* createSilhouettes(
   plot: RgbImage,
   columns: readonly Span[][],
   minContrast: number,
-): Silhouette[] {
+): Task<Silhouette[]> {
   const baselineRow = findBaselineRow(plot, columns);
   const maxAxisThickness = getMaxAxisThickness(plot);
-  const reach = maxAxisThickness / 2;
-  return ([-1, 1] as const).map((rowStep) => {
-    const heights = columns.map((spans) =>
-      spans
-        .filter(({ start, end }) => start <= baselineRow + reach && end >= baselineRow - reach)
-        .reduce(
-          (height, { start, end }) =>
-            Math.max(height, rowStep < 0 ? baselineRow - start : end - baselineRow),
-          0,
-        ),
-    );
+  const silhouettes: Silhouette[] = [];
+  for (const rowStep of [-1, 1] as const) {
+    yield;
+    const outwardColumns = columns.map((spans) => convertToHeights(spans, baselineRow, rowStep));
+    const hatchHeights = yield* measureHatching(plot.height, outwardColumns);
+    const heights = outwardColumns.map((spans, column) => {
+      const solid = spans.filter(({ start }) => start <= maxAxisThickness / 2).pop();
+      return Math.max(solid?.end ?? 0, hatchHeights[column]);
+    });
     const lowHeights = heights.filter((height) => height <= maxAxisThickness);
     const floorHeight = lowHeights.length > 0 ? getQuantile(lowHeights, FLOOR_QUANTILE) : 0;
-    return { plot, baselineRow, rowStep, heights, floorHeight, minContrast };
-  });
+    silhouettes.push({ plot, baselineRow, rowStep, heights, floorHeight, minContrast });
+  }
+  return silhouettes;
 }

@@ -9,6 +9,8 @@ import { type Color, getColorDistance } from "@/detection/image/color";
 const MAX_STROKE_CORE_LENGTH = 3;
 /** Overshoot below this fraction of a step is ringing or a grid line, not the step's outline. */
 const MIN_OUTLINE_TO_STEP_RATIO = 0.2;
+/** A change this much weaker than another within this many samples is its ringing, or a shadow. */
+const MASKING = { ratio: 0.15, reach: 10 };
 
 export interface ProfileEdge {
   /** A fractional sample index. */
@@ -72,11 +74,23 @@ export function getEdgeContrast({ stepContrast, strokeContrast }: ProfileEdge): 
   return Math.max(stepContrast, strokeContrast);
 }
 
+function isMasked(changes: readonly number[], index: number): boolean {
+  const end = Math.min(changes.length, index + MASKING.reach + 1);
+  for (let other = Math.max(0, index - MASKING.reach); other < end; other++) {
+    if (changes[index] < MASKING.ratio * changes[other]) return true;
+  }
+  return false;
+}
+
 /** Returns the edges of `profile` whose contrast is at least `minContrast`, in order. */
 export function findEdges(profile: readonly Color[], minContrast: number): ProfileEdge[] {
-  const ranges: { start: number; end: number }[] = [];
+  const changes = [0];
   for (let index = 1; index < profile.length - 1; index++) {
-    if (getColorDistance(profile[index - 1], profile[index + 1]) < minContrast / 2) continue;
+    changes.push(getColorDistance(profile[index - 1], profile[index + 1]));
+  }
+  const ranges: { start: number; end: number }[] = [];
+  for (let index = 1; index < changes.length; index++) {
+    if (changes[index] < minContrast / 2 || isMasked(changes, index)) continue;
     const previous = ranges[ranges.length - 1];
     if (previous && index - previous.end <= MAX_STROKE_CORE_LENGTH) previous.end = index + 1;
     else ranges.push({ start: index - 1, end: index + 1 });

@@ -1,6 +1,6 @@
 import { measureSlices } from "@/detection/pie/measureSlices";
 import { searchOutline } from "@/detection/pie/outlineSearch";
-import { findPieCentre } from "@/detection/pie/pieCentre";
+import { measurePieGeometry } from "@/detection/pie/pieGeometry";
 import { refineOutline } from "@/detection/pie/refineOutline";
 import type { DetectedPieOutline, RgbImage } from "@/detection/types";
 import { scaleProgress, type Task } from "@/tasks/task";
@@ -18,8 +18,8 @@ export function* detectPieOutline(image: RgbImage): Task<DetectedPieOutline | nu
   if (!refined) return null;
   yield 0.5;
   const { outline, coverage } = refined;
-  const centre = yield* findPieCentre(image, outline, outline.centre);
-  const slices = yield* scaleProgress(measureSlices(image, centre, outline, 1), 0.7, 1);
+  const geometry = yield* measurePieGeometry(image, outline, outline.centre);
+  const slices = yield* scaleProgress(measureSlices(image, geometry, 1), 0.7, 1);
   if (slices.length === 0) return null;
-  return { centre, outline, isConfident: coverage >= MIN_CONFIDENT_COVERAGE };
+  return { centre: geometry.centre, outline, isConfident: coverage >= MIN_CONFIDENT_COVERAGE };
 }

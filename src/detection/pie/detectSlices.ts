@@ -1,7 +1,7 @@
 import { getThresholdFactor } from "@/detection/image/detectionOptions";
 import { getMeanRadius } from "@/detection/pie/ellipseFit";
 import { measureSlices } from "@/detection/pie/measureSlices";
-import { findPieCentre } from "@/detection/pie/pieCentre";
+import { measurePieGeometry } from "@/detection/pie/pieGeometry";
 import { refineOutline } from "@/detection/pie/refineOutline";
 import type { DetectedSlice, DetectionOptions, RgbImage } from "@/detection/types";
 import { getDistance } from "@/geometry/pixels";
@@ -25,14 +25,9 @@ export function* detectSlices(
 ): Task<DetectedSlice[]> {
   if (!(Math.min(outline.radiusX, outline.radiusY) >= MIN_RADIUS)) return [];
   const exactOutline = (yield* refineOutline(image, outline))?.outline ?? outline;
-  const foundCentre = yield* findPieCentre(image, exactOutline, centre);
+  const measured = yield* measurePieGeometry(image, exactOutline, centre);
   const isNearby =
-    getDistance(foundCentre, centre) <= MAX_CENTRE_CORRECTION * getMeanRadius(outline);
-  const slices = measureSlices(
-    image,
-    isNearby ? foundCentre : centre,
-    exactOutline,
-    getThresholdFactor(options),
-  );
-  return yield* scaleProgress(slices, 0.5, 1);
+    getDistance(measured.centre, centre) <= MAX_CENTRE_CORRECTION * getMeanRadius(outline);
+  const geometry = isNearby ? measured : { ...measured, centre };
+  return yield* scaleProgress(measureSlices(image, geometry, getThresholdFactor(options)), 0.5, 1);
 }

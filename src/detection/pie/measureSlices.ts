@@ -3,7 +3,7 @@ import { type Color, formatColor, getColorDistance, getMedianColor } from "@/det
 import { spaceEvenly } from "@/detection/image/profile";
 import { sampleColor } from "@/detection/image/sampling";
 import { getMeanRadius } from "@/detection/pie/ellipseFit";
-import { findSliceBand } from "@/detection/pie/sliceBand";
+import type { PieGeometry } from "@/detection/pie/pieGeometry";
 import { findSliceBoundaries, samplePolarImage } from "@/detection/pie/sliceBoundaries";
 import type { DetectedSlice, RgbImage } from "@/detection/types";
 import {
@@ -12,9 +12,12 @@ import {
   getPiePixel,
   type PieProjection,
 } from "@/geometry/pieProjection";
-import type { Ellipse, Pixel } from "@/geometry/types";
 import type { Task } from "@/tasks/task";
 
+/** Nearer the centre than this fraction of the radius, slices are too narrow to measure. */
+const MIN_INNER_FRACTION = 0.35;
+/** The fraction of the radius that is left out along the rim and the hole. */
+const RING_MARGIN = 0.025;
 /** Rays are about a pixel apart in the middle of the band, within these bounds on their number. */
 const RAY_COUNT = { min: 360, max: 1200 };
 /** A sector up to this share, in the colour of the page, is a gap between slices. */
@@ -52,12 +55,14 @@ function isGap(image: RgbImage, projection: PieProjection, { start, end, color }
 /** Returns the slices clockwise from the top, or none if there are fewer than two. */
 export function* measureSlices(
   image: RgbImage,
-  centre: Pixel,
-  outline: Ellipse,
+  { centre, outline, holeFraction }: PieGeometry,
   thresholdFactor: number,
 ): Task<DetectedSlice[]> {
   const projection = createOutlineProjection(centre, outline);
-  const band = yield* findSliceBand(image, projection);
+  const band = {
+    innerFraction: Math.max(MIN_INNER_FRACTION, holeFraction + RING_MARGIN),
+    outerFraction: 1 - RING_MARGIN,
+  };
   const circumference =
     Math.PI * (band.innerFraction + band.outerFraction) * getMeanRadius(outline);
   const rayCount = Math.round(Math.max(RAY_COUNT.min, Math.min(RAY_COUNT.max, circumference)));

@@ -1,7 +1,7 @@
 /**
  * Finds where the slices meet, which under perspective is not the centre of the ellipse. Each edge
  * pixel inside the pie defines a line along its edge. The centre is the point closest to those
- * lines, by least squares that are reweighted to ignore lines that miss it: text and a donut's hole.
+ * lines, by least squares that are reweighted to ignore lines that miss it, such as those of text.
  */
 import { cropImage } from "@/detection/image/rectify";
 import { getMeanRadius } from "@/detection/pie/ellipseFit";

@@ -5,10 +5,9 @@
  */
 import { type Color, getColorDistance, getMedianColor } from "@/detection/image/color";
 import { spaceEvenly } from "@/detection/image/profile";
-import { findEdges, getEdgeContrast, type ProfileEdge } from "@/detection/image/profileEdges";
+import { findEdges, type ProfileEdge } from "@/detection/image/profileEdges";
 import { sampleColor } from "@/detection/image/sampling";
 import { getMedian } from "@/detection/image/statistics";
-import type { SliceBand } from "@/detection/pie/sliceBand";
 import type { RgbImage } from "@/detection/types";
 import { FULL_TURN, getPiePixel, type PieProjection } from "@/geometry/pieProjection";
 import type { Task } from "@/tasks/task";
@@ -18,12 +17,21 @@ const MIN_BOUNDARY_CONTRAST = 4;
 const CONTRAST_TO_NOISE_RATIO = 6;
 /** The number of rays to either side within which an edge's blur ends. */
 const EDGE_REACH = 4;
-/** At this share of the radii, a boundary must have at least half of its median contrast. */
-const MIN_SUPPORT = 0.7;
-/** An edge this much weaker than another, within this many rays, is a compression artefact. */
-const RINGING = { ratio: 0.2, reach: 12 };
-/** A step must be this many times the change of light over an equal stretch beside it. */
-const MIN_STEP_TO_SLOPE_RATIO = 2.5;
+/**
+ * The share of the radii at which a boundary must have at least half of its median contrast. A
+ * line between two slices of one colour needs more, since it looks like the stroke of a glyph.
+ */
+const MIN_SUPPORT = { step: 0.75, line: 0.9 };
+/** A line that is wider than this many rays is a shadow. */
+const MAX_LINE_WIDTH = 14;
+/** The share of the change over twice the reach that a step has within it. A shadow has half. */
+const MIN_SHARPNESS = 0.7;
+
+/** The ring in which slices are measured, as fractions of the radius. */
+export interface SliceBand {
+  readonly innerFraction: number;
+  readonly outerFraction: number;
+}
 
 export interface PolarImage {
   /** Ray `index` is at the angle `index / rays.length` of a turn; it holds a colour per radius. */
@@ -62,8 +70,8 @@ function getCyclic<Item>(items: readonly Item[], position: number): Item {
   return items[(Math.round(position) + items.length) % items.length];
 }
 
-/** Returns whether most radii show the change that the profile shows between two rays. */
-function isChangeRadial({ rays, profile }: PolarImage, start: number, end: number): boolean {
+/** Returns the share of the radii that show the change that the profile shows between two rays. */
+function measureSupport({ rays, profile }: PolarImage, start: number, end: number): number {
   const change = getCyclic(profile, end).map(
     (value, channel) => value - getCyclic(profile, start)[channel],
   );
@@ -73,36 +81,27 @@ function isChangeRadial({ rays, profile }: PolarImage, start: number, end: numbe
   const supporters = getCyclic(rays, end).filter(
     (color, index) => project(color) - project(getCyclic(rays, start)[index]) >= minChange,
   );
-  return supporters.length >= MIN_SUPPORT * RADIUS_COUNT;
+  return supporters.length / RADIUS_COUNT;
 }
 
-function isBoundary(
-  polar: PolarImage,
-  { position, strokeWidth, stepContrast, strokeContrast }: ProfileEdge,
-): boolean {
+function isBoundary(polar: PolarImage, edge: ProfileEdge, minContrast: number): boolean {
+  const { position, strokeWidth, strokeContrast } = edge;
+  if (strokeWidth > MAX_LINE_WIDTH) return false;
   const before = position - strokeWidth / 2 - EDGE_REACH;
   const after = position + strokeWidth / 2 + EDGE_REACH;
-  if (strokeContrast > stepContrast) {
-    return isChangeRadial(polar, before, position) || isChangeRadial(polar, after, position);
-  }
-  const getChange = (start: number, end: number) =>
-    getColorDistance(getCyclic(polar.profile, start), getCyclic(polar.profile, end));
-  const slope = Math.min(
-    getChange(before - 2 * EDGE_REACH, before),
-    getChange(after, after + 2 * EDGE_REACH),
-  );
-  return (
-    getChange(before, after) >= MIN_STEP_TO_SLOPE_RATIO * slope &&
-    isChangeRadial(polar, before, after)
-  );
-}
-
-function isRinging(edge: ProfileEdge, edges: readonly ProfileEdge[]): boolean {
-  return edges.some(
-    (other) =>
-      Math.abs(other.position - edge.position) <= RINGING.reach &&
-      getEdgeContrast(edge) < RINGING.ratio * getEdgeContrast(other),
-  );
+  const getChange = (margin: number) =>
+    getColorDistance(
+      getCyclic(polar.profile, before - margin),
+      getCyclic(polar.profile, after + margin),
+    );
+  const isStep =
+    getChange(0) >= Math.max(minContrast, MIN_SHARPNESS * getChange(EDGE_REACH)) &&
+    measureSupport(polar, before, after) >= MIN_SUPPORT.step;
+  const isLine =
+    strokeContrast >= minContrast &&
+    Math.max(measureSupport(polar, before, position), measureSupport(polar, after, position)) >=
+      MIN_SUPPORT.line;
+  return isStep || isLine;
 }
 
 /** Returns the boundaries as ascending fractions of a turn, which may exceed 1. */
@@ -123,6 +122,6 @@ export function findSliceBoundaries(polar: PolarImage, thresholdFactor: number):
     }),
   );
   return edges
-    .filter((edge) => !isRinging(edge, edges) && isBoundary(polar, edge))
+    .filter((edge) => isBoundary(polar, edge, minContrast))
     .map(({ position }) => position / profile.length);
 }
