@@ -1,5 +1,6 @@
 import { DigitizeView } from "@/digitize/components/DigitizeView";
 import { FitView } from "@/fit-results/components/FitView";
+import { RunNotice } from "@/fit-results/components/RunNotice";
 import { PlotView } from "@/plot/components/PlotView";
 import { TableView } from "@/table/components/TableView";
 import { ProjectGate } from "@/workspace/components/ProjectGate";
@@ -12,7 +13,7 @@ export default function ProjectRoute() {
         views={{
           image: <DigitizeView />,
           table: <TableView />,
-          plot: <PlotView />,
+          plot: <PlotView renderStaleNotice={(series) => <RunNotice series={series} />} />,
           fit: <FitView />,
         }}
       />
