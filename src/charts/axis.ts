@@ -7,6 +7,8 @@ import type { AxisScale } from "@/geometry/types";
 const MAX_COORDINATE = 1e307;
 /** Values closer than this, relative to their magnitude, differ only by rounding. */
 const MIN_RELATIVE_SPAN = 1e-12;
+/** A smaller magnitude is drawn as 0, since dividing the plot area by it would overflow. */
+const MIN_MAGNITUDE = 1e-280;
 /** An axis of equal values extends this fraction of the value to each side. */
 const EQUAL_VALUE_MARGIN = 0.1;
 /** An axis ends on a round number unless that adds more than this fraction of the data's span. */
@@ -56,8 +58,10 @@ export function measureExtent(arrays: readonly ArrayLike<number>[]): Extent {
 
 function widenExtent({ min, max }: Extent, scale: AxisScale): Extent {
   if (min > max) return { min: 0, max: 1 };
-  if (max - min > MIN_RELATIVE_SPAN * Math.max(Math.abs(min), Math.abs(max))) return { min, max };
-  const margin = scale === "log" || min === 0 ? 1 : Math.abs(min) * EQUAL_VALUE_MARGIN;
+  const magnitude = Math.max(Math.abs(min), Math.abs(max));
+  if (magnitude < MIN_MAGNITUDE) return { min: -1, max: 1 };
+  if (max - min > MIN_RELATIVE_SPAN * magnitude) return { min, max };
+  const margin = scale === "log" ? 1 : magnitude * EQUAL_VALUE_MARGIN;
   return { min: min - margin, max: max + margin };
 }
 

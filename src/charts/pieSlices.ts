@@ -17,16 +17,28 @@ export interface PieSlice {
   readonly endAngle: number;
 }
 
+/** Returns the indices of the `count` largest shares. Of equal shares, the earlier one wins. */
+function findLargestIndices(points: readonly DataPoint[], count: number): Set<number> {
+  const largestIndices: number[] = [];
+  points.forEach(({ y }, index) => {
+    let rank = largestIndices.length;
+    while (rank > 0 && points[largestIndices[rank - 1]].y < y) rank--;
+    if (rank === count) return;
+    largestIndices.splice(rank, 0, index);
+    if (largestIndices.length > count) largestIndices.pop();
+  });
+  return new Set(largestIndices);
+}
+
 export function createPieSlices(points: readonly DataPoint[], total: number | null): PieSlice[] {
   const isMerged = points.length > MAX_SLICE_COUNT;
-  const sortedShares = new Float64Array(points.map((point) => point.y)).sort();
-  const largestMergedShare = isMerged ? sortedShares[points.length - MAX_SLICE_COUNT] : -Infinity;
+  const keptIndices = findLargestIndices(points, isMerged ? MAX_SLICE_COUNT - 1 : points.length);
   const getValue = (share: number) => (total === null ? null : share * total);
 
   const parts: Pick<PieSlice, "label" | "share" | "value">[] = [];
   let mergedShare = 0;
   points.forEach(({ label, y: share, value }, index) => {
-    if (share <= largestMergedShare) mergedShare += share;
+    if (!keptIndices.has(index)) mergedShare += share;
     else
       parts.push({ label: label || `Slice ${index + 1}`, share, value: value ?? getValue(share) });
   });

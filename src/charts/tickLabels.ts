@@ -17,13 +17,18 @@ function splitExponent(value: number): { mantissa: number; exponent: number } {
   return { mantissa, exponent };
 }
 
-function formatPowerOfTen(value: number): string {
+/** Writes `value` as a multiple of 10 to the `sharedExponent`, or to its own exponent if that is null. */
+function formatPowerOfTen(value: number, sharedExponent: number | null): string {
   if (value === 0) return "0";
-  const { mantissa, exponent } = splitExponent(value);
+  const parts = splitExponent(value);
+  const exponent = sharedExponent ?? parts.exponent;
+  const mantissa = Number(`${parts.mantissa}e${parts.exponent - exponent}`);
   const superscript = String(exponent)
     .replace("-", "⁻")
     .replace(/\d/g, (digit) => SUPERSCRIPT_DIGITS[Number(digit)]);
-  return mantissa === 1 ? `10${superscript}` : `${mantissa}×10${superscript}`;
+  return mantissa === 1 && sharedExponent === null
+    ? `10${superscript}`
+    : `${mantissa}×10${superscript}`;
 }
 
 /** Labels all ticks of an axis in one notation: "0.5", or "2×10⁻²⁵". */
@@ -35,10 +40,11 @@ export function formatTickLabels(values: readonly number[], isLogAxis: boolean):
     largest > MAX_PLAIN_MAGNITUDE &&
     (largest >= 10 ** TICK_DIGIT_COUNT ||
       values.every((value) => `${splitExponent(value).mantissa}`.length <= MAX_MANTISSA_LENGTH));
+  const sharedExponent = isLogAxis ? null : splitExponent(largest).exponent;
   return values.map((value) =>
     typesetSign(
       isSmall || isLarge
-        ? formatPowerOfTen(value)
+        ? formatPowerOfTen(value, sharedExponent)
         : String(Number(value.toPrecision(TICK_DIGIT_COUNT))),
     ),
   );

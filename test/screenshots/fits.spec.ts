@@ -15,8 +15,9 @@ import { captureState } from "./captureState";
 
 const FEW_MODEL_IDS = ["linear", "logistic", "gompertz", "richards", "spline-natural-3", "beta"];
 
-function openRoute(page: Page, project: Project, path = "?view=fit") {
-  return openApp(page, { url: `/project/project-1${path}`, projects: [project] });
+async function openRoute(page: Page, project: Project, path = "?view=fit"): Promise<void> {
+  await openApp(page, { url: `/project/project-1${path}`, projects: [project] });
+  await page.getByText("Opening…").waitFor({ state: "hidden" });
 }
 
 test("ranking and detail", async ({ page }) => {

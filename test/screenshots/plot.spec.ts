@@ -8,8 +8,9 @@ import { addFits, changeFirstSeries, removeLastPoint, samplePairs } from "../sup
 import { buildProject, buildSampleProject } from "../support/projects";
 import { captureState } from "./captureState";
 
-function openPlot(page: Page, project: Project) {
-  return openApp(page, { url: "/project/project-1?view=plot", projects: [project] });
+async function openPlot(page: Page, project: Project): Promise<void> {
+  await openApp(page, { url: "/project/project-1?view=plot", projects: [project] });
+  await page.getByText(/^(Tap |Nothing to plot)/).waitFor();
 }
 
 function buildPoints(dataKind: DataKind, fields: Partial<DataPoint>[], name: string): Project {

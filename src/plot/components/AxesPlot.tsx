@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { ChartCard } from "@/plot/components/ChartCard";
@@ -11,16 +11,20 @@ import { isPointFitted } from "@/projects/fits/fitSelection";
 import { useProject } from "@/projects/hooks/useSession";
 import type { Series } from "@/projects/types";
 import { Chip } from "@/ui/Chip";
-import { Notice } from "@/ui/Notice";
+
 import { Text } from "@/ui/Text";
-import { showView } from "@/workspace/projectViews";
 
 function hasOmittedPoints({ points, fitOptions }: Series): boolean {
   return points.some((point) => !isPointFitted(point, fitOptions));
 }
 
+export interface AxesPlotProps {
+  /** Offers to refit a series that has a stale curve on the graph. */
+  renderStaleNotice: (series: Series) => ReactNode;
+}
+
 /** The plot of a scatter chart, a histogram or category bars, with its options and legend. */
-export function AxesPlot() {
+export function AxesPlot({ renderStaleNotice }: AxesPlotProps) {
   const { image, content } = useProject();
   const { xAxis, yAxis, toggleScale } = useAxisSettings();
   const { curves, toggleFit } = usePlotCurves();
@@ -30,6 +34,7 @@ export function AxesPlot() {
   const visibleCurves = curves.filter(
     ({ savedFit }) => savedFit.isShownOnGraph && !hiddenSeriesIds.includes(savedFit.seriesId),
   );
+  const staleCurve = visibleCurves.find(({ isStale }) => isStale);
   const isCategoryChart = content.dataKind === "categories";
 
   function toggleSeries(seriesId: string) {
@@ -70,13 +75,7 @@ export function AxesPlot() {
           <OverImageChip isSelected={isOverImage} onPress={() => setIsOverImage(!isOverImage)} />
         )}
       </View>
-      {visibleCurves.some(({ isStale }) => isStale) && (
-        <Notice
-          tone="warning"
-          message="Faded curves are stale: the data or the fit options changed."
-          action={{ title: "Open Fit", onPress: () => showView("fit") }}
-        />
-      )}
+      {staleCurve && renderStaleNotice(staleCurve.series)}
       <Legend
         hiddenSeriesIds={hiddenSeriesIds}
         onToggleSeries={toggleSeries}

@@ -21,6 +21,9 @@ import { Card } from "@/ui/Card";
 import { IconButton } from "@/ui/IconButton";
 import { imageTheme } from "@/ui/theme";
 
+/** Smaller than in Digitize, since the image is smaller and the curves must stay visible. */
+const MARK_RADIUS = 4.5;
+
 function createCurveLayers({ calibration }: ProjectContent, curves: readonly ChartCurve[]) {
   if (calibration?.kind !== "cartesian") return [];
   return curves.map((curve): CanvasLayer => {
@@ -61,6 +64,9 @@ export function ImageCard({ image, series, curves }: ImageCardProps) {
   const canvasRef = useRef<CanvasCommands>(null);
   const [reading, setReading] = useState<{ pixel: Pixel; readout: Readout } | null>(null);
   const overlay = createDataOverlay(content, series);
+  const dataLayers = overlay.layers.map((layer) =>
+    layer.kind === "marks" ? { ...layer, radius: MARK_RADIUS } : layer,
+  );
   const curveLayers = createCurveLayers(content, curves);
   const isReadable = content.dataKind !== "slices";
 
@@ -89,7 +95,7 @@ export function ImageCard({ image, series, curves }: ImageCardProps) {
           ref={canvasRef}
           image={image}
           label="The data drawn over the original image"
-          layers={[...curveLayers, ...overlay.layers, readingLayer]}
+          layers={[...dataLayers, ...curveLayers, readingLayer]}
           labels={overlay.labels}
           onTap={isReadable ? readPixel : undefined}
         />

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
-import { AxesPlot } from "@/plot/components/AxesPlot";
+import { AxesPlot, type AxesPlotProps } from "@/plot/components/AxesPlot";
 import { AxisTitlesSheet } from "@/plot/components/AxisTitlesSheet";
 import { PiePlot } from "@/plot/components/PiePlot";
 import { countPoints } from "@/projects/content";
@@ -29,7 +29,7 @@ function describePlot(content: ProjectContent): string {
 }
 
 /** The Plot view of a project. */
-export function PlotView() {
+export function PlotView({ renderStaleNotice }: AxesPlotProps) {
   const { image, content } = useProject();
   const [isEditingTitles, setIsEditingTitles] = useState(false);
   const isPie = content.dataKind === "slices";
@@ -43,7 +43,7 @@ export function PlotView() {
           title="Nothing to plot yet"
           message={
             image
-              ? "Mark the data on the image, and it appears here."
+              ? "Mark the data on the image first. It then appears here as a chart."
               : "Add rows to the table, and they appear here."
           }
         >
@@ -67,7 +67,7 @@ export function PlotView() {
               )
             }
           />
-          {isPie ? <PiePlot /> : <AxesPlot />}
+          {isPie ? <PiePlot /> : <AxesPlot renderStaleNotice={renderStaleNotice} />}
         </ScrollView>
       )}
       {isEditingTitles && <AxisTitlesSheet onClose={() => setIsEditingTitles(false)} />}
