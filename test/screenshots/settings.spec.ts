@@ -1,0 +1,67 @@
+import { expect, test, type Page } from "@playwright/test";
+
+import { openApp, runDevAction, setForcedState, tap } from "../e2e/support/app";
+import { buildProject, buildSampleProject } from "../support/projects";
+import { captureState } from "./captureState";
+
+const PROJECTS = [
+  buildSampleProject(),
+  buildProject(
+    [1, 2, 3, 4, 5, 6].map((x) => [x, x * x]),
+    { id: "project-2" },
+  ),
+];
+
+async function openSyncedSettings(page: Page): Promise<void> {
+  await openApp(page, { url: "/settings", projects: PROJECTS });
+  await tap(page, "Sign in with Google");
+  await expect(page.getByText("Up to date", { exact: true })).toBeVisible();
+}
+
+test("signed out", async ({ page }) => {
+  await openApp(page, { url: "/settings" });
+  await captureState(page, "settings-signed-out");
+});
+
+test("synced", async ({ page }) => {
+  await openSyncedSettings(page);
+  await captureState(page, "settings-synced");
+});
+
+for (const state of ["offline", "driveUnauthorized", "driveForbidden"] as const) {
+  test(state, async ({ page }) => {
+    await openSyncedSettings(page);
+    await setForcedState(page, state, true);
+    await tap(page, "Sync now");
+    await expect(page.getByText("Not up to date")).toBeVisible();
+    await captureState(page, `settings-${state}`);
+  });
+}
+
+test("damaged file", async ({ page }) => {
+  await openSyncedSettings(page);
+  await runDevAction(page, "Damage a file in Drive");
+  await tap(page, "Sync now");
+  await expect(page.getByText(/is damaged/)).toBeVisible();
+  await captureState(page, "settings-damaged-file");
+  await tap(page, "Close");
+  await captureState(page, "home-not-synced");
+});
+
+test("crash log", async ({ page }) => {
+  await openApp(page, { url: "/settings", preferences: { decimals: 12 } });
+  await runDevAction(page, "Log an uncaught error");
+  await page.getByRole("button", { name: "Licences" }).scrollIntoViewIfNeeded();
+  await captureState(page, "settings-crash-log");
+});
+
+test("privacy", async ({ page }) => {
+  await openApp(page, { url: "/about/privacy" });
+  await captureState(page, "about-privacy");
+});
+
+test("licences", async ({ page }) => {
+  await openApp(page, { url: "/about/licences" });
+  await tap(page, /^@expo\/devtools/);
+  await captureState(page, "about-licences");
+});
