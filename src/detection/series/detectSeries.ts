@@ -12,7 +12,7 @@ import { listComponentPixels } from "@/detection/series/ink/inkMask";
 import { createPlotView, type PlotView } from "@/detection/series/ink/plotView";
 import type { TextRow } from "@/detection/series/ink/textRows";
 import { detectMarkers, type MarkerSeries } from "@/detection/series/markers/detectMarkers";
-import { getCentreIndex } from "@/detection/series/markers/matchTemplate";
+import { getCentreIndex } from "@/detection/series/markers/scoreMatch";
 import { addCoverage } from "@/detection/series/markers/selectMarkers";
 import { processItems } from "@/detection/series/processItems";
 import { getNearestDistance } from "@/detection/series/vectors";

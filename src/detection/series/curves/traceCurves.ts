@@ -20,10 +20,10 @@ const SEED_REACH = 5;
 const MIN_MEASURED_SHARE = 0.12;
 const MAX_STROKE_WIDTH_RATIO = 0.02;
 /** A line with a larger share of its length along the axes is a box or a rule, unless it is wide. */
-const MAX_AXIAL_SHARE = 0.85;
+const MAX_AXIAL_SHARE = 0.75;
 const MIN_AXIAL_SPAN = 0.6;
 const AXIAL_STEP = 12;
-const AXIAL_TOLERANCE = 0.5;
+const AXIAL_TOLERANCE = 0.8;
 /** How far outside the plot area a curve is followed, in pixels. */
 const AREA_TOLERANCE = 3;
 

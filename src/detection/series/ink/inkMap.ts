@@ -25,8 +25,9 @@ export interface InkMap extends GrayImage {
   /** The opponent components of the ink: red - green, and (red + green) / 2 - blue. */
   readonly redGreen: Int16Array;
   readonly yellowBlue: Int16Array;
+  /** The strength before anything was erased. A grid line may hide a part of a marker. */
+  readonly unerased: Uint8Array;
   readonly area: PixelRectangle;
-  readonly isDark: boolean;
 }
 
 /** In each channel, ink = (value - background) × gain. */
@@ -54,6 +55,7 @@ function storeInk(source: Uint8Array, ink: InkMap, index: number, { background, 
   const strength = (red + green + blue) / 3;
   if (strength <= 0) return;
   ink.data[index] = strength;
+  ink.unerased[index] = strength;
   ink.redGreen[index] = red - green;
   ink.yellowBlue[index] = (red + green) / 2 - blue;
 }
@@ -79,8 +81,8 @@ export function* computeInkMap(view: PlotView): Task<InkMap> {
     ...createGrayImage(image.width, image.height),
     redGreen: new Int16Array(image.width * image.height),
     yellowBlue: new Int16Array(image.width * image.height),
+    unerased: new Uint8Array(image.width * image.height),
     area,
-    isDark: background.isDark,
   };
   const createTileRow = (row: number) =>
     Array.from({ length: Math.ceil(image.width / TILE_SIZE) }, (_, tileIndex) => {

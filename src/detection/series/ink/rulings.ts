@@ -22,6 +22,8 @@ const MIN_RIDGE_STRENGTH = 4;
 const MAX_MISSING_SEGMENTS = { faint: 6, strong: 1 };
 const MAX_FAINT_STRENGTH = 100;
 const MAX_SATURATION = 0.3;
+/** A pixel of a strong ruling with more chroma is coloured data that covers it. */
+const MAX_NEUTRAL_CHROMA = 70;
 /** High enough to measure the dots of a dotted line, and low enough to ignore crossing data. */
 const PROFILE_QUANTILE = 0.8;
 /** Ink up to this multiple of the cross-section, plus the noise allowance, is the ruling's own. */
@@ -123,7 +125,12 @@ function isRuling(ink: InkMap, ruling: Ruling, centres: number[], peak: number):
   );
 }
 
-function eraseRuling({ data }: InkMap, centres: number[], profile: number[], stride: number) {
+function eraseRuling(
+  { data, redGreen, yellowBlue }: InkMap,
+  centres: number[],
+  profile: number[],
+  stride: number,
+) {
   const peak = profile[BAND_RADIUS];
   let first = BAND_RADIUS;
   let last = BAND_RADIUS;
@@ -145,6 +152,8 @@ function eraseRuling({ data }: InkMap, centres: number[], profile: number[], str
       const index = origin + step * stride;
       const strength = data[index];
       if (!(strength > crossing)) continue;
+      const chroma = Math.abs(redGreen[index]) + Math.abs(yellowBlue[index]);
+      if (peak > MAX_FAINT_STRENGTH && chroma > MAX_NEUTRAL_CHROMA) continue;
       const isOwn = strength <= limits[step] && (levels[step] > 0 || strength <= peak / 2);
       const remainder = peak <= MAX_FAINT_STRENGTH ? strength - levels[step] : 0;
       if (isOwn)

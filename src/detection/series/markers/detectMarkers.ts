@@ -5,13 +5,14 @@
  */
 import type { Component } from "@/detection/image/components";
 import { containsPixel, type PlotInk } from "@/detection/series/ink/extractInk";
-import { getTintDistance } from "@/detection/series/ink/inkColor";
 import { listComponentPixels } from "@/detection/series/ink/inkMask";
 import { findTextRows, type TextRow } from "@/detection/series/ink/textRows";
+import { groupBySeries } from "@/detection/series/markers/groupSeries";
 import { findMarkerMatches } from "@/detection/series/markers/learnTemplates";
 import { findLegendSymbols } from "@/detection/series/markers/legendSymbols";
 import type { MarkerTemplate } from "@/detection/series/markers/markerTemplate";
-import type { MarkerMatch } from "@/detection/series/markers/matchTemplate";
+import { matchOverlappedMarkers } from "@/detection/series/markers/overlappedMarkers";
+import type { MarkerMatch } from "@/detection/series/markers/scoreMatch";
 import { addCoverage, selectMarkers } from "@/detection/series/markers/selectMarkers";
 import { processItems } from "@/detection/series/processItems";
 import { getDistance } from "@/detection/series/vectors";
@@ -20,13 +21,14 @@ import type { Task } from "@/tasks/task";
 
 /** A series needs this many markers with at least `CLEAR_SCORE`, unless the user pointed at it. */
 const MIN_CLEAR_COUNT = 3;
-const MIN_CLEAR_SHARE = 0.35;
+const MIN_CLEAR_SHARE = 0.45;
 const CLEAR_SCORE = 0.6;
 /** A component with a larger share of its pixels under markers is not a glyph. */
 const MAX_GLYPH_COVERAGE = 0.7;
+/** A row with a larger share under markers is a run of markers with error bars. */
+const MAX_TEXT_COVERAGE = 0.3;
 /** How far outside the plot area a marker's centre may be, in pixels. */
 const AREA_TOLERANCE = 4;
-const SAME_SERIES = { sizeRatio: 0.15, strengthRatio: 0.2, tintDistance: 0.25 };
 
 export interface MarkerSeries {
   readonly template: MarkerTemplate;
@@ -34,40 +36,27 @@ export interface MarkerSeries {
   readonly isSeeded: boolean;
 }
 
-function areSameSeries(first: MarkerTemplate, second: MarkerTemplate): boolean {
-  const isOpen = ({ model }: MarkerTemplate) =>
-    model.strokeWidth > 0 && model.fillStrength < model.strength / 2;
-  return (
-    first.model.shape === second.model.shape &&
-    isOpen(first) === isOpen(second) &&
-    Math.abs(first.size - second.size) <= Math.max(1, first.size * SAME_SERIES.sizeRatio) &&
-    Math.abs(first.peak - second.peak) <= first.peak * SAME_SERIES.strengthRatio &&
-    getTintDistance(first.tint, second.tint) <= SAME_SERIES.tintDistance
-  );
-}
-
-function groupBySeries(markers: readonly MarkerMatch[]): MarkerMatch[][] {
-  const groups: MarkerMatch[][] = [];
-  for (const marker of markers) {
-    const group = groups.find(([first]) => areSameSeries(first.template, marker.template));
-    if (group) group.push(marker);
-    else groups.push([marker]);
-  }
-  return groups;
-}
-
 /** Returns the rows of text, judged on the components that `markers` do not cover. */
 function* findText({ ink, mask }: PlotInk, markers: readonly MarkerMatch[]): Task<TextRow[]> {
   const coverage = new Uint8Array(ink.data.length);
   yield* processItems(markers, 32, (marker) => addCoverage(coverage, ink, marker, 1));
-  const uncovered: Component[] = [];
+  const coveredAreas = new Map<Component, number>();
   yield* processItems(mask.components, 8, (component) => {
     const covered = listComponentPixels(component, ink.width).filter(
       (index) => coverage[index] > 0,
     );
-    if (covered.length <= component.area * MAX_GLYPH_COVERAGE) uncovered.push(component);
+    if (covered.length <= component.area * MAX_GLYPH_COVERAGE)
+      coveredAreas.set(component, covered.length);
   });
-  return yield* findTextRows(ink, uncovered);
+  const rows = yield* findTextRows(ink, [...coveredAreas.keys()]);
+  return rows.filter(({ components }) => {
+    const area = components.reduce((sum, component) => sum + component.area, 0);
+    const coveredArea = components.reduce(
+      (sum, component) => sum + (coveredAreas.get(component) ?? 0),
+      0,
+    );
+    return coveredArea <= area * MAX_TEXT_COVERAGE;
+  });
 }
 
 function isLetter(marker: MarkerMatch, rows: readonly TextRow[]): boolean {
@@ -96,18 +85,21 @@ export function* detectMarkers(
   const provisional = yield* selectMarkers(ink, matches);
   const textRows = yield* findText(plot, provisional);
   const isData = (marker: MarkerMatch) => isSeeded(marker) || !isLetter(marker, textRows);
-  const supported = groupBySeries(provisional.filter(isData)).filter(isSeries);
+  const supported = (yield* groupBySeries(ink, provisional.filter(isData))).filter(isSeries);
   const templates = new Set(supported.flat().map(({ template }) => template));
 
-  const markers = yield* selectMarkers(
+  const visible = yield* selectMarkers(
     ink,
     matches.filter((match) => templates.has(match.template) && isData(match)),
   );
-  const groups = groupBySeries(markers);
+  const overlapped = (yield* matchOverlappedMarkers(plot, visible)).filter(isData);
+  const markers =
+    overlapped.length > 0 ? yield* selectMarkers(ink, [...visible, ...overlapped]) : visible;
+  const groups = yield* groupBySeries(ink, markers);
   const symbols = findLegendSymbols(groups, textRows);
   const seriesList = groups
     .map((group) => group.filter((marker) => !symbols.has(marker)))
-    .filter(isSeries)
+    .filter((group) => group.length >= MIN_CLEAR_COUNT || group.some(isSeeded))
     .map((group) => ({
       template: group[0].template,
       markers: group,

@@ -7,6 +7,7 @@
 import { Matrix, solve } from "ml-matrix";
 
 import type { InkMap } from "@/detection/series/ink/inkMap";
+import { findAttachedLines } from "@/detection/series/markers/attachedLines";
 import {
   createRenderer,
   MARKER_SHAPES,
@@ -26,6 +27,7 @@ const ROUNDS = [
   { modelCount: 2, stepCount: 2 },
   { modelCount: 1, stepCount: 3 },
 ];
+const LINE_WEIGHT = 0.05;
 const MAX_ASPECT = 1.35;
 const DAMPING = 0.02;
 
@@ -35,6 +37,8 @@ interface Window {
   readonly px: number[];
   readonly py: number[];
   readonly strengths: number[];
+  /** The weight of ink that the model lacks. */
+  readonly excessWeights: number[];
   readonly peakStrength: number;
 }
 
@@ -44,10 +48,18 @@ interface Fit {
   readonly cost: number;
 }
 
-function sampleWindow({ width, data }: InkMap, site: MarkerSite): Window {
+function sampleWindow(ink: InkMap, site: MarkerSite): Window {
+  const { width, data } = ink;
+  const isOnLine = findAttachedLines(ink, site);
   const reach = Math.ceil(site.radius * (site.kind === "blob" ? 1.7 : 1.2) + 2);
   const stride = Math.ceil((2 * reach + 1) ** 2 / MAX_SAMPLE_COUNT);
-  const window: Window = { px: [], py: [], strengths: [], peakStrength: site.peakStrength };
+  const window: Window = {
+    px: [],
+    py: [],
+    strengths: [],
+    excessWeights: [],
+    peakStrength: site.peakStrength,
+  };
   for (let row = Math.floor(site.py) - reach; row <= site.py + reach; row++) {
     // Each row starts at another phase, so that no vertical or diagonal stroke is skipped.
     const phase = Math.floor(((row * row) % 7) + row * 0.618) % stride;
@@ -58,6 +70,7 @@ function sampleWindow({ width, data }: InkMap, site: MarkerSite): Window {
     ) {
       window.px.push(column + 0.5);
       window.py.push(row + 0.5);
+      window.excessWeights.push(isOnLine(column + 0.5, row + 0.5) ? LINE_WEIGHT : 1);
       window.strengths.push(data[row * width + column] ?? 0);
     }
   }
@@ -74,8 +87,13 @@ function renderWindow(model: MarkerModel, { px, py }: Window): Float64Array {
   return values;
 }
 
-function getWeight(residual: number, peakStrength: number): number {
-  return residual <= 0 ? 1 : 1 / (1 + (residual / (peakStrength * OUTLIER_RATIO)) ** 2);
+function getWeight(
+  residual: number,
+  { excessWeights, peakStrength }: Window,
+  index: number,
+): number {
+  if (residual <= 0) return 1;
+  return excessWeights[index] / (1 + (residual / (peakStrength * OUTLIER_RATIO)) ** 2);
 }
 
 function evaluateModel(model: MarkerModel, window: Window): Fit {
@@ -85,7 +103,10 @@ function evaluateModel(model: MarkerModel, window: Window): Fit {
   for (let index = 0; index < values.length; index++) {
     const residual = window.strengths[index] - values[index];
     const squared = residual * residual;
-    cost += residual <= 0 ? squared : scaleSquared * Math.log(1 + squared / scaleSquared);
+    cost +=
+      residual <= 0
+        ? squared
+        : window.excessWeights[index] * scaleSquared * Math.log(1 + squared / scaleSquared);
   }
   return { model, values, cost };
 }
@@ -122,8 +143,8 @@ function* improveFit(fit: Fit, window: Window): Task<Fit> {
   const { model, values } = fit;
   const parameters = listParameters(model);
   const residuals = values.map((value, index) => window.strengths[index] - value);
-  const rootWeights = residuals.map((residual) =>
-    Math.sqrt(getWeight(residual, window.peakStrength)),
+  const rootWeights = residuals.map((residual, index) =>
+    Math.sqrt(getWeight(residual, window, index)),
   );
   const columns: Float64Array[] = [];
   for (const parameter of parameters) {

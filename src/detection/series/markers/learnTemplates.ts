@@ -12,16 +12,16 @@ import {
   type MarkerSite,
 } from "@/detection/series/markers/markerSites";
 import { createTemplate } from "@/detection/series/markers/markerTemplate";
-import {
-  type MarkerMatch,
-  matchTemplate,
-  scoreMatch,
-} from "@/detection/series/markers/matchTemplate";
+import { matchTemplate } from "@/detection/series/markers/matchTemplate";
+import { type MarkerMatch, scoreMatch } from "@/detection/series/markers/scoreMatch";
 import { isPlausible } from "@/detection/series/markers/selectMarkers";
 import { getDistance } from "@/detection/series/vectors";
 import type { Pixel } from "@/geometry/types";
 import type { Task } from "@/tasks/task";
 
+/** Letters repeat too, but a run of markers with error bars can be taken for text. */
+const MIN_REPEAT_COUNT = { outsideText: 2, inText: 7 };
+const MAX_CLEAR_CLUTTER = 0.06;
 const MAX_FIT_COUNT = 14;
 const MAX_FAILURES_PER_GROUP = 2;
 /** Limits on how a model may differ from the site that it was fitted to. */
@@ -30,7 +30,7 @@ const EXAMPLE_LIMITS = { missing: 0.04, excess: 0.3, filledMismatch: 0.08, strok
 const MIN_RESOLVED_SIZE = 4;
 const MAX_ISOLATED_EXCESS = 0.07;
 /** A match explains a site if it is this good, or if its only fault is neighbouring ink. */
-const EXPLAINING_LIMITS = { tintDistance: 0.25, mismatch: 0.16, excess: 0.12 };
+const EXPLAINING_LIMITS = { tintDistance: 0.25, mismatch: 0.05, excess: 0.12 };
 /** A seed selects the sites within this many pixels of their outline. */
 const SEED_REACH = 4;
 
@@ -41,7 +41,8 @@ function explainsSite(match: MarkerMatch, site: MarkerSite): boolean {
   return (
     isOverlap ||
     (match.tintDistance <= EXPLAINING_LIMITS.tintDistance &&
-      match.mismatch <= EXPLAINING_LIMITS.mismatch &&
+      match.mismatch <=
+        match.template.exampleMismatch + EXPLAINING_LIMITS.mismatch + site.clutter / 2 &&
       match.excess <= EXPLAINING_LIMITS.excess + site.clutter * 2)
   );
 }
@@ -58,8 +59,11 @@ function* matchExample(plot: PlotInk, site: MarkerSite): Task<MarkerMatch[]> {
   const isMarker =
     missing <= EXAMPLE_LIMITS.missing &&
     excess <= (isResolved ? EXAMPLE_LIMITS.excess : MAX_ISOLATED_EXCESS) &&
-    mismatch <= EXAMPLE_LIMITS[model.strokeWidth > 0 ? "strokedMismatch" : "filledMismatch"];
-  return isMarker ? yield* matchTemplate(plot, template) : [];
+    mismatch <=
+      EXAMPLE_LIMITS[
+        model.strokeWidth > 0 || model.shape.isStar ? "strokedMismatch" : "filledMismatch"
+      ];
+  return isMarker ? yield* matchTemplate(plot, { ...template, exampleMismatch: mismatch }) : [];
 }
 
 /** Returns the plausible matches of all templates. Several may claim the same marker. */
@@ -75,13 +79,18 @@ export function* findMarkerMatches(
       .filter((site) => getDistance(site, seed) <= site.radius + SEED_REACH)
       .sort((first, second) => second.radius - first.radius),
   );
-  const groups = yield* groupSites(
-    sites.filter((site) => !textRows.some((row) => containsPixel(row, site))),
-  );
+  const isOutsideText = (site: MarkerSite) => !textRows.some((row) => containsPixel(row, site));
+  const groups = yield* groupSites(sites);
+  const isRepeated = (group: MarkerSite[]) =>
+    group.length >= MIN_REPEAT_COUNT.inText ||
+    group.filter(isOutsideText).length >= MIN_REPEAT_COUNT.outsideText;
+  // A legend symbol may be the only clear example of its series.
+  const isClear = ([site]: MarkerSite[]) =>
+    site.clutter <= MAX_CLEAR_CLUTTER && isOutsideText(site);
   // An error bar through the outline of a marker forms junctions, so those are visited last.
   const isJunctionGroup = ([site]: MarkerSite[]) => Number(site.kind === "junction");
   const repeatedGroups = groups
-    .filter((group) => group.length > 1)
+    .filter((group) => isRepeated(group) || isClear(group))
     .sort((first, second) => isJunctionGroup(first) - isJunctionGroup(second));
 
   let matches: MarkerMatch[] = [];

@@ -4,7 +4,7 @@
  * labelled data points, and only one that lines up with another series' entry is a symbol.
  */
 import type { TextRow } from "@/detection/series/ink/textRows";
-import type { MarkerMatch } from "@/detection/series/markers/matchTemplate";
+import type { MarkerMatch } from "@/detection/series/markers/scoreMatch";
 
 /** The widest gap between a symbol's centre and its label, in heights of the label. */
 const MAX_LABEL_GAP = 3.5;

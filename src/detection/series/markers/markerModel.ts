@@ -12,6 +12,8 @@ export interface MarkerShape {
   readonly name: string;
   /** A circle has neither `vertices` nor `bars`. */
   readonly vertices?: Vertices;
+  /** The edges cross, and the shape is the area that is inside all of them but one. */
+  readonly isStar?: boolean;
   /** Strokes through the centre, each given by one of its ends. */
   readonly bars?: Vertices;
   /** The largest inscribed circle of the shape with a half-width and half-height of 1. */
@@ -38,6 +40,14 @@ function createTriangle(name: string, apexX: number, apexY: number): MarkerShape
   };
 }
 
+/** Returns five vertices on the unit circle, from the top, `step` fifths of a turn apart. */
+function createFiveVertices(step: number): Vertices {
+  return [0, 1, 2, 3, 4].map((index) => {
+    const angle = (index * step * 2 * Math.PI) / 5;
+    return [Math.sin(angle), -Math.cos(angle)];
+  });
+}
+
 // prettier-ignore
 export const MARKER_SHAPES: readonly MarkerShape[] = [
   { name: "circle", incircle: CENTRED },
@@ -47,6 +57,8 @@ export const MARKER_SHAPES: readonly MarkerShape[] = [
   createTriangle("triangle-down", 0, 1),
   createTriangle("triangle-left", -1, 0),
   createTriangle("triangle-right", 1, 0),
+  { name: "pentagon", vertices: createFiveVertices(1), incircle: { ...CENTRED, radius: 0.81 } },
+  { name: "star", vertices: createFiveVertices(2), isStar: true, incircle: { ...CENTRED, radius: 0.45 } },
   { name: "plus", bars: [[1, 0], [0, 1]], incircle: CENTRED },
   { name: "cross", bars: [[1, 1], [1, -1]], incircle: CENTRED },
   { name: "asterisk", bars: [[1, 1], [1, -1], [0, 1]], incircle: CENTRED },
@@ -87,11 +99,9 @@ function createCircleRenderer(model: MarkerModel): Renderer {
   };
 }
 
-function createPolygonRenderer(model: MarkerModel, vertices: Vertices): Renderer {
-  const { halfWidth, halfHeight, blur, strength } = model;
-  const halfStroke = model.strokeWidth / 2 / blur;
-  const interior = halfStroke > 0 ? model.fillStrength - strength : 0;
-  const edges = vertices.map(([startX, startY], index) => {
+/** Returns the half-planes of the edges, in units of the blur. */
+function createEdges({ halfWidth, halfHeight, blur }: MarkerModel, vertices: Vertices) {
+  return vertices.map(([startX, startY], index) => {
     const [endX, endY] = vertices[(index + 1) % vertices.length];
     const normalX = (endY - startY) * halfHeight;
     const normalY = (startX - endX) * halfWidth;
@@ -99,6 +109,33 @@ function createPolygonRenderer(model: MarkerModel, vertices: Vertices): Renderer
     const distance = normalX * startX * halfWidth + normalY * startY * halfHeight;
     return { normalX: normalX * scale, normalY: normalY * scale, distance: distance * scale };
   });
+}
+
+function createStarRenderer(model: MarkerModel, vertices: Vertices): Renderer {
+  const halfStroke = model.strokeWidth / 2 / model.blur;
+  const interior = halfStroke > 0 ? model.fillStrength - model.strength : 0;
+  const edges = createEdges(model, vertices);
+  return (offsetX, offsetY) => {
+    let least = Infinity;
+    let secondLeast = Infinity;
+    for (let index = 0; index < edges.length; index++) {
+      const edge = edges[index];
+      const depth = edge.distance - edge.normalX * offsetX - edge.normalY * offsetY;
+      if (depth < secondLeast) secondLeast = depth < least ? least : depth;
+      if (depth < least) least = depth;
+    }
+    return (
+      model.strength * getCoverage(secondLeast + halfStroke) +
+      interior * getCoverage(secondLeast - halfStroke)
+    );
+  };
+}
+
+function createPolygonRenderer(model: MarkerModel, vertices: Vertices): Renderer {
+  const { blur, strength } = model;
+  const halfStroke = model.strokeWidth / 2 / blur;
+  const interior = halfStroke > 0 ? model.fillStrength - strength : 0;
+  const edges = createEdges(model, vertices);
   return (offsetX, offsetY) => {
     let outer = strength;
     let inner = interior;
@@ -142,8 +179,8 @@ function createBarRenderer(model: MarkerModel, ends: Vertices): Renderer {
 
 /** Returns a function that gives the ink strength of `model` at an offset from its centre. */
 export function createRenderer(model: MarkerModel): Renderer {
-  const { vertices, bars } = model.shape;
-  if (vertices) return createPolygonRenderer(model, vertices);
+  const { vertices, isStar, bars } = model.shape;
+  if (vertices) return (isStar ? createStarRenderer : createPolygonRenderer)(model, vertices);
   return bars ? createBarRenderer(model, bars) : createCircleRenderer(model);
 }
 

@@ -11,7 +11,11 @@ const CORE_RATIO = 0.75;
 const BODY_RATIO = 0.3;
 /** The halo is the blank band within this many pixels of the body. */
 const HALO_WIDTH = 2;
+/** An edge pixel changes by this share of the peak from one pixel to the next. */
+const EDGE_SLOPE_RATIO = 0.1;
 const PROBE_COUNT = 24;
+/** The blur that bilinear sampling adds to the image, on average over sub-pixel phases. */
+const SAMPLING_BLUR = 0.9;
 
 export interface TemplatePixel {
   /** The index offset from the pixel at the marker's centre. */
@@ -26,6 +30,13 @@ export interface MarkerTemplate {
   readonly tint: Tint;
   readonly size: number;
   readonly peak: number;
+  /** The mismatch with the marker that the model was fitted to, which no other one will beat. */
+  readonly exampleMismatch: number;
+  readonly isFilled: boolean;
+  /** The offset of the pixel that is most surely inked. */
+  readonly anchorOffset: number;
+  /** The offsets of the body and of its blurred rim. */
+  readonly footprint: number[];
   readonly body: TemplatePixel[];
   readonly halo: TemplatePixel[];
   /** The pixels with a steep gradient, which locate the marker. */
@@ -34,6 +45,9 @@ export interface MarkerTemplate {
   readonly coreProbes: TemplatePixel[];
   readonly haloProbes: TemplatePixel[];
 }
+
+const getSlope = ({ gradientX, gradientY }: TemplatePixel) => Math.hypot(gradientX, gradientY);
+const getDepth = (pixel: TemplatePixel) => pixel.value - getSlope(pixel);
 
 /** Returns up to `count` of `pixels`, ordered so that consecutive ones are far apart. */
 function selectProbes(pixels: TemplatePixel[], count: number): TemplatePixel[] {
@@ -45,7 +59,7 @@ function selectProbes(pixels: TemplatePixel[], count: number): TemplatePixel[] {
 }
 
 export function createTemplate(model: MarkerModel, tint: Tint, imageWidth: number): MarkerTemplate {
-  const render = createRenderer(model);
+  const render = createRenderer({ ...model, blur: Math.hypot(model.blur, SAMPLING_BLUR) });
   const size = getMarkerSize(model);
   const reach =
     Math.ceil(Math.max(model.halfWidth, model.halfHeight) + model.strokeWidth + model.blur) +
@@ -79,11 +93,17 @@ export function createTemplate(model: MarkerModel, tint: Tint, imageWidth: numbe
     tint,
     size,
     peak,
+    exampleMismatch: 0,
+    isFilled: !model.shape.bars && render(0, 0) >= peak * BODY_RATIO,
+    anchorOffset:
+      body.reduce((best, pixel) => (getDepth(pixel) > getDepth(best) ? pixel : best), body[0])
+        ?.offset ?? 0,
+    footprint: [...body, ...halo.filter((pixel) => getSlope(pixel) > peak * EDGE_SLOPE_RATIO)].map(
+      ({ offset }) => offset,
+    ),
     body,
     halo,
-    edge: [...body, ...halo].filter(
-      (pixel) => Math.hypot(pixel.gradientX, pixel.gradientY) > peak / 10,
-    ),
+    edge: [...body, ...halo].filter((pixel) => getSlope(pixel) > peak * EDGE_SLOPE_RATIO),
     coreProbes: selectProbes(rim, PROBE_COUNT),
     haloProbes: selectProbes(halo, PROBE_COUNT),
   };

@@ -10,7 +10,7 @@ import {
   alignTemplate,
   getCentreIndex,
   type MarkerMatch,
-} from "@/detection/series/markers/matchTemplate";
+} from "@/detection/series/markers/scoreMatch";
 import { processItems } from "@/detection/series/processItems";
 import { getDistance } from "@/detection/series/vectors";
 import type { Task } from "@/tasks/task";
@@ -27,12 +27,8 @@ const MIN_SEPARATION_RATIO = 0.2;
 /** Adds `change` to the count of markers that cover each pixel of `match`, with its blurred rim. */
 export function addCoverage(coverage: Uint8Array, ink: InkMap, match: MarkerMatch, change: number) {
   const centre = getCentreIndex(ink, match);
-  const { body, halo, peak } = match.template;
-  for (let step = 0; step < body.length; step++) coverage[centre + body[step].offset] += change;
-  for (let step = 0; step < halo.length; step++) {
-    const { offset, gradientX, gradientY } = halo[step];
-    if (Math.abs(gradientX) + Math.abs(gradientY) > peak / 8) coverage[centre + offset] += change;
-  }
+  const { footprint } = match.template;
+  for (let step = 0; step < footprint.length; step++) coverage[centre + footprint[step]] += change;
 }
 
 /** Tells whether enough of `match` is ink of its tint that at most `maxCount` markers cover. */
