@@ -1,13 +1,15 @@
 /** Runs one detection request as the app would, and describes the result in original pixels. */
 import { z } from "zod";
 
+import { analyzeImage } from "@/detection/analyzeImage";
+import { detectAxes } from "@/detection/axes/detectAxes";
 import { detectBars } from "@/detection/bars/detectBars";
 import { scalePixel } from "@/detection/image/workingSize";
 import { detectPieOutline } from "@/detection/pie/detectPieOutline";
 import { detectSlices } from "@/detection/pie/detectSlices";
 import { fitEllipse } from "@/detection/pie/ellipseFit";
 import { detectSeries } from "@/detection/series/detectSeries";
-import type { DetectedPieOutline, RgbImage } from "@/detection/types";
+import type { DetectedAxis, DetectedPieOutline, RgbImage } from "@/detection/types";
 import { applyHomography, createRectangleHomography } from "@/geometry/homography";
 import type { Corners, Pixel } from "@/geometry/types";
 import type { Task } from "@/tasks/task";
@@ -83,14 +85,32 @@ function* describeData(
   };
 }
 
+function describeAxis({ reading }: DetectedAxis, toOriginal: PixelConverter) {
+  return reading && { scale: reading.scale, ticks: reading.ticks.map(toOriginal) };
+}
+
+/** Follows the screens: analysis, the user's choice of type, calibration, then detection. */
 function* runAutomatically(
   image: RgbImage,
   request: DetectionRequest,
   toOriginal: PixelConverter,
 ): Task<object> {
-  return request.category === "pie"
-    ? yield* describePie(image, yield* detectPieOutline(image), toOriginal)
-    : {};
+  const analysis = yield* analyzeImage(image);
+  if (!analysis) return {};
+  const { chartType } = analysis;
+  if (request.category === "pie") {
+    const pie = chartType === "pie" ? analysis.pie : yield* detectPieOutline(image);
+    return { chartType, ...(yield* describePie(image, pie, toOriginal)) };
+  }
+  const axes = chartType === "pie" ? yield* detectAxes(image) : analysis.axes;
+  if (!axes) return { chartType };
+  return {
+    chartType,
+    isCalibrationConfident: axes.isConfident,
+    plotCorners: convertCorners(axes.plotCorners, toOriginal),
+    axes: { x: describeAxis(axes.xAxis, toOriginal), y: describeAxis(axes.yAxis, toOriginal) },
+    ...(yield* describeData(image, request, axes.plotCorners, toOriginal)),
+  };
 }
 
 /** Returns the fields of a detection file, from the decoding of the strips on. */

@@ -17,8 +17,8 @@ import { findMinimum, getMedian } from "@/detection/image/statistics";
 const ALIGNMENT_TOLERANCE = 2;
 /** A separator has at least this share of the contrast of its bar's end. Less is ringing. */
 const MIN_SEPARATOR_CONTRAST_RATIO = 0.15;
-/** The share of a bar's height, at either end, in which a separator must show. */
-const SEPARATOR_PROBE_SHARE = 0.4;
+/** A separator must show in this share of a bar's height at either end, and in between. */
+const SEPARATOR_PROBE_SHARE = 0.35;
 
 /** Locates the side of a bar at `column`, in the rows where it differs from its neighbour. */
 function locateSide(silhouette: Silhouette, column: number, height: number, outwardStep: number) {
@@ -103,6 +103,7 @@ export function splitAtSeparators(silhouette: Silhouette, bar: Bar): Bar[] {
       (column) =>
         column > left + margin &&
         column < right - margin &&
+        hasEdgeAt(silhouette, column, [probeLength, height - probeLength]) &&
         hasEdgeAt(silhouette, column, [height - probeLength, height]) &&
         !hasEdgeAt(silhouette, column, [height + 1, height + EDGE_REACH]) &&
         !hasEdgeAt(silhouette, column, [height + EDGE_REACH, height + 4 * EDGE_REACH]),

@@ -18,6 +18,8 @@ const SETTLING_LENGTH = 8;
 /** How much the light may change unseen, in levels a pixel, behind a line or text. */
 const MAX_LIGHT_SLOPE = 0.4;
 const MAX_UNSEEN_LENGTH = 30;
+/** How much the light may change along a filled run, as a fraction a pixel. A line is too short to tell. */
+const MAX_GAIN = { slope: 0.004, minLength: 50 };
 /** Added to channel sums, so that noise in a dark run does not read as a change of light. */
 const DARK_LEVEL = 60;
 /**
@@ -117,7 +119,11 @@ function findSpans(plot: RgbImage, column: number, marginColor: Color, tolerance
       if (end - start > SETTLING_LENGTH) background = endColor;
       [spanStart, colorAbove, fillContrast] = [end, background, 0];
     } else {
-      const gain = getBrightness(endColor) / getBrightness(startColor);
+      const maxGain = 1 + MAX_GAIN.slope * Math.max(0, end - start - MAX_GAIN.minLength);
+      const gain = Math.max(
+        1 / maxGain,
+        Math.min(maxGain, getBrightness(endColor) / getBrightness(startColor)),
+      );
       background = [background[0] * gain, background[1] * gain, background[2] * gain];
       fillContrast = Math.max(fillContrast, contrast);
     }

@@ -22,6 +22,10 @@ const CONTRAST_TO_NOISE_RATIO = 2.5;
 const MAX_NOISE = 32;
 /** The share of a silhouette's area that must be level for it to consist of bars. */
 const MIN_PLATEAU_SHARE = 0.6;
+/** Plateaus that cover less of the plot than this are tick labels or markers on the axis. */
+const MIN_PLOT_SHARE = 0.003;
+/** Bars that together cover less of the plot than this are a legend or a row of markers. */
+const MIN_CHART_SHARE = 0.025;
 const SPAN_PROGRESS = 0.8;
 
 export interface PlotBar {
@@ -38,7 +42,8 @@ function isMadeOfPlateaus({ heights, floorHeight, plot }: Silhouette, plateaus: 
     0,
   );
   const hasTallPlateau = plateaus.some(({ height }) => height > 2 * getMaxAxisThickness(plot));
-  return hasTallPlateau && plateauArea >= MIN_PLATEAU_SHARE * area;
+  const minArea = Math.max(MIN_PLATEAU_SHARE * area, MIN_PLOT_SHARE * plot.width * plot.height);
+  return hasTallPlateau && plateauArea >= minArea;
 }
 
 function* findSilhouetteBars(silhouette: Silhouette): Task<PlotBar[]> {
@@ -78,5 +83,10 @@ export function* findBars(plot: RgbImage, thresholdFactor: number): Task<PlotBar
   for (const silhouette of yield* createSilhouettes(plot, columns, minContrast)) {
     bars.push(...(yield* findSilhouetteBars(yield* fillHollowBars(silhouette))));
   }
+  const area = bars.reduce(
+    (sum, bar) => sum + (bar.right - bar.left) * Math.abs(bar.endRow - bar.baselineRow),
+    0,
+  );
+  if (area < MIN_CHART_SHARE * plot.width * plot.height) return [];
   return bars.sort((first, second) => first.left - second.left);
 }

@@ -25,7 +25,9 @@ const FAINT_QUANTILE = 0.2;
 /** A line is sought in this many parts of the plot's width. */
 const PLOT_PART_COUNT = 12;
 /** A line in this share of the parts that filled bars leave visible is a grid line. */
-const MIN_GRID_SHARE = 0.8;
+const MIN_GRID_SHARE = 0.7;
+/** Dashes and shadows weaken parts of a grid line to this share of its contrast. */
+const MIN_GRID_CONTRAST_RATIO = 0.5;
 
 /** A stretch of low columns between an abrupt fall at `left` and an abrupt rise at `right`. */
 interface Valley {
@@ -84,7 +86,7 @@ function isGridLine(silhouette: Silhouette, line: ProfileEdge): boolean {
       silhouette,
       [centre - reach, centre + reach],
       getRangeAround(line.position),
-    ).some(({ strokeContrast }) => strokeContrast >= MIN_CONTRAST_RATIO * line.strokeContrast),
+    ).some(({ strokeContrast }) => strokeContrast >= MIN_GRID_CONTRAST_RATIO * line.strokeContrast),
   );
   return lineCentres.length >= MIN_GRID_SHARE * visibleCentres.length;
 }

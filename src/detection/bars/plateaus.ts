@@ -7,6 +7,7 @@ import {
   type Bar,
   createBar,
   getHeights,
+  getMaxAxisThickness,
   getMinBarWidth,
   getRow,
   type Silhouette,
@@ -67,6 +68,7 @@ function isContinuation(silhouette: Silhouette, first: Bar, second: Bar): boolea
   if (!isCandidate) return false;
   if (gapWidth <= getMinBarWidth(silhouette)) return true;
   if (gapWidth <= MAX_LINE_WIDTH && !isFilledAlike(silhouette, first, second)) return true;
+  if (first.height <= getMaxAxisThickness(silhouette.plot)) return false;
   const end = findEndEdge(silhouette, first);
   const continued = findEndEdge(silhouette, { ...first, left: first.right, right: second.left });
   return (

@@ -89,6 +89,16 @@ function convertToHeights(spans: readonly Span[], baselineRow: number, rowStep: 
   return converted.filter(({ end }) => end > 0);
 }
 
+/** Returns the usual height of the low columns, leaving out any margin beyond the axis line. */
+function measureFloorHeight(heights: readonly number[], maxAxisThickness: number): number {
+  const isInked = heights.map((height) => height > 0);
+  const lowHeights = heights
+    .slice(isInked.indexOf(true), isInked.lastIndexOf(true) + 1)
+    .filter((height) => height <= maxAxisThickness);
+  const isAxisVisible = lowHeights.length > 0;
+  return isAxisVisible ? getQuantile(lowHeights, FLOOR_QUANTILE) : 0;
+}
+
 /** Returns the silhouettes above and below the baseline. */
 export function* createSilhouettes(
   plot: RgbImage,
@@ -106,8 +116,7 @@ export function* createSilhouettes(
       const solid = spans.filter(({ start }) => start <= maxAxisThickness / 2).pop();
       return Math.max(solid?.end ?? 0, hatchHeights[column]);
     });
-    const lowHeights = heights.filter((height) => height <= maxAxisThickness);
-    const floorHeight = lowHeights.length > 0 ? getQuantile(lowHeights, FLOOR_QUANTILE) : 0;
+    const floorHeight = measureFloorHeight(heights, maxAxisThickness);
     silhouettes.push({ plot, baselineRow, rowStep, heights, floorHeight, minContrast });
   }
   return silhouettes;

@@ -1,9 +1,10 @@
 /** Edges of the plot in the coordinates of a silhouette: columns, and heights from the baseline. */
 import { getRow, type Silhouette } from "@/detection/bars/silhouette";
-import { RIGHT, sampleMedianProfile, spaceEvenly } from "@/detection/image/profile";
+import { RIGHT, sampleMedianProfile } from "@/detection/image/profile";
 import { findEdges, type ProfileEdge } from "@/detection/image/profileEdges";
 
-const PROFILE_COUNT = 7;
+/** Where profiles cross a range. The spacing is uneven, so that hatching cannot line up with it. */
+const PROFILE_FRACTIONS = [0.07, 0.18, 0.36, 0.49, 0.67, 0.76, 0.93];
 /** How far an edge may be from the silhouette, and how far its blur may reach, in pixels. */
 export const EDGE_REACH = 7;
 
@@ -13,6 +14,10 @@ export function getRangeAround(position: number): Range {
   return [position - EDGE_REACH, position + EDGE_REACH];
 }
 
+function spreadProfiles([start, end]: Range): number[] {
+  return PROFILE_FRACTIONS.map((fraction) => start + fraction * (end - start));
+}
+
 /** Returns the vertical edges that cross most of `heights`. Their positions are columns. */
 export function findVerticalEdges(
   silhouette: Silhouette,
@@ -20,7 +25,7 @@ export function findVerticalEdges(
   heights: Range,
 ): ProfileEdge[] {
   const px = Math.floor(columns[0]) + 0.5;
-  const starts = spaceEvenly(...heights, PROFILE_COUNT).map((height) => ({
+  const starts = spreadProfiles(heights).map((height) => ({
     px,
     py: getRow(silhouette, height),
   }));
@@ -44,7 +49,7 @@ export function findHorizontalEdges(
 ): ProfileEdge[] {
   const startHeight = Math.floor(heights[0]) + 0.5;
   const py = getRow(silhouette, startHeight);
-  const starts = spaceEvenly(...columns, PROFILE_COUNT).map((px) => ({ px, py }));
+  const starts = spreadProfiles(columns).map((px) => ({ px, py }));
   const direction = { px: 0, py: silhouette.rowStep };
   const profile = sampleMedianProfile(
     silhouette.plot,
