@@ -62,6 +62,7 @@ function mergeEdges(image: GrayImage, orientation: Orientation, group: StraightE
     start: locateEnd(image, orientation, first, -1),
     end: locateEnd(image, orientation, last, 1),
     support: edge.support,
+    strength: Math.abs(edge.strength),
     isStroke,
   };
 }

@@ -24,6 +24,7 @@ const JOINT_TOLERANCE = 0.014;
 /** Two strokes form a corner if they cross within this fraction of their lengths from their ends. */
 const MAX_CORNER_GAP = 0.15;
 const DETACHED_WEIGHT = 0.3;
+const DATA_WEIGHT = 0.02;
 /** A drawn stroke is likelier to belong to the plot than the boundary of an area. */
 const STROKE_WEIGHT = 2.5;
 /** A side is at least this fraction of the image's extent. */
@@ -86,8 +87,7 @@ function createProposal(row: ClosingLines, column: ClosingLines, tolerance: numb
   const isJoined = Math.max(getOvershoot(row.line, px), getOvershoot(column.line, py)) < tolerance;
   // Axes may stop short of their corner, or seem to run on into the stroke of a label.
   const isCorner =
-    row.line.isStroke &&
-    column.line.isStroke &&
+    (row.line.isStroke || column.line.isStroke) &&
     Math.abs(px - row.line.start) < MAX_CORNER_GAP * getLineLength(row.line) &&
     Math.abs(py - column.line.end) < MAX_CORNER_GAP * getLineLength(column.line) &&
     (px < row.line.start + tolerance || py > column.line.end - tolerance);
@@ -100,6 +100,24 @@ function createProposal(row: ClosingLines, column: ClosingLines, tolerance: numb
   ]);
   const weight = getWeight(row.line) * getWeight(column.line) * (isJoined ? 1 : DETACHED_WEIGHT);
   return { horizontal, vertical, bounds, weight };
+}
+
+/**
+ * Returns whether an inner line, such as the edge of a bar, sets the top or the right side of
+ * `proposal` although the axis beside it is drawn and is the better measure.
+ */
+function isSpannedByData({ horizontal, vertical }: Proposal, tolerance: number): boolean {
+  const [left, bottom] = [horizontal.startSide, vertical.endSide];
+  const top = vertical.startSide;
+  const right = horizontal.endSide;
+  return Boolean(
+    (left &&
+      left !== vertical.line &&
+      (!top || findCrossing(left, top) > left.start + tolerance)) ||
+    (bottom &&
+      bottom !== horizontal.line &&
+      (!right || findCrossing(bottom, right) < bottom.end - tolerance)),
+  );
 }
 
 /** Returns the sides at the two ends of `span`. They are parallel to `partner` on the page. */
@@ -147,9 +165,10 @@ export function* findFrameCandidates(
     for (const column of columns) {
       const proposal = createProposal(row, column, tolerance);
       if (!proposal) continue;
+      const votes = proposal.weight * (isSpannedByData(proposal, tolerance) ? DATA_WEIGHT : 1);
       const key = proposal.bounds.map((bound) => Math.round(bound / tolerance)).join();
       const tally = tallies.get(key) ?? { proposal, votes: 0 };
-      tallies.set(key, { proposal: tally.proposal, votes: tally.votes + proposal.weight });
+      tallies.set(key, { proposal: tally.proposal, votes: tally.votes + votes });
     }
     yield;
   }

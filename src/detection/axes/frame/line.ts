@@ -14,6 +14,8 @@ export interface Line extends LinearFunction {
   readonly end: number;
   /** The length over which the line is visible, in pixels. */
   readonly support: number;
+  /** The contrast of its edge, for comparison with other lines. */
+  readonly strength: number;
   /** True for a drawn stroke, false for the boundary between two areas. */
   readonly isStroke: boolean;
 }

@@ -20,6 +20,7 @@ import type { Task } from "@/tasks/task";
 const MAX_SLOPE = 0.5;
 /** How far a point may lie from the line, in pixels. */
 const POSITION_TOLERANCE = 1;
+const TAIL_TOLERANCE = 2.5;
 const MIN_SEED_POINT_COUNT = 4;
 const MAX_SEED_COUNT = 600;
 /** A gap of more strips is bridged only by `RESUME_POINT_COUNT` points of similar strength. */
@@ -152,6 +153,31 @@ function countStrayPoints(strips: readonly number[]): number {
   return strayCount;
 }
 
+/**
+ * Returns how far the edge goes on beyond `endStrip`, fainter and slightly displaced: a pale axis
+ * does that where the bars that stand on it end.
+ */
+function measureTail(
+  edges: EdgePoints,
+  line: LinearFunction,
+  strength: number,
+  endStrip: number,
+  direction: number,
+): number {
+  let count = 0;
+  for (; count < edges.stripCount; count++) {
+    const cell = findCell(
+      edges,
+      endStrip + (count + 1) * direction,
+      line,
+      strength,
+      TAIL_TOLERANCE,
+    );
+    if (cell < 0 || edges.strengths[cell] / strength > 1) break;
+  }
+  return count > MAX_STRAY_POINT_COUNT ? count * STRIP_WIDTH : 0;
+}
+
 /** Refits `chain` to its better points, since data that touches a line displaces the others. */
 function createStraightEdge(edges: EdgePoints, chain: Chain): StraightEdge {
   const line = solveFit(chain.sums);
@@ -164,12 +190,17 @@ function createStraightEdge(edges: EdgePoints, chain: Chain): StraightEdge {
     Math.abs(across - evaluateLinear(line, along)),
   );
   const maxResidual = 2 * getMedian(residuals);
+  const strength = getMedianStrength(edges, chain);
+  const getEnd = (centre: number, direction: number) => {
+    const tail = measureTail(edges, line, strength, Math.floor(centre / STRIP_WIDTH), direction);
+    return centre + direction * (STRIP_WIDTH / 2 + tail);
+  };
   return {
     ...fitLinearFunction(samples.filter((_, index) => residuals[index] <= maxResidual)),
-    start: samples[0][0] - STRIP_WIDTH / 2,
-    end: samples[samples.length - 1][0] + STRIP_WIDTH / 2,
+    start: getEnd(samples[0][0], -1),
+    end: getEnd(samples[samples.length - 1][0], 1),
     support: samples.length * STRIP_WIDTH,
-    strength: getMedianStrength(edges, chain),
+    strength,
   };
 }
 

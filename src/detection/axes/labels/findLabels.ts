@@ -4,6 +4,7 @@
  */
 import { sampleInkBand } from "@/detection/axes/labels/inkBand";
 import {
+  createWord,
   findGlyphs,
   getHeight,
   getPlotBounds,
@@ -25,6 +26,8 @@ const MAX_TEXT_HEIGHT = 0.1;
 /** The ink level is measured between these depths, clear of the axis line. */
 const TEXT_START_DEPTH = 0.008;
 const TEXT_END_DEPTH = 0.06;
+/** In pixels. Ink that starts nearer to the axis line is a tick mark. */
+const MAX_TICK_GAP = 2.5;
 /** In pixels. Smaller text cannot be read. */
 export const MIN_TEXT_HEIGHT = 6;
 /** In text heights. */
@@ -83,15 +86,13 @@ function selectAlignedLabels(anchor: Label, candidates: readonly Label[]): Label
 
 function selectLabelRow(view: PlotView, axis: AxisLine, words: readonly Word[]): LabelRow | null {
   const axisLength = getAxisLength(view, axis.name);
-  const maxHeight = (MAX_TEXT_HEIGHT * (view.width + view.height)) / 2;
   const candidates = words
     .map((word) => createLabel(word, axis))
     .filter(({ word, position }) => {
       const height = getHeight(word);
       const overhang = Math.max(-position, position - axisLength);
-      const isTextSized = height >= MIN_TEXT_HEIGHT && height <= maxHeight;
       const isShort = getWidth(word) < MAX_WORD_LENGTH * height;
-      return isTextSized && isShort && overhang < MAX_END_OVERHANG * height;
+      return height >= MIN_TEXT_HEIGHT && isShort && overhang < MAX_END_OVERHANG * height;
     })
     .sort((first, second) => first.position - second.position);
   const anchors = candidates
@@ -114,18 +115,24 @@ function selectLabelRow(view: PlotView, axis: AxisLine, words: readonly Word[]):
  * are. They share their columns with other letters that lie between the labels.
  */
 function removeTitleGlyphs(glyphs: readonly Component[], { labels, textHeight }: LabelRow) {
+  const lastGlyphColumn = getMedian(labels.map(({ word }) => word.right)) - textHeight;
+  const lastGlyphs = glyphs.filter(
+    (glyph) => glyph.right > lastGlyphColumn + textHeight / 2 && getHeight(glyph) > textHeight / 3,
+  );
   const strays = glyphs.filter(
     (glyph) =>
-      getWidth(glyph) > textHeight / 2 &&
+      getWidth(glyph) > textHeight / 3 &&
       glyph.top > labels[0].word.bottom &&
       glyph.bottom < labels[labels.length - 1].word.top &&
-      labels.every(({ word }) => glyph.top >= word.bottom || glyph.bottom <= word.top),
+      (getHeight(glyph) > MAX_HEIGHT_RATIO * textHeight ||
+        lastGlyphs.every((last) => glyph.top >= last.bottom || glyph.bottom <= last.top)),
   );
-  const lastGlyphColumn = getMedian(labels.map(({ word }) => word.right)) - textHeight;
   return glyphs.filter(({ left, right }) => {
     const column = (left + right) / 2;
-    const sharing = strays.filter((stray) => stray.left < column && column < stray.right);
-    return column > lastGlyphColumn || sharing.length < 2;
+    const strayLength = strays
+      .filter((stray) => stray.left < column && column < stray.right)
+      .reduce((sum, stray) => sum + getHeight(stray), 0);
+    return column > lastGlyphColumn || strayLength < textHeight;
   });
 }
 
@@ -149,7 +156,10 @@ export function* findLabels(
     : getArea(0, DEPTH_FOR_TEXT_WIDTH, END_MARGIN / 2);
   const textArea = getArea(TEXT_START_DEPTH, TEXT_END_DEPTH, 0);
   const band = yield* sampleInkBand(view, area, textArea, isRotated);
-  const glyphs = yield* findGlyphs(band);
+  const glyphs = (yield* findGlyphs(band)).filter((glyph) => {
+    const { nearDistance } = createLabel(createWord(band, glyph), axis);
+    return nearDistance > MAX_TICK_GAP && getHeight(glyph) <= MAX_TEXT_HEIGHT * plotSize;
+  });
   const row = selectLabelRow(view, axis, yield* groupWords(band, glyphs));
   if (!row || isTextAlongAxis || isRotated) return row;
   return selectLabelRow(view, axis, yield* groupWords(band, removeTitleGlyphs(glyphs, row)));

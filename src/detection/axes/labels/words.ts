@@ -39,10 +39,19 @@ export function* findGlyphs({ ink, threshold }: InkBand): Task<Component[]> {
   return glyphs.length > MAX_COMPONENT_COUNT ? [] : glyphs;
 }
 
-function isSameWord(first: PixelRectangle, second: PixelRectangle): boolean {
+export function createWord(band: InkBand, glyph: Component): Word {
+  const { left, top, right, bottom } = glyph;
+  return { band, glyphs: [glyph], left, top, right, bottom };
+}
+
+function getGlyphHeight({ glyphs }: Word): number {
+  return glyphs.reduce((tallest, glyph) => Math.max(tallest, getHeight(glyph)), 0);
+}
+
+function isSameWord(first: Word, second: Word): boolean {
   if (first.top >= second.bottom || second.top >= first.bottom) return false;
   const gap = Math.max(first.left - second.right, second.left - first.right);
-  return gap <= MAX_GLYPH_GAP * Math.max(getHeight(first), getHeight(second));
+  return gap <= MAX_GLYPH_GAP * Math.max(getGlyphHeight(first), getGlyphHeight(second));
 }
 
 function joinWords(first: Word, second: Word): Word {
@@ -59,8 +68,7 @@ function joinWords(first: Word, second: Word): Word {
 export function* groupWords(band: InkBand, glyphs: readonly Component[]): Task<Word[]> {
   const words: Word[] = [];
   for (const glyph of glyphs) {
-    const { left, top, right, bottom } = glyph;
-    let word: Word = { band, glyphs: [glyph], left, top, right, bottom };
+    let word = createWord(band, glyph);
     for (let index = words.length - 1; index >= 0; index--) {
       if (!isSameWord(word, words[index])) continue;
       word = joinWords(word, words.splice(index, 1)[0]);

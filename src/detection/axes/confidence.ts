@@ -1,0 +1,67 @@
+/** What must hold, beyond two readings, for a calibration to need no correction by the user. */
+import { findLabels } from "@/detection/axes/labels/findLabels";
+import type { LocatedPlot } from "@/detection/axes/locatePlot";
+import { createPlotView, getAxisLength } from "@/detection/axes/plotView";
+import type { AxisReading } from "@/detection/axes/readAxis";
+import { predictFraction } from "@/detection/axes/scale/fitScale";
+import type { Task } from "@/tasks/task";
+
+/** Fractions of the axis. */
+const MAX_RMS_RESIDUAL = 0.002;
+const MIN_TICK_SPAN = 0.4;
+/** Three ticks fit any perspective exactly, so they may only confirm that of the lines. */
+const MIN_PERSPECTIVE_TICK_COUNT = 4;
+const MAX_UNCHECKED_FORESHORTENING = 0.015;
+/** Without marks, the end labels must be this close to the sides, as a fraction of the axis. */
+const MAX_SIDE_DISTANCE = 0.003;
+/** In pixels. */
+const MIN_TEXT_HEIGHT = 7;
+const MIN_AXIS_LENGTH = 150;
+
+/** A second Y axis has this many labels, over this fraction of the height, within text heights. */
+const MIN_SECOND_AXIS_LABEL_COUNT = 3;
+const MIN_SECOND_AXIS_SPREAD = 0.5;
+const MAX_SECOND_AXIS_DISTANCE = 2;
+
+/** Returns whether the right side has labels too, so that the data may belong to either axis. */
+export function* hasSecondYAxis({ view, corners }: LocatedPlot): Task<boolean> {
+  const [bottomLeft, bottomRight, topRight, topLeft] = corners;
+  const mirrored = createPlotView(view.luminance, [bottomRight, bottomLeft, topLeft, topRight]);
+  const row = yield* findLabels(mirrored, { name: "y", offset: 0 });
+  if (!row || row.labels.length < MIN_SECOND_AXIS_LABEL_COUNT) return false;
+  const { labels, textHeight } = row;
+  return (
+    labels[labels.length - 1].position - labels[0].position >
+      MIN_SECOND_AXIS_SPREAD * view.height &&
+    labels[0].nearDistance < MAX_SECOND_AXIS_DISTANCE * textHeight
+  );
+}
+
+/** Returns whether the positions of the ticks are precise enough for the whole plot area. */
+export function isGeometryCertain(plot: LocatedPlot, { row, ticks, chosen }: AxisReading): boolean {
+  if (!chosen) return false;
+  const { fit, values } = chosen;
+  const { name } = row.axis;
+  const fractions = fit.inlierIndices.map((index) => predictFraction(fit, values[index] ?? NaN));
+  const squaredError = fit.inlierIndices.reduce(
+    (sum, index, order) => sum + (ticks[index].fraction - fractions[order]) ** 2,
+    0,
+  );
+  const ends = [fractions[0], fractions[fractions.length - 1]];
+  const isMarked = ticks.some((tick) => tick.isMarked);
+  // Programs centre text on a tick exactly along its line, but not across it.
+  const isCentred = (name === "x") !== row.labels[0].word.band.isRotated;
+  const isAtSides = ends.every((end) => Math.abs(end - Math.round(end)) < MAX_SIDE_DISTANCE);
+  const isPerspectiveCertain =
+    plot.isPerspectiveKnown[name] ||
+    (isMarked && fractions.length >= MIN_PERSPECTIVE_TICK_COUNT) ||
+    (fractions.length > 2 && Math.abs(fit.foreshortening) < MAX_UNCHECKED_FORESHORTENING);
+  return (
+    Math.sqrt(squaredError / fractions.length) < MAX_RMS_RESIDUAL &&
+    Math.abs(ends[1] - ends[0]) >= MIN_TICK_SPAN &&
+    (isMarked || isCentred || isAtSides) &&
+    isPerspectiveCertain &&
+    row.textHeight >= MIN_TEXT_HEIGHT &&
+    getAxisLength(plot.view, name) >= MIN_AXIS_LENGTH
+  );
+}

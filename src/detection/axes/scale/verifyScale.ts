@@ -1,0 +1,103 @@
+/**
+ * Decides whether the scale that won the vote may be reported. A vote outvotes a misread label,
+ * but it cannot tell when all labels share an error or when the minority is right, so each such
+ * case has a rule of its own.
+ */
+import { parseLabel } from "@/detection/axes/labels/parseLabel";
+import { type ChosenScale, isPowerOfTen } from "@/detection/axes/scale/chooseScale";
+import { OTHER_SYMBOL } from "@/detection/glyphs/alphabet";
+import { getMedian } from "@/detection/image/statistics";
+
+const MIN_INLIER_COUNT = 3;
+const MIN_INLIER_SHARE = 0.6;
+const MIN_MEDIAN_CONFIDENCE = 0.8;
+/** A label that is read this surely is not dismissed as a misreading. */
+const SURE_CONFIDENCE = 0.9;
+
+export interface LabelEvidence {
+  readonly text: string;
+  readonly confidence: number;
+  /** False if no tick or grid line belongs to the label, on an axis whose other labels have one. */
+  readonly isAtTick: boolean;
+  readonly hasStrokeBefore: boolean;
+  readonly hasRoomForPoint: boolean;
+}
+
+export type Doubt =
+  | "tooFewLabels"
+  | "unclearText"
+  | "lettersInLabels"
+  | "brokenAxis"
+  | "lostMinusSign"
+  | "lostDecimalPoint"
+  | "lostSuperscript";
+
+function isMajority<Item>(items: readonly Item[], isMember: (item: Item) => boolean): boolean {
+  return items.filter(isMember).length > items.length / 2;
+}
+
+function hasEnoughLabels(inliers: readonly LabelEvidence[], outliers: readonly LabelEvidence[]) {
+  const labelCount = inliers.length + outliers.filter(({ isAtTick }) => isAtTick).length;
+  if (inliers.length >= MIN_INLIER_COUNT) return inliers.length >= MIN_INLIER_SHARE * labelCount;
+  // Two consecutive powers of ten confirm each other.
+  const [first, second] = inliers.map(({ text }) => Math.log10(parseLabel(text) ?? NaN));
+  return (
+    labelCount === inliers.length &&
+    inliers.every(({ text, confidence }) => isPowerOfTen(text) && confidence >= SURE_CONFIDENCE) &&
+    Math.round(Math.abs(first - second)) === 1
+  );
+}
+
+/** Returns whether the scale goes on beyond the inliers as a sure label there contradicts. */
+function isBroken(labels: readonly LabelEvidence[], { fit, values }: ChosenScale): boolean {
+  const first = fit.inlierIndices[0];
+  const last = fit.inlierIndices[fit.inlierIndices.length - 1];
+  const contradictingIndices = labels.flatMap(({ confidence, isAtTick }, index) =>
+    isAtTick &&
+    confidence >= SURE_CONFIDENCE &&
+    values[index] !== null &&
+    !fit.inlierIndices.includes(index)
+      ? [index]
+      : [],
+  );
+  if (contradictingIndices.length > 1) return true;
+  // A single label beyond the inliers that continues their order may follow a break.
+  const direction = Math.sign((values[last] ?? NaN) - (values[first] ?? NaN));
+  return contradictingIndices.some((index) => {
+    const neighbour = index < first ? first : last;
+    const change = (values[index] ?? NaN) - (values[neighbour] ?? NaN);
+    return (
+      (index < first || index > last) &&
+      Math.sign(change) === direction * Math.sign(index - neighbour)
+    );
+  });
+}
+
+/** Returns the first reason not to report `chosen`, or null if there is none. */
+export function findDoubt(labels: readonly LabelEvidence[], chosen: ChosenScale): Doubt | null {
+  const { inlierIndices, scale } = chosen.fit;
+  const inliers = inlierIndices.map((index) => labels[index]);
+  const outliers = labels.filter((_, index) => !inlierIndices.includes(index));
+  const hasOnlyOutliersWith = (pattern: RegExp) =>
+    outliers.some(({ text }) => pattern.test(text) && parseLabel(text) !== null) &&
+    !inliers.some(({ text }) => pattern.test(text));
+  if (!hasEnoughLabels(inliers, outliers)) return "tooFewLabels";
+  if (getMedian(inliers.map(({ confidence }) => confidence)) < MIN_MEDIAN_CONFIDENCE) {
+    return "unclearText";
+  }
+  const hasLetters = ({ text, confidence, isAtTick }: LabelEvidence) =>
+    isAtTick && confidence >= SURE_CONFIDENCE && /\d/.test(text) && text.endsWith(OTHER_SYMBOL);
+  if (outliers.some(hasLetters)) return "lettersInLabels";
+  if (isBroken(labels, chosen)) return "brokenAxis";
+  const unsigned = inliers.filter(({ text }) => !text.startsWith("-") && parseLabel(text) !== 0);
+  if (hasOnlyOutliersWith(/^-|⁻/) || isMajority(unsigned, (label) => label.hasStrokeBefore)) {
+    return "lostMinusSign";
+  }
+  // A gap before the last three digits is a thousands separator.
+  const integers = inliers.filter(({ text }) => /^-?\d{2,3}$/.test(text));
+  const isSpaced = integers.length > 1 && integers.every((label) => label.hasRoomForPoint);
+  if (hasOnlyOutliersWith(/\d[.,]\d/) || isSpaced) return "lostDecimalPoint";
+  if (scale === "linear" && inliers.every(({ text }) => /^10\d$/.test(text)))
+    return "lostSuperscript";
+  return null;
+}

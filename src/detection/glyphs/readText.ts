@@ -1,0 +1,38 @@
+/** Reads one line of text with the trained network. */
+import { computeTextProbability, decodeText } from "@/detection/glyphs/alignment";
+import { ALPHABET } from "@/detection/glyphs/alphabet";
+import {
+  applyLayer,
+  computeSoftmax,
+  dequantizeLayer,
+  type Layer,
+} from "@/detection/glyphs/network";
+import { normalizeText } from "@/detection/glyphs/normalizeText";
+import quantizedLayers from "@/detection/glyphs/weights.generated.json";
+import type { GrayImage } from "@/detection/image/grayImage";
+import type { Task } from "@/tasks/task";
+
+export type GlyphReader = readonly Layer[];
+
+export interface TextReading {
+  /** In the symbols of `ALPHABET`. */
+  readonly text: string;
+  /** The probability of the whole text, from 0 to 1. */
+  readonly confidence: number;
+}
+
+export function createGlyphReader(): GlyphReader {
+  return quantizedLayers.map(dequantizeLayer);
+}
+
+/** `ink` is 0 on the background. `stretch` multiplies the text's width, for a second opinion. */
+export function* readText(reader: GlyphReader, ink: GrayImage, stretch = 1): Task<TextReading> {
+  let values = normalizeText(ink, stretch);
+  for (const layer of reader) {
+    yield;
+    values = applyLayer(layer, values);
+  }
+  const probabilities = computeSoftmax(values, ALPHABET.length);
+  const text = decodeText(probabilities);
+  return { text, confidence: computeTextProbability(probabilities, text) };
+}
