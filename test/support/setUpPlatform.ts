@@ -1,3 +1,4 @@
+import "expo-router/testing-library";
 import "react-native-gesture-handler/jestSetup";
 
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
@@ -20,3 +21,6 @@ jest.mock("expo", () => {
 
 // On Android each symbol loads its font and then sets state, outside any act() scope.
 jest.mock("expo-symbols", () => ({ SymbolView: () => null }));
+
+// The router's testing library mocks Reanimated, but the canvas needs its real shared values.
+jest.dontMock("react-native-reanimated");
