@@ -1,5 +1,6 @@
 /** Turns the points of a project into the layers and labels that show them on its image. */
 import type { CanvasLabel, CanvasLayer } from "@/canvas/types";
+import { formatShare } from "@/charts/displayFormat";
 import { getBarBaseline, getBarOutline } from "@/geometry/barOutline";
 import { createPieProjection, FULL_TURN, getPieAngle, getPiePixel } from "@/geometry/pieProjection";
 import { createPlotTransform } from "@/geometry/plotTransform";
@@ -65,15 +66,11 @@ function createBarLayers(calibration: CartesianCalibration, series: Series, styl
   return layers;
 }
 
-export function formatShare(share: number, decimals: number): string {
-  return `${(share * 100).toFixed(decimals)}%`;
-}
-
 function describeSlice({ label, y }: DataPoint): string {
   const characters = [...label];
   const isLong = characters.length > MAX_SLICE_NAME_LENGTH;
   const name = isLong ? `${characters.slice(0, MAX_SLICE_NAME_LENGTH - 1).join("")}…` : label;
-  return `${name} ${formatShare(y, 1)}`.trim();
+  return `${name} ${formatShare(y)}`.trim();
 }
 
 function createPieOverlay(calibration: PieCalibration, series: Series, { color }: SeriesStyle) {

@@ -12,12 +12,18 @@ import { runTask } from "@/tasks/runTask";
 export interface PixelCache {
   readonly services: Pick<Services, "files" | "images">;
   /** `progress` is the decoded fraction of the image; `pixels` is null until it reaches 1. */
-  readonly state: { imageId: string | null; pixels: RgbImage | null; progress: number };
+  readonly state: {
+    imageId: string | null;
+    pixels: RgbImage | null;
+    progress: number;
+    isLoading: boolean;
+  };
   load: { readonly promise: Promise<RgbImage>; readonly controller: AbortController } | null;
 }
 
 export function createPixelCache(services: PixelCache["services"]): PixelCache {
-  return { services, state: proxy({ imageId: null, pixels: null, progress: 0 }), load: null };
+  const state = proxy({ imageId: null, pixels: null, progress: 0, isLoading: false });
+  return { services, state, load: null };
 }
 
 async function decodeImage(cache: PixelCache, image: ProjectImage, signal: AbortSignal) {
@@ -45,16 +51,19 @@ export function loadPixels(cache: PixelCache, image: ProjectImage): Promise<RgbI
   const { state } = cache;
   if (cache.load && state.imageId === image.id) return cache.load.promise;
   cache.load?.controller.abort();
-  Object.assign(state, { imageId: image.id, pixels: null, progress: 0 });
+  Object.assign(state, { imageId: image.id, pixels: null, progress: 0, isLoading: true });
   const controller = new AbortController();
   const promise = decodeImage(cache, image, controller.signal);
   cache.load = { promise, controller };
   promise.then(
     (pixels) => {
-      if (!controller.signal.aborted) state.pixels = ref(pixels);
+      if (controller.signal.aborted) return;
+      Object.assign(state, { pixels: ref(pixels), isLoading: false });
     },
     () => {
-      if (!controller.signal.aborted) cache.load = null;
+      if (controller.signal.aborted) return;
+      cache.load = null;
+      state.isLoading = false;
     },
   );
   return promise;

@@ -1,4 +1,4 @@
-import { formatShare } from "@/canvas/dataOverlay";
+import { formatShare } from "@/charts/displayFormat";
 import type { PointHandle } from "@/digitize/handles";
 import type { DataValues, Pixel } from "@/geometry/types";
 import { formatNumber } from "@/numbers/formatNumber";

@@ -119,7 +119,14 @@ export function ImageCanvas({
         <Notice
           tone="warning"
           message="This chart’s image can’t be opened. Your data is safe in the table. To digitize more, import the image as a new project."
-          style={[styles.notice, { top: frame.top, left: frame.left, width: frame.width }]}
+          style={[
+            styles.notice,
+            {
+              top: frame.top,
+              left: frame.left + FRAME_PADDING,
+              width: frame.width - 2 * FRAME_PADDING,
+            },
+          ]}
         />
       )}
     </View>

@@ -1,8 +1,10 @@
 import { router } from "expo-router";
 import type { RefObject } from "react";
-import { StyleSheet, View } from "react-native";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { useSnapshot } from "valtio";
 
 import { ZoomControls } from "@/canvas/components/ZoomControls";
+import { usePixelCache } from "@/canvas/hooks/usePixelCache";
 import type { CanvasCommands } from "@/canvas/types";
 import { updatePreferences } from "@/preferences/preferencesStore";
 import { usePreferences, usePreferencesStore } from "@/preferences/usePreferences";
@@ -12,7 +14,7 @@ import { FloatingSurface } from "@/ui/FloatingSurface";
 import { Icon, type IconName } from "@/ui/Icon";
 import { FloatingIconButton, IconButton } from "@/ui/IconButton";
 import { Text } from "@/ui/Text";
-import { MIN_TARGET_SIZE } from "@/ui/theme";
+import { MIN_TARGET_SIZE, useTheme } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
 
 const NUDGES: readonly { icon: IconName; direction: string; deltaX: number; deltaY: number }[] = [
@@ -25,6 +27,9 @@ const NUDGES: readonly { icon: IconName; direction: string; deltaX: number; delt
 function SnapSwitch() {
   const store = usePreferencesStore();
   const { isSnapEnabled } = usePreferences();
+  const { isLoading } = useSnapshot(usePixelCache().state);
+  const isPreparing = isSnapEnabled && isLoading;
+  const theme = useTheme();
   const color = isSnapEnabled ? "accent" : "secondaryText";
   return (
     <FloatingSurface>
@@ -32,10 +37,15 @@ function SnapSwitch() {
         role="switch"
         aria-label="Snap"
         aria-checked={isSnapEnabled}
+        aria-busy={isPreparing}
         onPress={() => updatePreferences(store, { isSnapEnabled: !isSnapEnabled })}
         style={styles.snap}
       >
-        <Icon name="snap" size={18} color={color} />
+        {isPreparing ? (
+          <ActivityIndicator aria-hidden color={theme.accent} style={styles.spinner} />
+        ) : (
+          <Icon name="snap" size={18} color={color} />
+        )}
         <Text variant="caption" weight="semibold" color={color} maxFontSizeMultiplier={1}>
           {isSnapEnabled ? "Snap on" : "Snap off"}
         </Text>
@@ -96,6 +106,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: 4,
   },
+  spinner: { width: 18, height: 18 },
   arrows: { flex: 1, flexDirection: "row" },
   arrow: { flexGrow: 1 },
 });

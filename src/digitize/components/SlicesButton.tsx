@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { formatShare } from "@/canvas/dataOverlay";
+import { formatShare } from "@/charts/displayFormat";
 import { formatEditableNumber, formatNumber } from "@/numbers/formatNumber";
 import { usePreferences } from "@/preferences/usePreferences";
 import { describePointCount } from "@/projects/descriptions";
@@ -76,12 +76,14 @@ function SlicesSheet({ onClose }: { onClose: () => void }) {
       {series.points.map(({ id, label, y: share }, index) => (
         <TextField
           key={id}
-          label={formatShare(share, 1)}
-          aria-label={`Name of slice ${index + 1}, ${formatShare(share, 1)}`}
+          label={formatShare(share)}
+          aria-label={`Name of slice ${index + 1}, ${formatShare(share)}`}
           placeholder="Name"
           value={namesById[id] ?? label}
           onChangeText={(name) => setNamesById({ ...namesById, [id]: name })}
-          hint={total !== null && isTotalValid ? formatNumber(share * total, decimals) : null}
+          hint={
+            total !== null && isTotalValid ? `Value ${formatNumber(share * total, decimals)}` : null
+          }
           returnKeyType="done"
         />
       ))}

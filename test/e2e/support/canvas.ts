@@ -41,7 +41,7 @@ export async function tapPixel(page: Page, pixel: Pixel): Promise<void> {
 }
 
 /** Puts fingers down at `startPoints`, and returns the functions that slide and lift them. */
-async function pressFingers(page: Page, startPoints: Point[]) {
+export async function pressFingers(page: Page, startPoints: Point[]) {
   const session = await page.context().newCDPSession(page);
   let points = startPoints;
   await session.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: points });

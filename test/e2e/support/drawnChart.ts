@@ -1,0 +1,20 @@
+import type { Page } from "@playwright/test";
+
+import type { Preferences } from "@/preferences/preferencesStore";
+
+import type { DrawnChart } from "../../digitize/support/charts";
+import { openApp } from "./app";
+
+/** Opens the Image view of a drawn chart's project, without the first-use hint. */
+export async function openChart(
+  page: Page,
+  { project, imageBytes }: DrawnChart,
+  preferences: Partial<Preferences> = {},
+): Promise<void> {
+  await openApp(page, {
+    url: `/project/${project.id}`,
+    projects: [project],
+    images: { [project.image.id]: imageBytes },
+    preferences: { hasDismissedHoldHint: true, ...preferences },
+  });
+}
