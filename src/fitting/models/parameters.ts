@@ -141,6 +141,12 @@ export const positiveRate = defineKind({ guess: guessRate, getBound: keepSign })
 /** The positive w of x/w. */
 export const scale = defineKind({ guess: guessScale, getBound: keepSign });
 
+/** A scale that lies within the data or near it. */
+export const nearScale = defineKind({
+  guess: (fraction, { xMin, xMax }) => interpolateGeometric(0.7 * xMin, 2.5 * xMax, fraction),
+  getBound: keepSign,
+});
+
 export const signedScale = defineKind({ guess: addSign(0.65, guessScale), getBound: keepSign });
 
 /** The p of x^p. */

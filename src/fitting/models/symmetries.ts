@@ -1,18 +1,24 @@
-/** Builders of `normalize` functions, which pick one among equivalent solutions. */
-import type { ModelDefinition } from "@/fitting/models/types";
+/** Picks the conventional one among solutions that describe the same curve. */
+import type { DataSummary, Model, ModelDefinition, ParameterValues } from "@/fitting/models/types";
 
 type Normalize = NonNullable<ModelDefinition["normalize"]>;
 
-/** Orders interchangeable terms, each a list of nonlinear symbols, by their first symbol. */
-export function sortTerms(...terms: string[][]): Normalize {
-  return (values) => {
-    const sortedTerms = [...terms].sort((first, second) => values[first[0]] - values[second[0]]);
-    return Object.fromEntries(
-      terms.flatMap((term, termIndex) =>
-        term.map((symbol, index) => [symbol, values[sortedTerms[termIndex][index]]]),
-      ),
-    );
-  };
+function sortTerms(terms: string[][], values: ParameterValues): ParameterValues {
+  const sortedTerms = [...terms].sort((first, second) => values[first[0]] - values[second[0]]);
+  return Object.fromEntries(
+    terms.flatMap((term, termIndex) =>
+      term.map((symbol, index) => [symbol, values[sortedTerms[termIndex][index]]]),
+    ),
+  );
+}
+
+/** Returns the nonlinear values that differ in the conventional form of the same curve. */
+export function normalizeValues(
+  model: Model,
+  values: ParameterValues,
+  summary: DataSummary,
+): ParameterValues {
+  return { ...sortTerms(model.terms ?? [], values), ...model.normalize?.(values, summary) };
 }
 
 /** Moves the m of f(k (x - m)) into the first period of the data. f repeats after `angle`. */

@@ -66,13 +66,20 @@ export interface ModelDefinition {
   minPoints?: number;
   /** The x range of the example curve, if not the default. */
   exampleRange?: [number, number];
-  /** Initial values of the nonlinear parameters, tried beside those of their search strategies. */
+  /** Initial values of some or all nonlinear parameters, tried beside their search strategies. */
   guess?: (points: WeightedPoints, summary: DataSummary) => ParameterValues[];
   /**
    * Present if the model is fitted to x - x0 when x is far from 0. For each parameter that this
    * changes, other than a location, the formula in x0 and the centred values that converts it back.
    */
   uncentering?: Record<string, string>;
+  /**
+   * The nonlinear symbols of each interchangeable term of a sum. The search places the terms one by
+   * one, and the result orders them by their first symbol.
+   */
+  terms?: string[][];
+  /** Multiplies the number of trials and starts, for a model with many local minima of similar SSR. */
+  searchEffort?: number;
   /** Picks the conventional one among equivalent solutions. Returns the changed nonlinear values. */
   normalize?: (values: ParameterValues, summary: DataSummary) => ParameterValues;
   /** Formulas in the parameters, by label. */

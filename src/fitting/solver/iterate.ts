@@ -8,22 +8,17 @@ import { levenbergMarquardt } from "ml-levenberg-marquardt";
 import type { DataSummary } from "@/fitting/models/types";
 import { computeDotProduct } from "@/fitting/solver/leastSquares";
 import type { SeparableProblem, Solution } from "@/fitting/solver/separableProblem";
+import { StepControl, type Tolerances } from "@/fitting/solver/stepControl";
 import type { Task } from "@/tasks/task";
 
-const INITIAL_DAMPING = 1e-3;
-const MIN_DAMPING = 1e-13;
-/** Up to this damping a step is nearly a Gauss-Newton step, so a small gain means a minimum. */
-const NEGLIGIBLE_DAMPING = 1e-4;
-/** From this damping a step is a short one down the gradient, so no gain means a minimum. */
-const MAX_DAMPING = 1e3;
-const MAX_STALLED_COUNT = 3;
 /** The largest change per iteration in the logarithm of a bounded parameter. */
 const MAX_LOG_STEP = 2;
+/** The least scale of such a logarithm over the residuals' norm, so that damping restrains it. */
+const MIN_LOG_SCALE = 0.1;
 
 export interface IterationOptions {
   summary: DataSummary;
-  /** The iteration has converged when SSR falls by less than this fraction. */
-  tolerance: number;
+  tolerances: Tolerances;
   maxIterations: number;
   /** The iteration has also converged below this SSR. */
   targetSsr: number;
@@ -43,16 +38,25 @@ interface Coordinate {
   scale: number;
   /** The derivative of the parameter by the scaled coordinate. */
   slope: number;
+  /** Half the rate at which SSR falls along the scaled coordinate. */
+  descent: number;
 }
 
-function rescaleCoordinates(coordinates: Coordinate[], jacobian: Float64Array[], best: Solution) {
+function linearizeCoordinates(
+  coordinates: Coordinate[],
+  jacobian: Float64Array[],
+  residuals: Float64Array,
+  best: Solution,
+) {
   coordinates.forEach((coordinate, index) => {
     const { bound, parameterIndex } = coordinate;
     const distance = bound === undefined ? 1 : best.parameters[parameterIndex] - bound;
     const norm =
       Math.abs(distance) * Math.sqrt(computeDotProduct(jacobian[index], jacobian[index]));
-    if (norm > coordinate.scale) coordinate.scale = norm;
+    const minScale = bound === undefined ? 0 : MIN_LOG_SCALE * Math.sqrt(best.ssr);
+    coordinate.scale = Math.max(coordinate.scale, norm, minScale);
     coordinate.slope = coordinate.scale > 0 ? distance / coordinate.scale : 0;
+    coordinate.descent = coordinate.slope * computeDotProduct(jacobian[index], residuals);
   });
 }
 
@@ -75,7 +79,7 @@ function applyOffsets(
 export function* iterate(
   problem: SeparableProblem,
   start: { parameters: number[]; iterationCount?: number },
-  { summary, tolerance, maxIterations, targetSsr }: IterationOptions,
+  { summary, tolerances, maxIterations, targetSsr }: IterationOptions,
 ): Task<IteratedSolution, never> {
   const { model, nonlinearIndices } = problem.compiled;
   let best = problem.solveLinear(start.parameters);
@@ -90,6 +94,7 @@ export function* iterate(
     ),
     scale: 0,
     slope: 0,
+    descent: 0,
   }));
   // The library fits the negated residuals, as a function of the point index, to zeros.
   const pointIndices: number[] = [];
@@ -99,8 +104,10 @@ export function* iterate(
   const gradient = coordinates.map(() => 0);
   let jacobian: Float64Array[] | null = null;
   let trial = best;
+  let step: number[] = [];
 
   function getResidualFunction(offsets: number[]) {
+    step = offsets;
     if (offsets.every((offset) => offset === 0)) return (index: number) => -bestResiduals[index];
     trial = problem.solveLinear(applyOffsets(best.parameters, coordinates, offsets));
     const { residuals } = problem;
@@ -131,35 +138,29 @@ export function* iterate(
     return trial;
   }
 
-  let damping = INITIAL_DAMPING;
-  let dampingGrowth = 10;
-  let stalledCount = 0;
+  const control = new StepControl(tolerances, best.ssr);
   let isConverged = coordinates.length === 0 || best.ssr <= targetSsr;
   while (!isConverged && iterationCount < maxIterations) {
     yield;
     if (!jacobian) {
       jacobian = problem.computeJacobian(best);
-      rescaleCoordinates(coordinates, jacobian, best);
+      linearizeCoordinates(coordinates, jacobian, bestResiduals, best);
       if (!coordinates.every(({ scale, slope }) => Number.isFinite(scale * slope))) break;
       yield;
     }
-    const next = runIteration(jacobian, damping);
+    const next = runIteration(jacobian, control.damping);
     iterationCount++;
-    const isStalled = Math.abs(best.ssr - next.ssr) <= tolerance * best.ssr;
-    stalledCount = isStalled ? stalledCount + 1 : 0;
-    isConverged = isStalled && (damping <= NEGLIGIBLE_DAMPING || stalledCount >= MAX_STALLED_COUNT);
+    control.recordStep(
+      step,
+      coordinates.map(({ descent }) => descent),
+      next.ssr,
+    );
     if (next.ssr < best.ssr) {
       best = next;
       bestResiduals.set(problem.residuals);
       jacobian = null;
-      damping = Math.max(damping / 10, MIN_DAMPING);
-      dampingGrowth = 10;
-      isConverged ||= best.ssr <= targetSsr;
-    } else {
-      isConverged ||= damping >= MAX_DAMPING;
-      damping *= dampingGrowth;
-      dampingGrowth *= 2;
     }
+    isConverged = control.isConverged || best.ssr <= targetSsr;
   }
   return { ...best, iterationCount, isConverged };
 }

@@ -1,20 +1,25 @@
 /** The global search: trials, short iterations from the best of them, then the finalists. */
 import type { DataSummary } from "@/fitting/models/types";
+import { getSymbols } from "@/fitting/solver/compileModel";
 import { type IteratedSolution, iterate } from "@/fitting/solver/iterate";
-import type { SeparableProblem } from "@/fitting/solver/separableProblem";
-import { areTrialsDistinct, improveTrial, runTrials, type Trial } from "@/fitting/solver/trials";
+import type { SeparableProblem, Solution } from "@/fitting/solver/separableProblem";
+import { findStarts, getSearchCount, redrawParameters } from "@/fitting/solver/trials";
 import type { Task } from "@/tasks/task";
 
 export const MAX_ITERATIONS = 500;
-/** By number of nonlinear parameters. */
-const START_COUNTS = [0, 2, 3, 4, 4, 4, 4];
-const REDRAW_COUNTS = [0, 0, 0, 18, 40, 60, 72];
-const COARSE_TOLERANCE = 1e-3;
-const COARSE_ITERATION_COUNT = 12;
-const SCREENING_TOLERANCE = 1e-6;
-const MAX_FINALIST_COUNT = 2;
-/** A candidate whose coarse SSR exceeds the best one by more than this factor is dropped. */
-const MAX_FINALIST_SSR_RATIO = 1.5;
+
+const START_COUNTS = [0, 2, 3, 4];
+const MAX_REDRAW_ROUND_COUNT = 3;
+/** Another round of redraws follows one that lowered SSR by this factor. */
+const MIN_REDRAW_GAIN = 1.3;
+const COARSE_LIMITS = { tolerances: { step: 1e-3, window: 0 }, maxIterations: 12 };
+const SCREENING_LIMITS = {
+  tolerances: { step: 1e-5, window: 3e-3 },
+  maxIterations: MAX_ITERATIONS,
+};
+const FINALIST_COUNTS = [0, 2];
+/** A candidate whose SSR exceeds the best solution's by more than this factor is dropped. */
+const MAX_FINALIST_SSR_RATIO = 1.3;
 /** Candidates whose SSR differs by less than this fraction have reached the same minimum. */
 const SAME_MINIMUM_TOLERANCE = 1e-3;
 
@@ -26,55 +31,78 @@ export interface SearchSpace {
   hasSpike: (parameters: number[]) => boolean;
 }
 
-function* selectStarts({ coarse, summary }: SearchSpace): Task<Trial[], never> {
-  const dimensionCount = coarse.compiled.nonlinearIndices.length;
-  const starts: Trial[] = [];
-  const seeds: Trial[] = [];
-  for (const trial of yield* runTrials(coarse, summary)) {
-    if (starts.length === START_COUNTS[dimensionCount]) break;
-    if (!seeds.every((seed) => areTrialsDistinct(seed, trial))) continue;
-    const redrawCount = REDRAW_COUNTS[dimensionCount];
-    seeds.push(trial);
-    starts.push(
-      yield* improveTrial(coarse, summary, trial, starts.length * redrawCount, redrawCount),
+/** Returns local minima on the coarse points, best first. */
+function* findCandidates({
+  coarse,
+  summary,
+  targetSsr,
+}: SearchSpace): Task<IteratedSolution[], never> {
+  const { model } = coarse.compiled;
+  const candidates: IteratedSolution[] = [];
+  function* addCandidate(start: Solution): Task<void, never> {
+    const candidate = yield* iterate(
+      coarse,
+      { parameters: start.parameters },
+      { summary, targetSsr, ...COARSE_LIMITS },
     );
+    if (candidate.ssr < Infinity) candidates.push(candidate);
+    candidates.sort((first, second) => first.ssr - second.ssr);
   }
-  return starts;
+
+  const startCount = getSearchCount(START_COUNTS, coarse.compiled);
+  for (const start of yield* findStarts(coarse, summary, startCount)) yield* addCandidate(start);
+
+  // One draw rarely places every term of a sum, so each is redrawn while the others stay.
+  const symbols = getSymbols(model);
+  const terms = (model.terms ?? []).map((term) => term.map((symbol) => symbols.indexOf(symbol)));
+  for (let round = 0; round < MAX_REDRAW_ROUND_COUNT && candidates.length > 0; round++) {
+    const previousSsr = candidates[0].ssr;
+    for (const term of terms) {
+      yield* addCandidate(
+        yield* redrawParameters(coarse, summary, candidates[0].parameters, term, round),
+      );
+    }
+    if (previousSsr <= MIN_REDRAW_GAIN * candidates[0].ssr) break;
+  }
+  return candidates;
+}
+
+/** Returns the distinct `candidates` with their SSR on the medium points, best first. */
+function* rescoreCandidates(
+  candidates: IteratedSolution[],
+  medium: SeparableProblem,
+): Task<IteratedSolution[], never> {
+  const rescored: IteratedSolution[] = [];
+  let previousSsr = -1;
+  for (const candidate of candidates) {
+    if (candidate.ssr <= previousSsr * (1 + SAME_MINIMUM_TOLERANCE)) continue;
+    previousSsr = candidate.ssr;
+    yield;
+    rescored.push({ ...candidate, ...medium.solveLinear(candidate.parameters) });
+  }
+  return rescored
+    .filter(({ ssr }) => ssr < Infinity)
+    .sort((first, second) => first.ssr - second.ssr);
 }
 
 /** Returns the best solution found, preferring one without a spike, or null if none is finite. */
 export function* searchSolution(space: SearchSpace): Task<IteratedSolution | null, never> {
   const { coarse, medium, summary, targetSsr, hasSpike } = space;
-  const candidates: IteratedSolution[] = [];
-  for (const start of yield* selectStarts(space)) {
-    candidates.push(
-      yield* iterate(coarse, start, {
-        summary,
-        targetSsr,
-        tolerance: COARSE_TOLERANCE,
-        maxIterations: COARSE_ITERATION_COUNT,
-      }),
-    );
-  }
-  candidates.sort((first, second) => first.ssr - second.ssr);
-
+  const candidates = yield* rescoreCandidates(yield* findCandidates(space), medium);
+  const maxFinalistCount = getSearchCount(FINALIST_COUNTS, medium.compiled);
+  const options = { summary, targetSsr, ...SCREENING_LIMITS };
   let best: IteratedSolution | null = null;
   let fallback: IteratedSolution | null = null;
-  let finalistCount = 0;
-  let previousSsr = -1;
-  for (const candidate of candidates) {
-    const isOutranked = candidate.ssr > MAX_FINALIST_SSR_RATIO * candidates[0].ssr;
-    if (best && (isOutranked || finalistCount >= MAX_FINALIST_COUNT)) break;
-    if (candidate.ssr <= previousSsr * (1 + SAME_MINIMUM_TOLERANCE)) continue;
-    previousSsr = candidate.ssr;
-    finalistCount++;
-    const solution = yield* iterate(medium, candidate, {
-      summary,
-      targetSsr,
-      tolerance: SCREENING_TOLERANCE,
-      maxIterations: MAX_ITERATIONS,
-    });
-    if (solution.ssr === Infinity || (best && solution.ssr >= best.ssr)) continue;
+  for (const [index, candidate] of candidates.entries()) {
+    if (best && (index >= maxFinalistCount || candidate.ssr > MAX_FINALIST_SSR_RATIO * best.ssr))
+      break;
+    // A long descent is cheaper on the coarse points.
+    const descended = candidate.isConverged
+      ? candidate
+      : yield* iterate(coarse, candidate, options);
+    const isDescentUseful = medium.solveLinear(descended.parameters).ssr < candidate.ssr;
+    const solution = yield* iterate(medium, isDescentUseful ? descended : candidate, options);
+    if (best && solution.ssr >= best.ssr) continue;
     if (solution.isConverged && !hasSpike(solution.parameters)) best = solution;
     else fallback ??= solution;
   }

@@ -1,4 +1,5 @@
 /** Fits one model: the two stages, and the checks that turn a solution into a result. */
+import { normalizeValues } from "@/fitting/models/symmetries";
 import type { Model, WeightedPoints } from "@/fitting/models/types";
 import { buildResult, createFailedResult } from "@/fitting/solver/buildResult";
 import { compileModel, computeKnots, nameParameters } from "@/fitting/solver/compileModel";
@@ -11,7 +12,7 @@ import { createSpikeTest } from "@/fitting/solver/spikes";
 import type { FitResult } from "@/fitting/types";
 import type { Task } from "@/tasks/task";
 
-const REFINING_TOLERANCE = 1e-11;
+const REFINING_TOLERANCES = { step: 1e-11, window: 1e-5 };
 /** An exact fit is iterated to this fraction of the SSR floor, which leaves only rounding error. */
 const TARGET_SSR_FRACTION = 1e-4;
 
@@ -43,9 +44,9 @@ function prepareModel(model: Model, context: FitContext) {
     if (!solution || solution.ssr === Infinity) return fail(UNDEFINED_REASON);
     if (!solution.isConverged) return fail(NOT_CONVERGED_REASON);
     if (hasSpike(solution.parameters)) return fail(SPIKE_REASON);
-    const changes = model.normalize?.(nameParameters(model, solution.parameters), summary);
+    const changes = normalizeValues(model, nameParameters(model, solution.parameters), summary);
     const trial = model.parameters.map(
-      ({ symbol }, index) => changes?.[symbol] ?? solution.parameters[index],
+      ({ symbol }, index) => changes[symbol] ?? solution.parameters[index],
     );
     const details = { origin, isRefined, iterationCount: solution.iterationCount };
     yield;
@@ -86,7 +87,7 @@ export function* refineModel(
   const options = {
     summary,
     targetSsr,
-    tolerance: REFINING_TOLERANCE,
+    tolerances: REFINING_TOLERANCES,
     maxIterations: MAX_ITERATIONS,
   };
   return yield* finish(yield* iterate(getProblem(levels.full), start, options), true);

@@ -1,94 +1,124 @@
 /** Finds start values by trying guesses of the nonlinear parameters, with no iteration. */
 import type { DataSummary, ParameterValues } from "@/fitting/models/types";
+import type { CompiledModel } from "@/fitting/solver/compileModel";
 import type { SeparableProblem, Solution } from "@/fitting/solver/separableProblem";
+import { findExtremes } from "@/fitting/statistics";
 import type { Task } from "@/tasks/task";
 
-/** By number of nonlinear parameters. */
-const TRIAL_COUNTS = [0, 24, 56, 100, 130, 160, 160];
+const TRIAL_COUNTS = [0, 24, 56, 100];
+const REDRAW_COUNT = 16;
 /** Irrational steps, one per dimension, whose multiples fill the unit cube evenly. */
 const SEQUENCE_STEPS = [5, 2, 3, 7, 11, 13, 17, 19].map((prime) => (1 + Math.sqrt(prime)) / 2);
 /** Two trials are distinct starts if one of their fractions differs by this much. */
 const MIN_FRACTION_DISTANCE = 0.12;
 
-export interface Trial extends Solution {
-  /** The argument of each nonlinear parameter's `guess`. Empty for a guess of the model's own. */
-  fractions: number[];
+interface Trial extends Solution {
+  /** The argument of each nonlinear parameter's `guess`. Absent for a guess of the model's own. */
+  fractions?: number[];
 }
 
-function getFraction(trialIndex: number, dimension: number): number {
-  return (0.5 + (trialIndex + 1) * SEQUENCE_STEPS[dimension]) % 1;
+/** Looks up `counts` by number of nonlinear parameters. The last entry serves any more. */
+export function getSearchCount(
+  counts: number[],
+  { model, nonlinearIndices }: CompiledModel,
+): number {
+  return counts[Math.min(nonlinearIndices.length, counts.length - 1)] * (model.searchEffort ?? 1);
 }
 
-export function hasSearchStrategies({ compiled }: SeparableProblem): boolean {
-  return compiled.model.parameters.every(({ search }) => !search || search.guess);
+function getFractions(trialIndex: number, dimensionCount: number): number[] {
+  return SEQUENCE_STEPS.slice(0, dimensionCount).map((step) => (0.5 + (trialIndex + 1) * step) % 1);
 }
 
-function tryFractions(problem: SeparableProblem, summary: DataSummary, fractions: number[]): Trial {
-  const { model, nonlinearIndices } = problem.compiled;
+/** Returns `base` with the parameters at `indices` guessed from `fractions`. */
+function guessParameters(
+  { compiled }: SeparableProblem,
+  summary: DataSummary,
+  base: number[],
+  indices: number[],
+  fractions: number[],
+): number[] {
+  const parameters = base.slice();
   const values: ParameterValues = {};
-  const trial = model.parameters.map(() => 0);
   for (const isDependent of [false, true]) {
-    for (let dimension = 0; dimension < fractions.length; dimension++) {
-      const { symbol, search } = model.parameters[nonlinearIndices[dimension]];
+    for (let dimension = 0; dimension < indices.length; dimension++) {
+      const { symbol, search } = compiled.model.parameters[indices[dimension]];
       if (!search?.guess || Boolean(search.isDependent) !== isDependent) continue;
       values[symbol] = search.guess(fractions[dimension], summary, values);
-      trial[nonlinearIndices[dimension]] = values[symbol];
+      parameters[indices[dimension]] = values[symbol];
     }
   }
-  const { parameters, ssr } = problem.solveLinear(trial);
-  return { parameters, ssr, fractions };
+  return parameters;
 }
 
-/** Returns the trials at which the model is defined, best first. */
-export function* runTrials(problem: SeparableProblem, summary: DataSummary): Task<Trial[], never> {
+function areDistinct({ fractions: first }: Trial, { fractions: second }: Trial): boolean {
+  if (!first || !second) return true;
+  return first.some(
+    (fraction, index) => Math.abs(fraction - second[index]) > MIN_FRACTION_DISTANCE,
+  );
+}
+
+/** Returns the best `startCount` distinct trials at which the model is defined. */
+export function* findStarts(
+  problem: SeparableProblem,
+  summary: DataSummary,
+  startCount: number,
+): Task<Solution[], never> {
   const { model, nonlinearIndices } = problem.compiled;
   const trials: Trial[] = [];
   for (const values of model.guess?.(problem.points, summary) ?? []) {
+    const base = model.parameters.map(({ symbol }) => values[symbol] ?? 0);
+    const missing = nonlinearIndices.filter((index) => !(model.parameters[index].symbol in values));
     yield;
-    const trial = model.parameters.map(({ symbol }) => values[symbol] ?? 0);
-    trials.push({ ...problem.solveLinear(trial), fractions: [] });
+    trials.push(
+      missing.length > 0
+        ? yield* redrawParameters(problem, summary, base, missing, 0)
+        : problem.solveLinear(base),
+    );
   }
-  const trialCount = hasSearchStrategies(problem) ? TRIAL_COUNTS[nonlinearIndices.length] : 0;
-  for (let trialIndex = 0; trialIndex < trialCount; trialIndex++) {
+  const canGuessAll = model.parameters.every(({ search }) => !search || search.guess);
+  const trialCount = getSearchCount(TRIAL_COUNTS, problem.compiled);
+  const zeros = model.parameters.map(() => 0);
+  for (let trialIndex = 0; canGuessAll && trialIndex < trialCount; trialIndex++) {
     yield;
-    const fractions = nonlinearIndices.map((_, dimension) => getFraction(trialIndex, dimension));
-    trials.push(tryFractions(problem, summary, fractions));
+    const fractions = getFractions(trialIndex, nonlinearIndices.length);
+    const guess = guessParameters(problem, summary, zeros, nonlinearIndices, fractions);
+    const { parameters, ssr } = problem.solveLinear(guess);
+    trials.push({ parameters, ssr, fractions });
   }
-  return trials.filter(({ ssr }) => ssr < Infinity).sort((first, second) => first.ssr - second.ssr);
+
+  const starts: Trial[] = [];
+  const finiteTrials = trials.filter(({ ssr }) => ssr < Infinity);
+  for (const trial of finiteTrials.sort((first, second) => first.ssr - second.ssr)) {
+    if (starts.length === startCount) break;
+    if (starts.every((start) => areDistinct(start, trial))) starts.push(trial);
+  }
+  return starts;
 }
 
 /**
- * Redraws two neighbouring parameters at a time and keeps each improvement. This places the terms
- * of a sum one by one, where a single draw would have to place them all at once.
+ * Returns the best of several trials that keep `base` but for the parameters at `indices`.
+ * If those are a peak or a step, half of the trials move it to where `base` misses the data most.
  */
-export function* improveTrial(
+export function* redrawParameters(
   problem: SeparableProblem,
   summary: DataSummary,
-  start: Trial,
-  firstTrialIndex: number,
-  trialCount: number,
-): Task<Trial, never> {
-  const dimensionCount = start.fractions.length;
-  let best = start;
-  for (let step = 0; step < trialCount && dimensionCount > 0; step++) {
+  base: number[],
+  indices: number[],
+  round: number,
+): Task<Solution, never> {
+  problem.solveLinear(base);
+  const { minIndex, maxIndex } = findExtremes(problem.residuals);
+  const isLocated = problem.compiled.model.parameters[indices[0]].search?.isLocation;
+  let best: Solution = { parameters: base, ssr: Infinity };
+  for (let trialIndex = 0; trialIndex < REDRAW_COUNT; trialIndex++) {
     yield;
-    const fractions = best.fractions.slice();
-    const first = step % dimensionCount;
-    const round = Math.floor(step / dimensionCount);
-    fractions[first] = getFraction(firstTrialIndex + step, 0);
-    if (round % 2 === 0) {
-      fractions[(first + 1) % dimensionCount] = getFraction(firstTrialIndex + step, 1);
+    const fractions = getFractions(round * REDRAW_COUNT + trialIndex, indices.length);
+    const guess = guessParameters(problem, summary, base, indices, fractions);
+    if (isLocated && indices.length > 1 && trialIndex % 2 === 0) {
+      guess[indices[0]] = problem.points.x[trialIndex % 4 === 0 ? maxIndex : minIndex];
     }
-    const trial = tryFractions(problem, summary, fractions);
+    const trial = problem.solveLinear(guess);
     if (trial.ssr < best.ssr) best = trial;
   }
   return best;
-}
-
-export function areTrialsDistinct(first: Trial, second: Trial): boolean {
-  if (first.fractions.length === 0 || second.fractions.length === 0) return true;
-  return first.fractions.some(
-    (fraction, dimension) =>
-      Math.abs(fraction - second.fractions[dimension]) > MIN_FRACTION_DISTANCE,
-  );
 }

@@ -85,6 +85,7 @@ export const BIOCHEMISTRY_MODELS: ModelDefinition[] = [
       c: coefficient("Denominator coefficient of x", 0.8),
       d: coefficient("Denominator constant", 2.5),
     },
+    searchEffort: 2,
     guess: guessDenominator([1, 2], 2, ([d, c, leading]) => ({ c: c / leading, d: d / leading })),
   },
   {
@@ -125,5 +126,6 @@ export const BIOCHEMISTRY_MODELS: ModelDefinition[] = [
       t: scale("Diffusion time", 1.2),
       s: shape("Structure parameter", 2),
     },
+    searchEffort: 3,
   },
 ];

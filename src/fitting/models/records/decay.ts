@@ -7,7 +7,6 @@ import {
   scale,
   signedSteepness,
 } from "@/fitting/models/parameters";
-import { sortTerms } from "@/fitting/models/symmetries";
 import type { ModelDefinition } from "@/fitting/models/types";
 
 const TWO_PHASE_QUANTITIES = {
@@ -45,7 +44,7 @@ export const DECAY_MODELS: ModelDefinition[] = [
       k: decayRate("Slow rate", 0.25),
       r: decayRate("Fast rate", 2.5),
     },
-    normalize: sortTerms(["k"], ["r"]),
+    terms: [["k"], ["r"]],
     derived: { "Slow half-time": "positive(ln(2)/k)", "Fast half-time": "positive(ln(2)/r)" },
   },
   {
@@ -77,7 +76,7 @@ export const DECAY_MODELS: ModelDefinition[] = [
       r: decayRate("Fast rate", 1.5),
     },
     uncentering: { a: "a*exp(k*x0)", b: "b*exp(r*x0)" },
-    normalize: sortTerms(["k"], ["r"]),
+    terms: [["k"], ["r"]],
     derived: TWO_PHASE_QUANTITIES,
   },
   {
@@ -93,7 +92,7 @@ export const DECAY_MODELS: ModelDefinition[] = [
       r: decayRate("Fast rate", 2.2),
     },
     uncentering: { a: "a*exp(k*x0)", b: "b*exp(r*x0)" },
-    normalize: sortTerms(["k"], ["r"]),
+    terms: [["k"], ["r"]],
     derived: TWO_PHASE_QUANTITIES,
   },
   {
@@ -110,7 +109,7 @@ export const DECAY_MODELS: ModelDefinition[] = [
       s: decayRate("Fast rate", 4),
     },
     uncentering: { a: "a*exp(k*x0)", b: "b*exp(r*x0)", c: "c*exp(s*x0)" },
-    normalize: sortTerms(["k"], ["r"], ["s"]),
+    terms: [["k"], ["r"], ["s"]],
     derived: {
       "Slow half-life": "positive(ln(2)/k)",
       "Middle half-life": "positive(ln(2)/r)",
@@ -133,7 +132,7 @@ export const DECAY_MODELS: ModelDefinition[] = [
       k: decayRate("Slow rate", 0.3),
       r: decayRate("Fast rate", 1.5),
     },
-    normalize: sortTerms(["k"], ["r"]),
+    terms: [["k"], ["r"]],
     derived: {
       "Terminal half-life": "positive(ln(2)/k)",
       "Peak position": "positive(ln(r/k)/(r - k))",

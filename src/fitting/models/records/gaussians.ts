@@ -1,5 +1,5 @@
 import { decayRate, linear, midpoint, peak, shape, width } from "@/fitting/models/parameters";
-import { sortTerms } from "@/fitting/models/symmetries";
+import { guessPeaks, THREE_PEAKS, TWO_PEAKS } from "@/fitting/models/peakGuess";
 import type { ModelDefinition } from "@/fitting/models/types";
 import { uncenterPolynomial } from "@/fitting/models/uncentering";
 
@@ -59,7 +59,8 @@ export const GAUSSIAN_MODELS: ModelDefinition[] = [
       n: peak("Second centre", 7),
       v: width("Second standard deviation", 1),
     },
-    normalize: sortTerms(["m", "w"], ["n", "v"]),
+    terms: TWO_PEAKS,
+    guess: guessPeaks(TWO_PEAKS),
     derived: {
       "First FWHM": "sqrt(8*ln(2))*w",
       "Second FWHM": "sqrt(8*ln(2))*v",
@@ -83,7 +84,9 @@ export const GAUSSIAN_MODELS: ModelDefinition[] = [
       r: peak("Third centre", 8),
       s: width("Third standard deviation", 0.6),
     },
-    normalize: sortTerms(["m", "w"], ["n", "v"], ["r", "s"]),
+    searchEffort: 2,
+    terms: THREE_PEAKS,
+    guess: guessPeaks(THREE_PEAKS),
     derived: {
       "First FWHM": "sqrt(8*ln(2))*w",
       "Second FWHM": "sqrt(8*ln(2))*v",
@@ -106,7 +109,8 @@ export const GAUSSIAN_MODELS: ModelDefinition[] = [
       v: width("Second standard deviation", 0.7),
     },
     uncentering: { c: "c*exp(k*x0)" },
-    normalize: sortTerms(["m", "w"], ["n", "v"]),
+    terms: TWO_PEAKS,
+    guess: guessPeaks(TWO_PEAKS),
     derived: { "First FWHM": "sqrt(8*ln(2))*w", "Second FWHM": "sqrt(8*ln(2))*v" },
   },
   {

@@ -4,6 +4,7 @@ import {
   coefficient,
   exponent,
   linear,
+  nearScale,
   peak,
   rate,
   scale,
@@ -64,8 +65,9 @@ export const MATERIALS_MODELS: ModelDefinition[] = [
     parameters: {
       a: linear("Leading coefficient, 3K₀/2", 1),
       b: linear("Third-order coefficient", 0.5),
-      v: scale("Volume at zero pressure", 10),
+      v: nearScale("Volume at zero pressure", 10),
     },
+    searchEffort: 3,
     exampleRange: [6, 10],
     derived: { "Bulk modulus, K₀": "2*a/3", "Pressure derivative, K₀′": "4 + 4*b/(3*a)" },
   },
@@ -87,7 +89,7 @@ export const MATERIALS_MODELS: ModelDefinition[] = [
     domain: "nonNegative",
     parameters: {
       a: linear("Force scale, kT over persistence length", 1),
-      w: aboveData("Contour length", 12),
+      w: aboveData("Contour length", 16),
     },
   },
   {

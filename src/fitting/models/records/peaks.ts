@@ -1,5 +1,5 @@
 import { linear, midpoint, peak, shape, width } from "@/fitting/models/parameters";
-import { sortTerms } from "@/fitting/models/symmetries";
+import { guessPeaks, TWO_PEAKS } from "@/fitting/models/peakGuess";
 import type { ModelDefinition } from "@/fitting/models/types";
 
 const LORENTZIAN_QUANTITIES = { FWHM: "2*w", Area: "pi*a*w" };
@@ -39,7 +39,8 @@ export const PEAK_MODELS: ModelDefinition[] = [
       n: peak("Second centre", 7),
       v: width("Second half width", 0.8),
     },
-    normalize: sortTerms(["m", "w"], ["n", "v"]),
+    terms: TWO_PEAKS,
+    guess: guessPeaks(TWO_PEAKS),
     derived: { "First FWHM": "2*w", "Second FWHM": "2*v" },
   },
   {

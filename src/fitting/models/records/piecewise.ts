@@ -8,7 +8,6 @@ import {
   threshold,
   width,
 } from "@/fitting/models/parameters";
-import { sortTerms } from "@/fitting/models/symmetries";
 import type { ModelDefinition } from "@/fitting/models/types";
 import { uncenterPolynomial } from "@/fitting/models/uncentering";
 
@@ -40,8 +39,9 @@ export const PIECEWISE_MODELS: ModelDefinition[] = [
       m: breakpoint("First breakpoint", 3.2),
       n: breakpoint("Second breakpoint", 6.8),
     },
+    searchEffort: 2,
     uncentering: uncenterPolynomial("a", "b"),
-    normalize: sortTerms(["m"], ["n"]),
+    terms: [["m"], ["n"]],
     derived: { "Second slope": "b + c", "Third slope": "b + c + d" },
   },
   {
@@ -97,7 +97,7 @@ export const PIECEWISE_MODELS: ModelDefinition[] = [
       m: breakpoint("Start of the ramp", 3),
       n: breakpoint("End of the ramp", 7),
     },
-    normalize: sortTerms(["m"], ["n"]),
+    terms: [["m"], ["n"]],
     derived: { "Second plateau": "a + b*(n - m)" },
   },
   {
@@ -163,5 +163,6 @@ export const PIECEWISE_MODELS: ModelDefinition[] = [
       m: threshold("Threshold", 3.5),
       p: shape("Exponent", 1.5),
     },
+    searchEffort: 2,
   },
 ];

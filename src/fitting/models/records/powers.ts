@@ -1,5 +1,4 @@
 import { belowData, exponent, linear } from "@/fitting/models/parameters";
-import { sortTerms } from "@/fitting/models/symmetries";
 import type { ModelDefinition } from "@/fitting/models/types";
 
 export const POWER_MODELS: ModelDefinition[] = [
@@ -81,7 +80,7 @@ export const POWER_MODELS: ModelDefinition[] = [
       p: exponent("First exponent", -0.7),
       q: exponent("Second exponent", 2),
     },
-    normalize: sortTerms(["p"], ["q"]),
+    terms: [["p"], ["q"]],
   },
   {
     id: "power-linear",

@@ -115,6 +115,7 @@ export const RATIONAL_MODELS: ModelDefinition[] = [
       g: coefficient("Denominator coefficient of x²", -0.2),
       h: coefficient("Denominator coefficient of x³", 0.02),
     },
+    searchEffort: 2,
     guess: guessRational(3, ["f", "g", "h"]),
     uncentering: uncenterRational(["a", "b", "c", "d"], ["f", "g", "h"]),
   },

@@ -8,7 +8,6 @@ import {
   steepness,
   width,
 } from "@/fitting/models/parameters";
-import { sortTerms } from "@/fitting/models/symmetries";
 import type { ModelDefinition } from "@/fitting/models/types";
 import { uncenterPolynomial } from "@/fitting/models/uncentering";
 
@@ -86,7 +85,11 @@ export const SIGMOID_MODELS: ModelDefinition[] = [
       n: midpoint("Second midpoint", 7.2),
       v: width("Second width", 0.4),
     },
-    normalize: sortTerms(["m", "w"], ["n", "v"]),
+    searchEffort: 2,
+    terms: [
+      ["m", "w"],
+      ["n", "v"],
+    ],
   },
   {
     id: "hill",

@@ -7,7 +7,6 @@ import {
   linear,
   sweptFrequency,
 } from "@/fitting/models/parameters";
-import { sortTerms } from "@/fitting/models/symmetries";
 import type { ModelDefinition } from "@/fitting/models/types";
 import { uncenterPolynomial, uncenterSinusoid } from "@/fitting/models/uncentering";
 
@@ -127,7 +126,7 @@ export const SINUSOID_MODELS: ModelDefinition[] = [
       r: frequency("Second angular frequency", 3.4),
     },
     uncentering: { ...uncenterSinusoid("a", "b", "k*x0"), ...uncenterSinusoid("d", "f", "r*x0") },
-    normalize: sortTerms(["k"], ["r"]),
+    terms: [["k"], ["r"]],
     derived: {
       "First amplitude": "sqrt(a^2 + b^2)",
       "First period": "2*pi/k",
@@ -204,7 +203,7 @@ export const SINUSOID_MODELS: ModelDefinition[] = [
       r: frequency("Second angular frequency", 0.27),
     },
     exampleRange: [0, 72],
-    normalize: sortTerms(["k"], ["r"]),
+    terms: [["k"], ["r"]],
     derived: {
       "Annual amplitude": "sqrt(a1^2 + b1^2)",
       "First amplitude": "sqrt(a2^2 + b2^2)",

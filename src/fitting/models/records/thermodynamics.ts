@@ -134,6 +134,7 @@ export const THERMODYNAMICS_MODELS: ModelDefinition[] = [
       m: threshold("Critical point", 7.5),
       p: shape("Critical exponent", 0.4),
     },
+    searchEffort: 3,
   },
   {
     id: "van-deemter",
