@@ -1,7 +1,7 @@
 /** Analyses a new image once, for both the Chart Type and the Calibration screen. */
 import { loadPixels, type PixelCache } from "@/canvas/pixelCache";
 import type { Size } from "@/canvas/types";
-import { detectAxes } from "@/detection/axes/detectAxes";
+import { analyzeImage } from "@/detection/analyzeImage";
 import { scalePixel } from "@/detection/image/workingSize";
 import type { DetectedAxes, DetectedAxis, DetectedPieOutline } from "@/detection/types";
 import type { Pixel } from "@/geometry/types";
@@ -62,12 +62,12 @@ function scalePie(pie: DetectedPieOutline, fromSize: Size, toSize: Size): Detect
 
 async function runAnalysis(pixelCache: PixelCache, image: ProjectImage, signal: AbortSignal) {
   const pixels = await loadPixels(pixelCache, image);
-  const axes = await runTask(detectAxes(pixels), { signal });
-  const pie = null as DetectedPieOutline | null;
+  const result = await runTask(analyzeImage(pixels), { signal });
+  if (!result) return EMPTY_ANALYSIS;
   const analysis: ImageAnalysis = {
-    likelyChartType: null,
-    axes: axes && scaleAxes(axes, pixels, image),
-    pie: pie && scalePie(pie, pixels, image),
+    likelyChartType: result.chartType,
+    axes: result.chartType === "pie" ? null : scaleAxes(result.axes, pixels, image),
+    pie: result.chartType === "pie" ? scalePie(result.pie, pixels, image) : null,
   };
   return analysis;
 }

@@ -18,7 +18,7 @@ const lightColors = {
   accentTint: "#E5EBFF",
   /** Text and icons on `accent`, `error` or an axis colour. */
   onAccent: "#FFFFFF",
-  xAxis: "#B84805",
+  xAxis: "#B04404",
   yAxis: "#08756B",
   success: "#16743A",
   warning: "#8F5400",
