@@ -6,11 +6,14 @@ import {
   type NumberFormatter,
 } from "@/calibration/axesDraft";
 import type { DetectedAxes, DetectedAxis } from "@/detection/types";
-import type { Corners } from "@/geometry/types";
+import { getDistance } from "@/geometry/pixels";
+import type { Corners, Pixel } from "@/geometry/types";
 import type { Project } from "@/projects/types";
 
 /** A frame whose sides stray less than this from the image's axes needs no straightening. */
 const UPRIGHT_TOLERANCE_PX = 2;
+/** With fewer ticks left, the references would be too close for an accurate scale. */
+const MIN_TICK_COUNT_TO_SKIP = 3;
 
 /** Returns the project's calibration as a draft. A new camera photo starts with its corners. */
 export function createAxesDraft({ content, source }: Project, formatValue: NumberFormatter) {
@@ -46,26 +49,33 @@ function isUpright([bottomLeft, bottomRight, topRight, topLeft]: Corners): boole
   ].every((offset) => Math.abs(offset) < UPRIGHT_TOLERANCE_PX);
 }
 
-/** Uses the outermost ticks. Without a reading, they are placed and their values stay empty. */
+/** Returns the outermost ticks, skipping one at the origin, where two references would overlap. */
+function chooseTicks<Tick extends Pixel>(
+  ticks: readonly Tick[],
+  origin: Pixel,
+): readonly [Tick, Tick] {
+  const tickSpacing = getDistance(ticks[0], ticks[1]);
+  const distinctTicks = ticks.filter((tick) => getDistance(tick, origin) > tickSpacing / 2);
+  const chosenTicks = distinctTicks.length >= MIN_TICK_COUNT_TO_SKIP ? distinctTicks : ticks;
+  return [chosenTicks[0], chosenTicks[chosenTicks.length - 1]];
+}
+
+/** Without a reading, the references are placed and their values stay empty. */
 function fillAxis(
   axis: AxisDraft,
   detected: DetectedAxis,
+  origin: Pixel,
   formatValue: NumberFormatter,
 ): AxisDraft {
   const { reading, tickPositions } = detected;
   if (reading) {
-    const references = [reading.ticks[0], reading.ticks[reading.ticks.length - 1]] as const;
+    const references = chooseTicks(reading.ticks, origin);
     const filledAxis = convertAxisToDraft({ scale: reading.scale, references }, formatValue);
     return { ...filledAxis, title: axis.title, isDetected: true };
   }
   if (tickPositions.length < 2) return axis;
-  return {
-    ...axis,
-    references: [
-      { pixel: tickPositions[0], text: "" },
-      { pixel: tickPositions[tickPositions.length - 1], text: "" },
-    ],
-  };
+  const [first, second] = chooseTicks(tickPositions, origin).map((pixel) => ({ pixel, text: "" }));
+  return { ...axis, references: [first, second] };
 }
 
 /**
@@ -83,8 +93,8 @@ export function mergeDetectedAxes(
   if (!isDraftUntouched || draft.hasCategories) return draft;
   const filledDraft = {
     ...draft,
-    x: fillAxis(draft.x, xAxis, formatValue),
-    y: fillAxis(draft.y, yAxis, formatValue),
+    x: fillAxis(draft.x, xAxis, plotCorners[0], formatValue),
+    y: fillAxis(draft.y, yAxis, plotCorners[0], formatValue),
   };
   if (isConfident) return { ...filledDraft, corners: plotCorners, isEditingCorners: false };
   const hasBothReadings = xAxis.reading !== null && yAxis.reading !== null;

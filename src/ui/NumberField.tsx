@@ -32,7 +32,7 @@ export function NumberField({ value, error, hint, ...props }: TextFieldProps & {
       spellCheck={false}
       returnKeyType="done"
       selectTextOnFocus
-      inputStyle={styles.input}
+      inputStyle={[styles.input, value !== "" && styles.filled]}
       {...props}
       value={value}
       error={error ?? (isInvalid ? INVALID_NUMBER_MESSAGE : null)}
@@ -42,5 +42,6 @@ export function NumberField({ value, error, hint, ...props }: TextFieldProps & {
 }
 
 const styles = StyleSheet.create({
-  input: { textAlign: "right", fontFamily: FONT_FAMILIES.semibold, fontVariant: ["tabular-nums"] },
+  input: { textAlign: "right", fontVariant: ["tabular-nums"] },
+  filled: { fontFamily: FONT_FAMILIES.semibold },
 });

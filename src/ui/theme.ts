@@ -1,4 +1,5 @@
-import { useColorScheme } from "react-native";
+import { useSyncExternalStore } from "react";
+import { Appearance } from "react-native";
 
 const lightColors = {
   background: "#F2F3F7",
@@ -106,8 +107,17 @@ const darkTheme: Theme = {
 /** For marks drawn on a chart image, which keeps a white backing (`card`) in dark mode too. */
 export const imageTheme = lightTheme;
 
+function subscribeToAppearance(listener: () => void): () => void {
+  const subscription = Appearance.addChangeListener(listener);
+  return () => subscription.remove();
+}
+
+function getTheme(): Theme {
+  return Appearance.getColorScheme() === "dark" ? darkTheme : lightTheme;
+}
+
 export function useTheme(): Theme {
-  return useColorScheme() === "dark" ? darkTheme : lightTheme;
+  return useSyncExternalStore(subscribeToAppearance, getTheme);
 }
 
 export function getSeriesColor(theme: Theme, colorIndex: number): string {

@@ -1,9 +1,7 @@
 import { renderHook } from "@testing-library/react-native";
-import { useColorScheme } from "react-native";
+import { Appearance } from "react-native";
 
 import { useTheme } from "@/ui/theme";
-
-jest.mock("react-native/Libraries/Utilities/useColorScheme", () => ({ default: jest.fn() }));
 
 const MIN_TEXT_CONTRAST = 4.5;
 const SURFACES = ["background", "card", "inputBackground"];
@@ -36,7 +34,7 @@ function getContrast(firstColor, secondColor) {
 }
 
 it.each(["light", "dark"])("gives all text WCAG AA contrast in the %s theme", (colorScheme) => {
-  useColorScheme.mockReturnValue(colorScheme);
+  jest.spyOn(Appearance, "getColorScheme").mockReturnValue(colorScheme);
   const theme = renderHook(useTheme).result.current;
 
   const failingPairs = Object.entries(BACKGROUNDS_BY_TEXT_COLOR).flatMap(

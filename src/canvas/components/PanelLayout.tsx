@@ -52,7 +52,7 @@ export function PanelLayout({ header, renderCanvas, children, footer }: PanelLay
           onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}
           style={[
             { paddingBottom, backgroundColor: theme.background, boxShadow: theme.floatingShadow },
-            isBeside ? sideStyle : [styles.bottomPanel, { maxHeight }],
+            isBeside ? sideStyle : [styles.bottomPanel, { maxHeight, borderColor: theme.divider }],
           ]}
         >
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
@@ -73,6 +73,7 @@ const styles = StyleSheet.create({
     left: 0,
     right: 0,
     bottom: 0,
+    borderTopWidth: 1,
     borderTopLeftRadius: 28,
     borderTopRightRadius: 28,
   },
