@@ -4,14 +4,17 @@ import { isFittableKind } from "@/projects/fits/fitSelection";
 import type { DataPoint, ProjectContent } from "@/projects/types";
 import { getNumberColumns, type NumberColumn } from "@/table/numberColumns";
 
-/** The advance of Inter's tabular digits, in the table's numbers and in its row numbers. */
-const DIGIT_WIDTH = 10.8;
-const INDEX_DIGIT_WIDTH = 9.6;
+/** The advance of a tabular digit and of an average letter in each text variant of Inter. */
+const CHARACTER_WIDTHS = { body: { digit: 10.8, letter: 9 }, callout: { digit: 9.6, letter: 7.8 } };
+/** A decimal point is narrower than a digit by this fraction. */
+const POINT_SAVING = 0.4;
 const MIN_INDEX_WIDTH = 22;
-const MIN_NUMBER_LENGTH = 7;
-const MIN_LABEL_WIDTH = 44;
-const MAX_LABEL_WIDTH = 180;
-const LABEL_CHARACTER_WIDTH = 8;
+/** Leaves room for the column's title. */
+const MIN_NUMBER_LENGTH = 8;
+const MIN_LABEL_LENGTH = 6;
+const MAX_LABEL_LENGTH = 24;
+/** Labels are shortened to this length if that spares the table from scrolling sideways. */
+const MIN_SHORTENED_LABEL_LENGTH = 8;
 const MIN_ROW_HEIGHT = 46;
 const LINE_HEIGHT = 22;
 const MAX_FONT_SCALE = 2;
@@ -30,13 +33,15 @@ export interface LabelColumn {
 export type TableColumn = (NumberColumn | LabelColumn) & { readonly width: number };
 
 export interface TableLayout {
+  readonly textVariant: keyof typeof CHARACTER_WIDTHS;
   readonly indexWidth: number;
   readonly columns: readonly TableColumn[];
   readonly width: number;
   readonly rowHeight: number;
 }
 
-interface TextSettings {
+interface DisplaySettings {
+  readonly availableWidth: number;
   readonly decimals: number;
   readonly fontScale: number;
 }
@@ -75,46 +80,46 @@ function measureLabels(points: readonly DataPoint[]): number {
   return length;
 }
 
+/** Uses the largest text with which the table fits in `availableWidth`, or else the smallest. */
 export function computeTableLayout(
   content: ProjectContent,
   points: readonly DataPoint[],
-  { decimals, fontScale }: TextSettings,
+  { availableWidth, decimals, fontScale }: DisplaySettings,
 ): TableLayout {
   const scale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
-  const numberColumns = getNumberColumns(content).flatMap((column): TableColumn[] => {
-    const length = measureNumbers(points, column, decimals);
-    if (length === 0 && column.input === "optional") return [];
-    return [{ ...column, width: Math.max(length, MIN_NUMBER_LENGTH) * DIGIT_WIDTH * scale }];
-  });
-
-  const labelLength = measureLabels(points);
-  const labelWidth = Math.min(
-    Math.max(labelLength * LABEL_CHARACTER_WIDTH, MIN_LABEL_WIDTH),
-    MAX_LABEL_WIDTH,
-  );
   const isNote = isFittableKind(content.dataKind);
-  const labelColumn = {
-    field: "label",
-    title: "Label",
-    isNote,
-    width: labelWidth * scale + LABEL_INDENT,
-  } as const;
-  const columns = [...numberColumns];
-  if (!isNote) columns.unshift(labelColumn);
-  else if (labelLength > 0) columns.push(labelColumn);
-
+  const numberColumns = getNumberColumns(content)
+    .map((column) => ({ column, length: measureNumbers(points, column, decimals) }))
+    .filter(({ column, length }) => length > 0 || column.input !== "optional");
   const indexWidth = Math.max(
-    String(points.length).length * INDEX_DIGIT_WIDTH * scale,
+    String(points.length).length * CHARACTER_WIDTHS.callout.digit * scale,
     MIN_INDEX_WIDTH,
   );
-  const width = columns.reduce(
-    (sum, column) => sum + column.width + COLUMN_GAP,
-    indexWidth + 2 * ROW_PADDING,
-  );
-  return {
-    indexWidth,
-    columns,
-    width,
-    rowHeight: Math.max(MIN_ROW_HEIGHT, Math.ceil(LINE_HEIGHT * scale) + ROW_PADDING),
-  };
+  const rowHeight = Math.max(MIN_ROW_HEIGHT, Math.ceil(LINE_HEIGHT * scale) + ROW_PADDING);
+
+  function createLayout(textVariant: TableLayout["textVariant"], labelLength: number): TableLayout {
+    const { digit, letter } = CHARACTER_WIDTHS[textVariant];
+    const columns = numberColumns.map(({ column, length }): TableColumn => ({
+      ...column,
+      width: (Math.max(length, MIN_NUMBER_LENGTH) - POINT_SAVING) * digit * scale,
+    }));
+    const labelWidth = Math.max(labelLength, MIN_LABEL_LENGTH) * letter * scale + LABEL_INDENT;
+    const labelColumn = { field: "label", title: "Label", isNote, width: labelWidth } as const;
+    if (!isNote) columns.unshift(labelColumn);
+    else if (labelLength > 0) columns.push(labelColumn);
+    const width = columns.reduce(
+      (sum, column) => sum + column.width + COLUMN_GAP,
+      indexWidth + 2 * ROW_PADDING,
+    );
+    return { textVariant, indexWidth, columns, width, rowHeight };
+  }
+
+  const labelLength = Math.min(measureLabels(points), MAX_LABEL_LENGTH);
+  const compactLayout = createLayout("callout", labelLength);
+  const layouts = [
+    createLayout("body", labelLength),
+    compactLayout,
+    createLayout("callout", Math.min(labelLength, MIN_SHORTENED_LABEL_LENGTH)),
+  ];
+  return layouts.find(({ width }) => width <= availableWidth) ?? compactLayout;
 }

@@ -39,7 +39,8 @@ function describeColumn(table: CsvTable, { index, numberGuess, time }: MappedCol
     const reading = `${time.guess.cell} is read with the ${firstPart} first.`;
     notices.push({ tone: "warning", text: `${reading} If that’s wrong, change the date order.` });
   }
-  if (time) notices.push({ tone: "info", text: `X is the ${time.unit} since ${time.origin}.` });
+  if (time)
+    notices.push({ tone: "info", text: `X is the time in ${time.unit} since ${time.origin}.` });
   return notices;
 }
 

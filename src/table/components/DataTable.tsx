@@ -8,6 +8,7 @@ import { HEADER_HEIGHT, TableHeader } from "@/table/components/TableHeader";
 import { TableRow } from "@/table/components/TableRow";
 import { computeTableLayout } from "@/table/tableLayout";
 import { Card } from "@/ui/Card";
+import { useContentPadding, usePaneWidth } from "@/ui/useContentPadding";
 
 interface DataTableProps {
   listRef: Ref<FlatList<DataPoint>>;
@@ -32,7 +33,8 @@ export function DataTable({
   const { points } = useActiveSeries();
   const { decimals } = usePreferences();
   const { fontScale } = useWindowDimensions();
-  const layout = computeTableLayout(content, points, { decimals, fontScale });
+  const availableWidth = usePaneWidth() - 2 * useContentPadding().paddingHorizontal;
+  const layout = computeTableLayout(content, points, { availableWidth, decimals, fontScale });
   const { rowHeight } = layout;
 
   return (

@@ -33,7 +33,6 @@ export function RowFields({ draft, errors, isNew, onChange, onSubmit }: RowField
             }}
             label={title}
             labelColor={color === "secondaryText" ? undefined : color}
-            placeholder={input === "optional" ? "Optional" : undefined}
             value={draft.texts[field] ?? ""}
             error={errors[field]}
             autoFocus={isNew && index === 0}
@@ -50,7 +49,6 @@ export function RowFields({ draft, errors, isNew, onChange, onSubmit }: RowField
       })}
       <TextField
         label="Label"
-        placeholder="Optional"
         value={draft.label}
         returnKeyType="done"
         inputStyle={{ textAlign: "right" }}

@@ -64,7 +64,7 @@ export function TableRow(props: TableRowProps) {
       {cells.map(({ column, text }) => (
         <Text
           key={column.field}
-          variant={isNote(column) ? "callout" : "body"}
+          variant={isNote(column) ? "callout" : layout.textVariant}
           color={point.isExcluded || isNote(column) ? "secondaryText" : "text"}
           isTabular={column.field !== "label"}
           numberOfLines={1}

@@ -9,6 +9,9 @@ import { useCsvImportState } from "@/import/csv/hooks/useCsvImport";
 import { Notice } from "@/ui/Notice";
 import { useContentPadding } from "@/ui/useContentPadding";
 
+/** Notices of one tone share a box, which keeps the preview in sight. */
+const NOTICE_TONES = ["warning", "info"] as const;
+
 export function MappingForm({ store }: { store: CsvImportStore }) {
   const { table, mapping, result, refusal } = useCsvImportState(store);
   const padding = useContentPadding();
@@ -22,9 +25,14 @@ export function MappingForm({ store }: { store: CsvImportStore }) {
             message={`${refusal.title} with this delimiter. Choose another one.`}
           />
         )}
-        {result?.notices.map(({ tone, text }) => (
-          <Notice key={text} tone={tone} message={text} />
-        ))}
+        {NOTICE_TONES.map((tone) => {
+          const texts = result?.notices
+            .filter((notice) => notice.tone === tone)
+            .map(({ text }) => text);
+          return texts?.length ? (
+            <Notice key={tone} tone={tone} message={texts.join("\n")} />
+          ) : null;
+        })}
         {table && mapping && (
           <PreviewTable
             table={table}
