@@ -4,7 +4,7 @@
  */
 import { formatColor, getMedianColor } from "@/detection/image/color";
 import { getPixelColor, sampleGray } from "@/detection/image/sampling";
-import { chooseStyles } from "@/detection/series/chooseStyle";
+import { chooseStyles, mayBeDots } from "@/detection/series/chooseStyle";
 import { type Curve, traceCurves } from "@/detection/series/curves/traceCurves";
 import { extractInk, type PlotInk } from "@/detection/series/ink/extractInk";
 import { getPlotSize, type InkMap } from "@/detection/series/ink/inkMap";
@@ -22,8 +22,6 @@ import type { Corners, Pixel } from "@/geometry/types";
 import type { Task } from "@/tasks/task";
 
 const DEFAULT_SENSITIVITY = 0.5;
-/** Smaller markers, as a share of the plot's diagonal, may be the dots of a curve. */
-const MAX_DOT_SIZE_RATIO = 0.007;
 const COLOR_SAMPLE_COUNT = 200;
 
 export interface SeriesOptions extends DetectionOptions {
@@ -124,9 +122,7 @@ export function* detectSeries(
   yield 0.8;
 
   const { diagonal } = getPlotSize(ink);
-  const largeSeries = seriesList.filter(
-    ({ template }) => template.size > diagonal * MAX_DOT_SIZE_RATIO,
-  );
+  const largeSeries = seriesList.filter((series) => !mayBeDots(series, diagonal));
   const excluded = yield* mapExcludedInk(plot, textRows, largeSeries);
   const curveSeeds = seeds.filter((seed) =>
     seriesList.every(

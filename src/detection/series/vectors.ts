@@ -45,3 +45,9 @@ export function getTurn(firstHeading: number, secondHeading: number): number {
   const turn = secondHeading - firstHeading;
   return turn - 2 * Math.PI * Math.round(turn / (2 * Math.PI));
 }
+
+/** Returns at most `maxCount` of `items`, at equal intervals. */
+export function sampleEvenly<Item>(items: readonly Item[], maxCount: number): Item[] {
+  const stride = Math.ceil(items.length / maxCount);
+  return items.filter((_, index) => index % stride === 0);
+}

@@ -16,11 +16,17 @@ import type { Pixel } from "@/geometry/types";
 const MAX_COST = 4;
 /** Gaps are measured in stroke widths, but a hairline's dashes are spaced as this width's are. */
 const MIN_GAP_UNIT = 2.5;
-/** A stroke needs this many points before its width and dashes are trusted fully. */
+/** A stroke needs this many points before its width and strength are trusted fully. */
 const RELIABLE_POINT_COUNT = 40;
 /** The differences that each cost 1. */
-const UNIT = { widthRatio: 0.45, strengthRatio: 0.35, blankShare: 0.16, inkedGap: 40, blankGap: 6 };
+const UNIT = { widthRatio: 0.45, strengthRatio: 0.35, dashLevel: 0.3, inkedGap: 50, blankGap: 6 };
 const DOT_COST = 0.4;
+/** The cost of a blank gap at the end of a solid stroke. */
+const BROKEN_SOLID_COST = 1.5;
+/** Bounds a term, so that it cannot forbid a link on its own. */
+const MAX_TERM_COST = 2;
+/** The length, in stroke widths, that shows whether a stroke is dashed. */
+const MIN_PATTERN_LENGTH = 14;
 
 export interface LinkRule {
   /** The longest gap, and its longest blank part, in stroke widths. */
@@ -45,15 +51,26 @@ export function getGapUnit({ strokeWidth }: Stroke): number {
   return Math.max(MIN_GAP_UNIT, strokeWidth);
 }
 
+/** Returns 0 for a solid stroke and about 0.5 for a dashed one, or null if it is too short to tell. */
+function getDashLevel(stroke: Stroke): number | null {
+  const pointCount = stroke.points.length;
+  return pointCount < getGapUnit(stroke) * MIN_PATTERN_LENGTH
+    ? null
+    : Math.sqrt(stroke.blankCount / pointCount);
+}
+
 function computeStyleCost(first: Stroke, second: Stroke): number {
   const pointCount = Math.min(first.points.length, second.points.length);
   const reliability = Math.min(1, pointCount / RELIABLE_POINT_COUNT);
-  const getBlankShare = ({ blankCount, points }: Stroke) => blankCount / points.length;
-  const dashCost = ((getBlankShare(first) - getBlankShare(second)) / UNIT.blankShare) ** 2;
   const inkCost =
     (Math.log(first.strokeWidth / second.strokeWidth) / UNIT.widthRatio) ** 2 +
     (Math.log(first.strength / second.strength) / UNIT.strengthRatio) ** 2;
-  return inkCost * (0.25 + 0.75 * reliability) + (reliability < 1 ? 0 : Math.min(2, dashCost));
+  const [firstLevel, secondLevel] = [getDashLevel(first), getDashLevel(second)];
+  const dashDifference = firstLevel === null || secondLevel === null ? 0 : firstLevel - secondLevel;
+  return (
+    inkCost * (0.25 + 0.75 * reliability) +
+    Math.min(MAX_TERM_COST, (dashDifference / UNIT.dashLevel) ** 2)
+  );
 }
 
 function computeSmoothCost(start: StrokeEnd, end: StrokeEnd, turnUnit: number, unit: number) {
@@ -98,14 +115,19 @@ export function evaluateLink(
   );
   if (shapeCost > MAX_COST) return null;
   const baseCost =
-    shapeCost + computeStyleCost(start.stroke, end.stroke) + Math.min(1.5, gap / UNIT.inkedGap);
+    shapeCost +
+    computeStyleCost(start.stroke, end.stroke) +
+    Math.min(MAX_TERM_COST, gap / UNIT.inkedGap);
   if (baseCost > MAX_COST) return null;
 
   const bridge = rule.isCorner
     ? createCornerBridge(mask, start, end)
     : createSmoothBridge(start, end);
   const blankGap = countBlankPoints(mask, bridge, gap > UNIT.blankGap ? 2 : 0) / unit;
-  const cost = baseCost + Math.min(1.5, blankGap / UNIT.blankGap);
+  const breaksSolid = blankGap > 0.5 && getDashLevel(longer.stroke) === 0;
+  const cost =
+    baseCost +
+    Math.min(MAX_TERM_COST, blankGap / UNIT.blankGap + (breaksSolid ? BROKEN_SOLID_COST : 0));
   if (blankGap > rule.maxBlankGap || cost > MAX_COST) return null;
   return { start, end, bridge, blankCount: countBlankPoints(mask, bridge, 0), cost };
 }

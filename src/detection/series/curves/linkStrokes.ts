@@ -18,14 +18,17 @@ import type { Task } from "@/tasks/task";
 const RULES: readonly LinkRule[] = [
   // Dashes and clean crossings.
   { maxGap: 5, maxBlankGap: 4, turnUnit: 0.2, minPointCount: 1, isCorner: false },
+  { maxGap: 3.5, maxBlankGap: 3, turnUnit: 0.35, minPointCount: 1, isCorner: false },
   { maxGap: 12, maxBlankGap: 6, turnUnit: 0.3, minPointCount: 1, isCorner: false },
   // Shallow crossings and bends.
   { maxGap: 30, maxBlankGap: 7, turnUnit: 0.45, minPointCount: 8, isCorner: false },
   { maxGap: 6, maxBlankGap: 4, turnUnit: 2.4, minPointCount: 4, isCorner: true },
+  { maxGap: 4, maxBlankGap: 3, turnUnit: 0.9, minPointCount: 1, isCorner: false },
   { maxGap: 14, maxBlankGap: 6, turnUnit: 0.8, minPointCount: 4, isCorner: false },
   { maxGap: 16, maxBlankGap: 7, turnUnit: 2.4, minPointCount: 15, isCorner: true },
   // Stretches that another curve or a label hides.
   { maxGap: 120, maxBlankGap: 20, turnUnit: 0.6, minPointCount: 40, isCorner: false },
+  { maxGap: 24, maxBlankGap: 12, turnUnit: 2.4, minPointCount: 80, isCorner: true },
 ];
 const MAX_PASSES_PER_RULE = 12;
 /** Bounds the search in a layer of noise or texture. The longest strokes are kept. */

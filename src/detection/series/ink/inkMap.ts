@@ -8,7 +8,7 @@ import { getBackgroundColor } from "@/detection/image/background";
 import type { Color } from "@/detection/image/color";
 import { createGrayImage, type GrayImage } from "@/detection/image/grayImage";
 import { processRows } from "@/detection/image/processRows";
-import { estimatePlotBackground } from "@/detection/series/ink/plotBackground";
+import { estimatePlotBackground, type PlotBackground } from "@/detection/series/ink/plotBackground";
 import type { PlotView } from "@/detection/series/ink/plotView";
 import type { PixelRectangle, RgbImage } from "@/detection/types";
 import type { Task } from "@/tasks/task";
@@ -19,6 +19,9 @@ const NOISE_STRENGTH = 10;
 const TILE_SIZE = 8;
 /** Bounds the gain of a channel in which the background leaves almost no range for ink. */
 const MIN_CHANNEL_RANGE = 40;
+const MAX_SHADOW_GAIN = 1.6;
+/** Added to channel sums, so that noise on a black background is not taken for a shadow. */
+const DARK_NOISE = 12;
 
 /** `data` is the ink strength: the mean over the three channels. */
 export interface InkMap extends GrayImage {
@@ -39,11 +42,18 @@ interface Tile {
   readonly maxBlankSum: number;
 }
 
-function createTile(background: Color, isDark: boolean): Tile {
-  const getGain = (level: number) =>
-    (isDark ? 255 : -255) / Math.max(MIN_CHANNEL_RANGE, isDark ? 255 - level : level);
-  const gain: Color = [getGain(background[0]), getGain(background[1]), getGain(background[2])];
+function createTile(background: Color, { isDark, litLevel }: PlotBackground): Tile {
   const sum = background[0] + background[1] + background[2];
+  // A shadow dims light ink as much as it dims the dark background.
+  const shadowGain = Math.max(
+    1,
+    Math.min(MAX_SHADOW_GAIN, (3 * litLevel + DARK_NOISE) / (sum + DARK_NOISE)),
+  );
+  const getGain = (level: number) =>
+    isDark
+      ? (255 * shadowGain) / Math.max(MIN_CHANNEL_RANGE, 255 - level)
+      : -255 / Math.max(MIN_CHANNEL_RANGE, level);
+  const gain: Color = [getGain(background[0]), getGain(background[1]), getGain(background[2])];
   const limit = Math.round(sum + (9 * NOISE_STRENGTH) / (gain[0] + gain[1] + gain[2]));
   return { background, gain, minBlankSum: isDark ? 0 : limit, maxBlankSum: isDark ? limit : 765 };
 }
@@ -52,7 +62,8 @@ function storeInk(source: Uint8Array, ink: InkMap, index: number, { background, 
   const red = (source[index * 3] - background[0]) * gain[0];
   const green = (source[index * 3 + 1] - background[1]) * gain[1];
   const blue = (source[index * 3 + 2] - background[2]) * gain[2];
-  const strength = (red + green + blue) / 3;
+  const mean = (red + green + blue) / 3;
+  const strength = mean < 255 ? mean : 255;
   if (strength <= 0) return;
   ink.data[index] = strength;
   ink.unerased[index] = strength;
@@ -88,7 +99,7 @@ export function* computeInkMap(view: PlotView): Task<InkMap> {
     Array.from({ length: Math.ceil(image.width / TILE_SIZE) }, (_, tileIndex) => {
       const px = (tileIndex + 0.5) * TILE_SIZE - area.left;
       const py = row + TILE_SIZE / 2 - area.top;
-      return createTile(getBackgroundColor(background, px, py), background.isDark);
+      return createTile(getBackgroundColor(background, px, py), background);
     });
   let tiles: Tile[] = [];
   yield* processRows(image, (startRow, endRow) => {

@@ -7,7 +7,7 @@ import { type Background, estimateBackground } from "@/detection/image/backgroun
 import type { Color } from "@/detection/image/color";
 import { cropImage } from "@/detection/image/rectify";
 import { getPixelColor } from "@/detection/image/sampling";
-import { getMedian } from "@/detection/image/statistics";
+import { getMedian, getQuantile } from "@/detection/image/statistics";
 import type { PlotView } from "@/detection/series/ink/plotView";
 import type { RgbImage } from "@/detection/types";
 import type { Task } from "@/tasks/task";
@@ -15,9 +15,12 @@ import type { Task } from "@/tasks/task";
 const CLOSING_RADIUS = 2;
 /** A background whose mean channel is below this carries light ink. */
 const MAX_DARK_LEVEL = 85;
+const LIT_QUANTILE = 0.7;
 
 export interface PlotBackground extends Background {
   readonly isDark: boolean;
+  /** The mean channel where the background is well lit. */
+  readonly litLevel: number;
 }
 
 /**
@@ -59,8 +62,17 @@ export function* estimatePlotBackground({ image, area }: PlotView): Task<PlotBac
     { px: area.right, py: area.bottom },
   );
   const { cells, cellSize } = yield* estimateBackground(interior.image);
-  const isDark = getMedian(cells.data) < MAX_DARK_LEVEL;
+  const levels = Array.from(
+    { length: cells.width * cells.height },
+    (_, cell) => (cells.data[cell * 3] + cells.data[cell * 3 + 1] + cells.data[cell * 3 + 2]) / 3,
+  );
+  const isDark = getMedian(levels) < MAX_DARK_LEVEL;
   const sign = isDark ? -1 : 1;
   const dilated = yield* filterCells(cells, sign, CLOSING_RADIUS);
-  return { cells: yield* filterCells(dilated, -sign, -CLOSING_RADIUS), cellSize, isDark };
+  return {
+    cells: yield* filterCells(dilated, -sign, -CLOSING_RADIUS),
+    cellSize,
+    isDark,
+    litLevel: getQuantile(levels, LIT_QUANTILE),
+  };
 }

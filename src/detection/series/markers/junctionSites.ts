@@ -10,6 +10,8 @@ import { getDistance } from "@/detection/series/vectors";
 import type { Task } from "@/tasks/task";
 
 const MIN_ARM_LENGTH = 3;
+/** A line through the marker may cover the other two. */
+const MIN_BLANK_CORNERS = 2;
 
 function measureArm(data: Uint8Array, index: number, stride: number, maxLength: number): number {
   let length = 0;
@@ -53,7 +55,11 @@ export function* findJunctions({ data, width, pixels }: InkMask, maxSize: number
       const { strides, cornerRatio } = orientations[step];
       const length = measureJunction(data, index, strides, maxSize / 2);
       if (length < MIN_ARM_LENGTH) continue;
-      if (countBlankCorners(data, index, strides, Math.round(length * cornerRatio)) < 3) continue;
+      if (
+        countBlankCorners(data, index, strides, Math.round(length * cornerRatio)) <
+        MIN_BLANK_CORNERS
+      )
+        continue;
       const junction = {
         px: (index % width) + 0.5,
         py: Math.floor(index / width) + 0.5,

@@ -4,7 +4,7 @@
  * its own, which is kept if it fits the site closely and is matched across the plot at once.
  */
 import { containsPixel, type PlotInk } from "@/detection/series/ink/extractInk";
-import { findTextRows } from "@/detection/series/ink/textRows";
+import type { TextRow } from "@/detection/series/ink/textRows";
 import { fitMarkerModel } from "@/detection/series/markers/fitMarkerModel";
 import {
   findMarkerSites,
@@ -26,8 +26,6 @@ const MAX_FIT_COUNT = 14;
 const MAX_FAILURES_PER_GROUP = 2;
 /** Limits on how a model may differ from the site that it was fitted to. */
 const EXAMPLE_LIMITS = { missing: 0.04, excess: 0.3, filledMismatch: 0.08, strokedMismatch: 0.14 };
-/** A marker below this many blur widths could be any bump of a line, so it must be isolated. */
-const MIN_RESOLVED_SIZE = 4;
 const MAX_ISOLATED_EXCESS = 0.07;
 /** A match explains a site if it is this good, or if its only fault is neighbouring ink. */
 const EXPLAINING_LIMITS = { tintDistance: 0.25, mismatch: 0.05, excess: 0.12 };
@@ -54,11 +52,10 @@ function* matchExample(plot: PlotInk, site: MarkerSite): Task<MarkerMatch[]> {
   yield;
   if (template.coreProbes.length === 0) return [];
   const { missing, excess, mismatch } = scoreMatch(plot.ink, template, model);
-  const isResolved =
-    template.size * model.shape.incircle.radius >= Math.max(1.2, model.blur) * MIN_RESOLVED_SIZE;
+
   const isMarker =
     missing <= EXAMPLE_LIMITS.missing &&
-    excess <= (isResolved ? EXAMPLE_LIMITS.excess : MAX_ISOLATED_EXCESS) &&
+    excess <= (template.isResolved ? EXAMPLE_LIMITS.excess : MAX_ISOLATED_EXCESS) &&
     mismatch <=
       EXAMPLE_LIMITS[
         model.strokeWidth > 0 || model.shape.isStar ? "strokedMismatch" : "filledMismatch"
@@ -69,11 +66,12 @@ function* matchExample(plot: PlotInk, site: MarkerSite): Task<MarkerMatch[]> {
 /** Returns the plausible matches of all templates. Several may claim the same marker. */
 export function* findMarkerMatches(
   plot: PlotInk,
+  textRows: readonly TextRow[],
   seeds: readonly Pixel[],
   sensitivity: number,
 ): Task<MarkerMatch[]> {
   const sites = yield* findMarkerSites(plot);
-  const textRows = yield* findTextRows(plot.ink, plot.mask.components);
+
   const seedGroups = seeds.map((seed) =>
     sites
       .filter((site) => getDistance(site, seed) <= site.radius + SEED_REACH)

@@ -12,7 +12,9 @@ const MAX_LABEL_GAP = 3.5;
 const MAX_LABEL_OFFSET = 0.45;
 /** With more labelled markers than this, the labels belong to the data. */
 const MAX_AMBIGUOUS_COUNT = 2;
+/** Entries are in one column within this many pixels, and at most so many label heights apart. */
 const COLUMN_TOLERANCE = 3;
+const MAX_ENTRY_SPACING = 3;
 
 interface LabelledMarker {
   readonly marker: MarkerMatch;
@@ -33,6 +35,13 @@ function findLabel(marker: MarkerMatch, rows: readonly TextRow[]): LabelledMarke
   return labels.sort((first, second) => first.cost - second.cost).slice(0, 1);
 }
 
+function isNextEntry(marker: MarkerMatch, { marker: symbol, row }: LabelledMarker): boolean {
+  return (
+    Math.abs(symbol.px - marker.px) <= COLUMN_TOLERANCE &&
+    Math.abs(symbol.py - marker.py) <= (row.bottom - row.top) * MAX_ENTRY_SPACING
+  );
+}
+
 /** Returns the markers of `seriesList` that are legend symbols. */
 export function findLegendSymbols(
   seriesList: readonly MarkerMatch[][],
@@ -46,12 +55,7 @@ export function findLegendSymbols(
   const symbols = labelledBySeries.flatMap((labelled) => {
     const others = labelledBySeries.filter((other) => other !== labelled).flat();
     const aligned = labelled.find(({ marker, row }) =>
-      others.some(
-        (other) =>
-          other.row !== row &&
-          Math.abs(other.marker.px - marker.px) <= COLUMN_TOLERANCE &&
-          Math.abs(other.marker.py - marker.py) <= (row.bottom - row.top) * 3,
-      ),
+      others.some((other) => other.row !== row && isNextEntry(marker, other)),
     );
     const entry = aligned ?? (labelled.length <= MAX_AMBIGUOUS_COUNT ? labelled[0] : undefined);
     if (!entry) return [];
@@ -60,5 +64,12 @@ export function findLegendSymbols(
       ({ marker, row }) => row === entry.row && Math.abs(marker.py - entry.marker.py) < 1,
     );
   });
-  return new Set(symbols.map(({ marker }) => marker));
+  // An entry whose label was not found is still in line with the others.
+  const unlabelled = seriesList
+    .filter((markers) => !symbols.some(({ marker }) => markers.includes(marker)))
+    .flatMap(
+      (markers) =>
+        markers.find((marker) => symbols.some((symbol) => isNextEntry(marker, symbol))) ?? [],
+    );
+  return new Set([...symbols.map(({ marker }) => marker), ...unlabelled]);
 }

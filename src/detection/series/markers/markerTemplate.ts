@@ -14,6 +14,8 @@ const HALO_WIDTH = 2;
 /** An edge pixel changes by this share of the peak from one pixel to the next. */
 const EDGE_SLOPE_RATIO = 0.1;
 const PROBE_COUNT = 24;
+/** In blur widths. */
+const MIN_RESOLVED_SIZE = 3.6;
 /** The blur that bilinear sampling adds to the image, on average over sub-pixel phases. */
 const SAMPLING_BLUR = 0.9;
 
@@ -33,6 +35,8 @@ export interface MarkerTemplate {
   /** The mismatch with the marker that the model was fitted to, which no other one will beat. */
   readonly exampleMismatch: number;
   readonly isFilled: boolean;
+  /** False if it is so small against the blur that any bump of a line resembles it. */
+  readonly isResolved: boolean;
   /** The offset of the pixel that is most surely inked. */
   readonly anchorOffset: number;
   /** The offsets of the body and of its blurred rim. */
@@ -94,6 +98,9 @@ export function createTemplate(model: MarkerModel, tint: Tint, imageWidth: numbe
     size,
     peak,
     exampleMismatch: 0,
+    isResolved:
+      size * model.shape.incircle.radius >=
+      Math.hypot(model.blur, SAMPLING_BLUR) * MIN_RESOLVED_SIZE,
     isFilled: !model.shape.bars && render(0, 0) >= peak * BODY_RATIO,
     anchorOffset:
       body.reduce((best, pixel) => (getDepth(pixel) > getDepth(best) ? pixel : best), body[0])

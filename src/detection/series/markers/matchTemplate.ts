@@ -12,8 +12,9 @@ import type { Task } from "@/tasks/task";
 /** A core probe fails below this share of its value. */
 const MIN_PROBE_RATIO = 0.35;
 const MAX_FAILED_PROBES = 2;
-/** The share of the core probes that must be on ink that was not erased. */
-const MIN_VISIBLE_SHARE = 0.2;
+/** The share of the core probes that must be on ink that was not erased. A grid line can
+ * stand in for a whole bar of a plus, so shapes of bars need more. */
+const MIN_VISIBLE_SHARE = { outline: 0.2, bars: 0.7 };
 const VISIBLE_WEIGHT = 0.3;
 const MIN_COARSE_SCORE = 0.2;
 const MAX_CANDIDATE_COUNT = 3000;
@@ -36,7 +37,7 @@ function computeCoarseScore(
     if (data[index] > 0) visibleCount++;
   }
   const visibleShare = visibleCount / coreProbes.length;
-  if (visibleShare < MIN_VISIBLE_SHARE) return 0;
+  if (visibleShare < MIN_VISIBLE_SHARE[template.model.shape.bars ? "bars" : "outline"]) return 0;
   let haloSum = 0;
   for (let step = 0; step < haloProbes.length; step++) {
     const probe = haloProbes[step];

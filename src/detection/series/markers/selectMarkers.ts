@@ -17,12 +17,12 @@ import type { Task } from "@/tasks/task";
 
 /** The share of its ink that a match may lack, at sensitivity 0 and 1. */
 const MAX_MISSING = { insensitive: 0.03, sensitive: 0.13 };
-const MAX_EXCESS = 0.62;
+const MAX_EXCESS = { resolved: 0.62, unresolved: 0.2 };
 /** The share of a marker's body that no other marker may cover. */
 const MIN_EXCLUSIVE_SHARE = 0.15;
 const MAX_TINT_DISTANCE = 0.45;
 /** Markers that are closer than this share of their size are one marker. */
-const MIN_SEPARATION_RATIO = 0.2;
+const MIN_SEPARATION_RATIO = 0.28;
 
 /** Adds `change` to the count of markers that cover each pixel of `match`, with its blurred rim. */
 export function addCoverage(coverage: Uint8Array, ink: InkMap, match: MarkerMatch, change: number) {
@@ -47,9 +47,16 @@ function hasExclusiveInk(coverage: Uint8Array, ink: InkMap, match: MarkerMatch, 
   );
 }
 
-export function isPlausible({ missing, excess }: MarkerMatch, sensitivity: number): boolean {
+export function isPlausible(
+  { missing, excess, score, template }: MarkerMatch,
+  sensitivity: number,
+): boolean {
   const { insensitive, sensitive } = MAX_MISSING;
-  return missing <= insensitive + (sensitive - insensitive) * sensitivity && excess <= MAX_EXCESS;
+  return (
+    score > 0 &&
+    missing <= insensitive + (sensitive - insensitive) * sensitivity &&
+    excess <= MAX_EXCESS[template.isResolved ? "resolved" : "unresolved"]
+  );
 }
 
 function realignMarker(coverage: Uint8Array, ink: InkMap, match: MarkerMatch): MarkerMatch {
