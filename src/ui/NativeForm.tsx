@@ -2,6 +2,7 @@ import { FieldGroup, Host, Text } from "@expo/ui";
 import type { ReactElement } from "react";
 import { Platform } from "react-native";
 
+import { FORM_MODIFIERS } from "@/ui/formModifiers";
 import { useTheme } from "@/ui/theme";
 
 export interface FormSection {
@@ -22,7 +23,11 @@ export function NativeForm({ sections }: { sections: readonly FormSection[] }) {
   const theme = useTheme();
   return (
     <Host seedColor={theme.accent} ignoreSafeArea="all" style={{ flex: 1 }}>
-      <FieldGroup testID="native-form" style={{ backgroundColor: theme.background }}>
+      <FieldGroup
+        modifiers={FORM_MODIFIERS}
+        testID="native-form"
+        style={{ backgroundColor: theme.background }}
+      >
         {sections.map(({ title, rows, footer }) => (
           <FieldGroup.Section key={title} title={title}>
             {rows}

@@ -48,6 +48,22 @@ test("damaged file", async ({ page }) => {
   await captureState(page, "home-not-synced");
 });
 
+test("conflict", async ({ page }) => {
+  await openSyncedSettings(page);
+  await tap(page, "Close");
+  await setForcedState(page, "offline", true);
+  await tap(page, "Actions for Pendulum run 3");
+  await tap(page, "Rename");
+  await page.getByLabel("Name", { exact: true }).fill("Pendulum run 4");
+  await tap(page, "Save");
+  await expect(page.getByLabel("Waiting to sync")).toBeVisible();
+  await captureState(page, "home-pending");
+  await runDevAction(page, "Edit projects on another device");
+  await setForcedState(page, "offline", false);
+  await expect(page.getByLabel("Conflict copy")).toBeVisible();
+  await captureState(page, "home-conflict");
+});
+
 test("crash log", async ({ page }) => {
   await openApp(page, { url: "/settings", preferences: { decimals: 12 } });
   await runDevAction(page, "Log an uncaught error");
@@ -64,4 +80,12 @@ test("licences", async ({ page }) => {
   await openApp(page, { url: "/about/licences" });
   await tap(page, /^@expo\/devtools/);
   await captureState(page, "about-licences");
+});
+
+test("render error", async ({ page }) => {
+  const calibration = { kind: "cartesian" } as never;
+  await openApp(page, { projects: [buildSampleProject(3, {}, { calibration })] });
+  await tap(page, /^Yeast growth/);
+  await expect(page.getByText(/Your work is saved/)).toBeVisible();
+  await captureState(page, "recovery");
 });

@@ -1,0 +1,4 @@
+import { scrollContentBackground } from "@expo/ui/swift-ui/modifiers";
+
+/** A SwiftUI form draws the system's grouped background over any other, unless it is hidden. */
+export const FORM_MODIFIERS = [scrollContentBackground("hidden")];

@@ -1,0 +1,4 @@
+import type { FieldGroupProps } from "@expo/ui";
+
+/** Only iOS needs any: see `formModifiers.ios.ts`. */
+export const FORM_MODIFIERS: FieldGroupProps["modifiers"] = [];
