@@ -23,11 +23,13 @@ export interface Extent {
 
 export function convertToCoordinate(value: number, scale: AxisScale): number {
   if (scale === "log") return value > 0 ? Math.log10(value) : NaN;
-  return Math.max(-MAX_COORDINATE, Math.min(MAX_COORDINATE, value));
+  if (value > MAX_COORDINATE) return MAX_COORDINATE;
+  return value < -MAX_COORDINATE ? -MAX_COORDINATE : value;
 }
 
 export function convertToValue(coordinate: number, scale: AxisScale): number {
-  return scale === "log" ? 10 ** coordinate : coordinate;
+  if (scale === "linear") return coordinate;
+  return Math.max(Number.MIN_VALUE, Math.min(Number.MAX_VALUE, 10 ** coordinate));
 }
 
 export function getPosition(axis: AxisLayout, coordinate: number): number {

@@ -41,7 +41,7 @@ function createCategoryTicks(axis: ChartAxis, categories: readonly string[], max
   const step = Math.max(Math.ceil((lastIndex - firstIndex + 1) / maxCount), 1);
   const ticks: CoordinateTick[] = [];
   for (let index = firstIndex; index <= lastIndex; index += step) {
-    ticks.push({ coordinate: index, label: categories[index] });
+    ticks.push({ coordinate: index, label: categories[index] || String(index + 1) });
   }
   return ticks;
 }

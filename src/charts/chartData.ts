@@ -8,6 +8,8 @@ import type { AxisSettings, DataKind, DataPoint, Series } from "@/projects/types
 const CATEGORY_FILL = 0.72;
 /** Category labels stand side by side under vertical bars while they total this many characters. */
 const MAX_LABEL_ROW_LENGTH = 36;
+/** A bar without a label shows its number. */
+const MIN_LABEL_LENGTH = 2;
 /** On a log axis, which has no zero, the shortest bar is at least this many decades long. */
 const MIN_LOG_BAR_LENGTH = 0.2;
 
@@ -27,7 +29,8 @@ function readCoordinates(
 function hideIncompleteMarks(first: Float64Array, second: Float64Array): number {
   let hiddenCount = 0;
   for (let index = 0; index < first.length; index++) {
-    if (!Number.isNaN(first[index] + second[index])) continue;
+    // NaN fails every comparison.
+    if (first[index] + second[index] < Infinity) continue;
     first[index] = second[index] = NaN;
     hiddenCount++;
   }
@@ -86,6 +89,13 @@ function createHistogramData(allSeries: readonly Series[], x: AxisSettings, y: A
 
 /** Bars of different series share a category when they have the same label and occurrence. */
 function assignCategories(allSeries: readonly Series[]) {
+  if (allSeries.length === 1) {
+    const { points } = allSeries[0];
+    return {
+      labels: points.map(({ label }) => label),
+      categoryIndices: [points.map((_, index) => index)],
+    };
+  }
   const labels: string[] = [];
   const indicesByLabel = new Map<string, number[]>();
   const categoryIndices = allSeries.map(({ points }) => {
@@ -97,7 +107,7 @@ function assignCategories(allSeries: readonly Series[]) {
       if (occurrence === indices.length) {
         indices.push(labels.length);
         indicesByLabel.set(label, indices);
-        labels.push(label || String(labels.length + 1));
+        labels.push(label);
       }
       return indices[occurrence];
     });
@@ -108,7 +118,8 @@ function assignCategories(allSeries: readonly Series[]) {
 function createCategoryData(allSeries: readonly Series[], x: AxisSettings, y: AxisSettings) {
   const { labels, categoryIndices } = assignCategories(allSeries);
   const isHorizontal = labels.some(
-    (label) => (label.length + 1) * labels.length > MAX_LABEL_ROW_LENGTH,
+    (label) =>
+      (Math.max(label.length, MIN_LABEL_LENGTH) + 1) * labels.length > MAX_LABEL_ROW_LENGTH,
   );
   const barWidth = CATEGORY_FILL / allSeries.length;
   const layers = allSeries.map((series, seriesIndex): BarLayer => {

@@ -68,3 +68,9 @@ export function describeMetrics(fit: FitResult, metrics: readonly RankingMetric[
     .map((metric) => `${METRIC_LABELS[metric]}\u00A0${formatMetric(fit, metric)}`)
     .join(" · ");
 }
+
+/** Shows a fraction of a pie as a percentage. A slice that would round to 0 reads "<0.1%". */
+export function formatShare(share: number, decimals = 1): string {
+  const text = (100 * share).toFixed(decimals);
+  return share > 0 && Number(text) === 0 ? `<${(10 ** -decimals).toFixed(decimals)}%` : `${text}%`;
+}

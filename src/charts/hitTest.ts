@@ -30,6 +30,7 @@ function createDistanceMeasure(layer: ChartLayer, layout: ChartLayout, tap: Posi
     const [tapX, tapY] = [getCoordinate(xAxis, tap.x), getCoordinate(yAxis, tap.y)];
     return (index: number) => {
       const deltaX = (layer.x[index] - tapX) * xAxis.slope;
+      if (deltaX > HIT_RADIUS || deltaX < -HIT_RADIUS) return Infinity;
       const deltaY = (layer.y[index] - tapY) * yAxis.slope;
       return Math.sqrt(deltaX * deltaX + deltaY * deltaY);
     };

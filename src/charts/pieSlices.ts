@@ -90,10 +90,6 @@ export function findSliceIndex(
   return index === -1 ? null : index;
 }
 
-export function formatShare(share: number): string {
-  return share > 0 && share < 0.0005 ? "<0.1%" : `${(share * 100).toFixed(1)}%`;
-}
-
 /** Cycles through `colorCount` colours, without giving the last slice that of the first. */
 export function getSliceColorIndex(index: number, sliceCount: number, colorCount: number): number {
   const touchesSameColor = index > 0 && index === sliceCount - 1 && index % colorCount === 0;

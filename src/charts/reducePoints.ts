@@ -8,7 +8,7 @@ import { isPointFitted } from "@/projects/fits/fitSelection";
 export const MAX_DRAWN_POINT_COUNT = 5000;
 /** Points closer than this cannot be told apart on a screen. */
 const MIN_CELL_SIZE = 1;
-const CELL_GROWTH_FACTOR = 1.4;
+const MIN_CELL_GROWTH = 1.2;
 /** A point this far outside the plot area is still drawn, since rounding can put it there. */
 const EDGE_TOLERANCE = 0.5;
 
@@ -41,11 +41,13 @@ function findVisiblePositions(layer: PointLayer, { xAxis, yAxis, plotArea }: Cha
   const right = plotArea.x + plotArea.width + EDGE_TOLERANCE;
   const top = plotArea.y - EDGE_TOLERANCE;
   const bottom = plotArea.y + plotArea.height + EDGE_TOLERANCE;
+  const { origin: xOrigin, start: xStart, slope: xSlope } = xAxis;
+  const { origin: yOrigin, start: yStart, slope: ySlope } = yAxis;
   const fitted: number[] = [];
   const omitted: number[] = [];
   for (let index = 0; index < points.length; index++) {
-    const x = xAxis.origin + (layer.x[index] - xAxis.start) * xAxis.slope;
-    const y = yAxis.origin + (layer.y[index] - yAxis.start) * yAxis.slope;
+    const x = xOrigin + (layer.x[index] - xStart) * xSlope;
+    const y = yOrigin + (layer.y[index] - yStart) * ySlope;
     if (!(x >= left && x <= right && y >= top && y <= bottom)) continue;
     (isPointFitted(points[index], fitOptions) ? fitted : omitted).push(x, y);
   }
@@ -57,7 +59,9 @@ export function reducePoints(layer: PointLayer, layout: ChartLayout): DrawnPoint
   let { fitted, omitted } = findVisiblePositions(layer, layout);
   let cellSize = 0;
   while (fitted.length + omitted.length > 2 * MAX_DRAWN_POINT_COUNT) {
-    cellSize = Math.max(cellSize * CELL_GROWTH_FACTOR, MIN_CELL_SIZE);
+    // The number of occupied cells falls at most with the square of their size.
+    const growth = Math.sqrt((fitted.length + omitted.length) / (2 * MAX_DRAWN_POINT_COUNT));
+    cellSize = Math.max(cellSize * Math.max(growth, MIN_CELL_GROWTH), MIN_CELL_SIZE);
     fitted = keepOnePerCell(fitted, cellSize, layout);
     omitted = keepOnePerCell(omitted, cellSize, layout);
   }

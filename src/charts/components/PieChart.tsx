@@ -3,11 +3,11 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Svg, { G, Path, Text as SvgText } from "react-native-svg";
 
 import { BASELINE_OFFSET_EM } from "@/charts/components/ChartAxes";
+import { formatShare } from "@/charts/displayFormat";
 import { useChartSize } from "@/charts/hooks/useChartSize";
 import {
   createSlicePath,
   findSliceIndex,
-  formatShare,
   getPiePosition,
   getSliceColorIndex,
   type PieSlice,

@@ -66,7 +66,7 @@ export function FitRanking({ series, isBlocked }: { series: Series; isBlocked: b
 
   // The point count of a traced curve is arbitrary, so statistical ties mean nothing for it.
   const isTraced = series.tracedLineWidth !== null;
-  const simplestTracedFit = useSimplestTracedFit(series, entries, isRunning);
+  const simplestTracedFit = useSimplestTracedFit(series, isRunning);
   const tiedEntries = isTraced ? [] : entries.filter(({ isTiedLeader }) => isTiedLeader);
   const simplestFit = isTraced
     ? simplestTracedFit

@@ -1,12 +1,12 @@
 import { useEffect, useState } from "react";
 
 import { getTracedTolerance } from "@/fit-results/tracedTolerance";
+import { findModel } from "@/fitting/catalog";
 import { findSimplestWithinTolerance } from "@/fitting/deviation";
 import type { FitResult } from "@/fitting/types";
 import { getFitData } from "@/projects/fits/fitDataCache";
-import type { FitListEntry } from "@/projects/fits/fitList";
 import { useProject, useSession } from "@/projects/hooks/useSession";
-import type { Series } from "@/projects/types";
+import type { Project, Series } from "@/projects/types";
 import { runTask, TaskCancelledError } from "@/tasks/runTask";
 
 /**
@@ -15,28 +15,34 @@ import { runTask, TaskCancelledError } from "@/tasks/runTask";
  */
 export function useSimplestTracedFit(
   series: Series,
-  entries: readonly FitListEntry[],
   isPaused: boolean,
 ): FitResult | null | undefined {
   const { fitDataCache } = useSession();
-  const { content } = useProject();
-  const [search, setSearch] = useState<{ entries: typeof entries; fit: FitResult | null }>();
+  const project = useProject();
+  const [search, setSearch] = useState<{
+    project: Project;
+    series: Series;
+    fit: FitResult | null;
+  }>();
 
   useEffect(() => {
-    const fits = entries.filter(({ rank }) => rank !== null).map(({ fit }) => fit);
-    if (isPaused || series.tracedLineWidth === null || fits.length === 0) return;
-    const data = getFitData(fitDataCache, content, series);
-    const tolerance = getTracedTolerance(content, series, data.weighting);
-    if (tolerance === null) return;
+    if (isPaused || series.tracedLineWidth === null) return;
+    const data = getFitData(fitDataCache, project.content, series);
+    const tolerance = getTracedTolerance(project.content, series, data.weighting);
+    const fits = project.fits
+      .filter(({ seriesId, dataHash }) => seriesId === series.id && dataHash === data.dataHash)
+      .map(({ result }) => result)
+      .filter(({ curve, modelId }) => curve && findModel(modelId));
+    if (tolerance === null || fits.length === 0) return;
     const controller = new AbortController();
     runTask(findSimplestWithinTolerance(fits, data, tolerance), { signal: controller.signal }).then(
-      (fit) => setSearch({ entries, fit }),
+      (fit) => setSearch({ project, series, fit }),
       (error) => {
         if (!(error instanceof TaskCancelledError)) throw error;
       },
     );
     return () => controller.abort();
-  }, [content, entries, fitDataCache, isPaused, series]);
+  }, [fitDataCache, isPaused, project, series]);
 
-  return search?.entries === entries ? search.fit : undefined;
+  return search?.project === project && search.series === series ? search.fit : undefined;
 }

@@ -2,13 +2,9 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { PieChart } from "@/charts/components/PieChart";
-import {
-  createPieSlices,
-  formatShare,
-  getSliceColorIndex,
-  type PieSlice,
-} from "@/charts/pieSlices";
-import { formatValue } from "@/charts/displayFormat";
+import { formatShare, formatValue } from "@/charts/displayFormat";
+import { createPieSlices, getSliceColorIndex, type PieSlice } from "@/charts/pieSlices";
+
 import { ImageCard } from "@/plot/components/ImageCard";
 import { OverImageChip } from "@/plot/components/OverImageChip";
 import { ReadoutBar } from "@/plot/components/ReadoutBar";
