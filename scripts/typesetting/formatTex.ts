@@ -1,7 +1,7 @@
 import { createHash } from "node:crypto";
 
 import { MODELS } from "@/fitting/catalog";
-import type { Expression } from "@/fitting/formula/expression";
+import { createOperation, type Expression, isNumber } from "@/fitting/formula/expression";
 import { parseFormula } from "@/fitting/formula/parseFormula";
 
 const TEX_FUNCTIONS: Partial<Record<string, string>> = {
@@ -11,8 +11,18 @@ const TEX_FUNCTIONS: Partial<Record<string, string>> = {
   lgamma: "\\ln\\Gamma",
 };
 
+/** Functions whose power is written before the argument, as in sin²(x). */
+const POWER_PREFIX_FUNCTIONS = ["ln", "sin", "sinh", "cosh", "sinc"];
+
 function getOperator(expression: Expression): string {
   return expression.kind === "operation" ? expression.operator : "";
+}
+
+/** Returns the operands of `expression` if it applies `operator`, and none otherwise. */
+function getOperands(expression: Expression | undefined, operator: string): Expression[] {
+  return expression?.kind === "operation" && expression.operator === operator
+    ? expression.operands
+    : [];
 }
 
 function isSigned(expression: Expression): boolean {
@@ -31,6 +41,18 @@ function removeLeadingMinus(expression: Expression): Expression | null {
   if (expression.operator === "negate") return left;
   const positiveLeft = ["*", "/"].includes(expression.operator) && removeLeadingMinus(left);
   return positiveLeft ? { ...expression, operands: [positiveLeft, right] } : null;
+}
+
+/** Rewrites (u/w)^2/2 as u^2/(2 w^2), the way that a Gaussian is usually printed. */
+function rewriteHalvedSquare(node: Expression): Expression {
+  const [square, divisor] = getOperands(node, "/");
+  const [ratio, exponent] = getOperands(square, "^");
+  const [numerator, denominator] = getOperands(ratio, "/");
+  if (!numerator || !isNumber(divisor, 2) || !isNumber(exponent, 2)) return node;
+  const [top, bottom] = [numerator, denominator].map((base) =>
+    createOperation("^", base, exponent),
+  );
+  return createOperation("/", top, createOperation("*", divisor, bottom));
 }
 
 function formatSymbol(name: string): string {
@@ -53,6 +75,9 @@ function formatExpression(expression: Expression, isInline: boolean): string {
   const positive = removeLeadingMinus(expression);
   if (positive) return `-${group(positive)}`;
 
+  const rewritten = rewriteHalvedSquare(expression);
+  if (rewritten !== expression) return format(rewritten);
+
   const { operator, operands } = expression;
   const [left, right] = operands;
   switch (operator) {
@@ -69,8 +94,14 @@ function formatExpression(expression: Expression, isInline: boolean): string {
     case "/":
       if (!isInline) return `\\frac{${formatInline(left)}}{${formatInline(right)}}`;
       return `${group(left)}/${group(right, isSigned(right) || ["*", "/"].includes(getOperator(right)))}`;
-    case "^":
-      return `{${group(left, left.kind === "operation")}}^{${formatInline(right)}}`;
+    case "^": {
+      const exponent = `^{${formatInline(right)}}`;
+      const baseOperator = getOperator(left);
+      if (POWER_PREFIX_FUNCTIONS.includes(baseOperator)) {
+        return `\\operatorname{${baseOperator}}${exponent}${enclose(format(getOperands(left, baseOperator)[0]))}`;
+      }
+      return `{${group(left, !["", "abs", "min", "max"].includes(baseOperator))}}${exponent}`;
+    }
     case "exp":
       if (countLeaves(left) <= 3) return `e^{${formatInline(left)}}`;
       return `\\exp${enclose(format(left))}`;

@@ -6,13 +6,18 @@ import {
   getStoredCurve,
 } from "@/fitting/curve";
 import { createEstimate } from "@/fitting/estimates";
-import { countBelow } from "@/fitting/statistics";
+import { countBelow, findExtremes } from "@/fitting/statistics";
 import type { Estimate, FitResult, StoredCurve } from "@/fitting/types";
 
 const SCAN_SAMPLE_COUNT = 2000;
 const OUTSIDE_SAMPLE_COUNT = 400;
 /** How far outside the data a solution is looked for, in multiples of the data's span. */
 const OUTSIDE_DISTANCES = { xMin: 1e-6, xMax: 1e4 };
+const MAX_EXTREMUM_COUNT = 50;
+const ZOOM_COUNT = 8;
+const ZOOM_SAMPLE_COUNT = 17;
+/** An extremum within this fraction of a step from a grid point is that point. */
+const ON_GRID_FRACTION = 1e-3;
 const MAX_BISECTION_COUNT = 80;
 /** A root's miss is below this fraction of the miss at its bracket; at a pole or a jump it is not. */
 const MAX_RELATIVE_MISS = 1e-3;
@@ -75,6 +80,28 @@ function findRoots(evaluate: Evaluate, y: number, grid: Float64Array): number[] 
   return roots;
 }
 
+/** Adds the curve's extrema to `grid`, so that a solution near one is not stepped over. */
+function addExtrema(evaluate: Evaluate, grid: Float64Array): Float64Array {
+  const values = evaluate(grid);
+  const extrema: number[] = [];
+  for (let index = 1; index < grid.length - 1 && extrema.length < MAX_EXTREMUM_COUNT; index++) {
+    const rise = values[index] - values[index - 1];
+    if (!(rise * (values[index + 1] - values[index]) < 0)) continue;
+    let [xMin, xMax] = [grid[index - 1], grid[index + 1]];
+    for (let zoom = 0; zoom < ZOOM_COUNT; zoom++) {
+      const x = createSampleGrid({ xMin, xMax, sampleCount: ZOOM_SAMPLE_COUNT, spacing: "linear" });
+      const { minIndex, maxIndex } = findExtremes(evaluate(x));
+      const bestIndex = rise > 0 ? maxIndex : minIndex;
+      [xMin, xMax] = [x[bestIndex - 1] ?? xMin, x[bestIndex + 1] ?? xMax];
+    }
+    const extremum = (xMin + xMax) / 2;
+    const isOnGrid =
+      Math.abs(extremum - grid[index]) < ON_GRID_FRACTION * (grid[index + 1] - grid[index]);
+    if (!isOnGrid) extrema.push(extremum);
+  }
+  return Float64Array.from([...grid, ...extrema]).sort();
+}
+
 /** Evenly spaced, and also log-spaced where the data spans decades. */
 function createScanGrid({ xMin, xMax }: StoredCurve): Float64Array {
   const range = { xMin, xMax, sampleCount: SCAN_SAMPLE_COUNT + 1 };
@@ -108,7 +135,7 @@ export function solveForX(fit: FitResult, y: number): Prediction[] {
   const curve = getStoredCurve(fit);
   const evaluate = compileCurve(getModel(fit.modelId), curve);
   const toPrediction = (x: number) => ({ value: x, isExtrapolated: isOutsideData(curve, x) });
-  const roots = findRoots(evaluate, y, createScanGrid(curve));
+  const roots = findRoots(evaluate, y, addExtrema(evaluate, createScanGrid(curve)));
   if (roots.length > 0) return roots.map(toPrediction);
 
   const { xMin, xMax } = curve;

@@ -89,10 +89,14 @@ const guessBelowData: Guess = (fraction, summary, trial) =>
 const guessAboveData: Guess = (fraction, summary, trial) =>
   summary.xMax + guessDistance(fraction, summary, trial);
 
+/** Data that contains a pole has its two extremes on either side of it. */
+const guessBetweenExtremes: Guess = (fraction, { xAtMinY, xAtMaxY }) =>
+  interpolateLinear(xAtMinY, xAtMaxY, interpolateLinear(0.1, 0.9, fraction));
+
 const guessPole = mixGuesses(
   0.55,
   guessBelowData,
-  mixGuesses(0.6, guessAboveData, guessInsideData),
+  mixGuesses(0.7, guessAboveData, guessBetweenExtremes),
 );
 
 function getNearestEdge({ xMin, xMax }: DataSummary, value: number): number | undefined {
