@@ -74,7 +74,7 @@ function applyPatch(from: ProjectContent, patch: ContentPatch): ProjectContent {
   };
 }
 
-function createSplice(from: readonly DataPoint[], to: readonly DataPoint[]): PointSplice {
+export function createSplice(from: readonly DataPoint[], to: readonly DataPoint[]): PointSplice {
   const sharedLength = Math.min(from.length, to.length);
   let startIndex = from === to ? sharedLength : 0;
   while (startIndex < sharedLength && from[startIndex] === to[startIndex]) startIndex++;
