@@ -9,7 +9,7 @@ import { createDeviceServices } from "@/services/deviceServices";
 import type { Services } from "@/services/services";
 
 import { addBrowserStandIns } from "./browser/browserServices";
-import { addPhoneStyles } from "./browser/phoneStyles";
+import { addPhoneStyles, keepFocusOnCanvasTap } from "./browser/phoneStyles";
 import { seedPreview } from "./browser/previewSetup";
 import { addCloudStandIns } from "./cloudStandIns";
 import { createDevControls } from "./devControls";
@@ -24,6 +24,7 @@ async function createDevServices(): Promise<Services> {
   let services = createDeviceServices();
   if (Platform.OS === "web") {
     addPhoneStyles();
+    keepFocusOnCanvasTap();
     services = await addBrowserStandIns(services);
   }
   if (previewSetup) await seedPreview(services, previewSetup);

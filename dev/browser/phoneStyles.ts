@@ -21,3 +21,12 @@ export function addPhoneStyles(): void {
   style.textContent = PHONE_CSS + FORM_CSS;
   document.head.append(style);
 }
+
+/** A browser follows a tap with a mouse event that blurs the focused field. A phone does not. */
+export function keepFocusOnCanvasTap(): void {
+  document.addEventListener("mousedown", (event) => {
+    const isOnCanvas =
+      event.target instanceof Element && event.target.closest("[data-testid=canvas]");
+    if (isOnCanvas) event.preventDefault();
+  });
+}

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { Platform } from "react-native";
+import { DeviceEventEmitter, Platform } from "react-native";
 
 import { createFakeDevice } from "../fakes/fakeDevice";
 import { createBlankPng } from "../fakes/fakeImageProcessor";
@@ -104,6 +104,18 @@ describe("axes", () => {
     expect((await screen.findByLabelText("X1")).props.keyboardType).toBe(
       Platform.select({ ios: "numbers-and-punctuation", android: "default" }),
     );
+  });
+
+  it("shows only the axis that is being typed while the keyboard is open", async () => {
+    await renderNewProject();
+    fireEvent(await screen.findByLabelText("Y1"), "focus");
+    const eventName = Platform.select({ ios: "keyboardWillShow", android: "keyboardDidShow" });
+
+    act(() => DeviceEventEmitter.emit(eventName, { endCoordinates: { height: 300 } }));
+
+    expect(screen.getByLabelText("Y1")).toBeVisible();
+    expect(screen.queryByLabelText("X1")).toBeNull();
+    act(() => DeviceEventEmitter.emit("keyboardDidHide", {}));
   });
 
   it("starts a camera photo with the corner step", async () => {

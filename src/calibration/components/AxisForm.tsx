@@ -115,6 +115,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: 8 },
   title: { flex: 1, paddingLeft: 2 },
   badge: { flexDirection: "row", alignItems: "center", gap: 3 },
-  scale: { width: 136 },
+  scale: { width: 124 },
   fields: { flexDirection: "row", gap: 8 },
 });

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import {
   getReference,
@@ -49,6 +49,9 @@ const BAR_AXIS_OPTIONS = [
   { value: true, label: "Categories" },
 ];
 
+/** With less height above the keyboard, the prompt would push the focused field out of view. */
+const MIN_HEIGHT_FOR_PROMPT = 440;
+
 interface ReferenceStepProps {
   image: ProjectImage;
   draft: AxesDraft;
@@ -69,7 +72,10 @@ export function ReferenceStep({
   const { content } = useProject();
   const parseNumber = useNumberParser();
   const snap = useImageSnap(image, snapToAxis);
-  const isKeyboardOpen = useKeyboardHeight() > 0;
+  const keyboardHeight = useKeyboardHeight();
+  const isKeyboardOpen = keyboardHeight > 0;
+  const freeHeight = useWindowDimensions().height - keyboardHeight;
+  const isPromptHidden = isKeyboardOpen && freeHeight < MIN_HEIGHT_FOR_PROMPT;
   const canvasRef = useRef<CanvasCommands>(null);
   const [focusedId, setFocusedId] = useState<ReferenceId | null>(null);
   const [isEditingTitles, setIsEditingTitles] = useState(false);
@@ -144,7 +150,7 @@ export function ReferenceStep({
         </>
       }
     >
-      {chartProblem ? (
+      {chartProblem && !isPromptHidden && (
         <Notice
           tone="error"
           message={chartProblem.message}
@@ -154,7 +160,8 @@ export function ReferenceStep({
               : undefined
           }
         />
-      ) : (
+      )}
+      {!chartProblem && !isPromptHidden && (
         <StepPrompt
           text={
             problems.length > 0
