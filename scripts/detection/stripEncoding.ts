@@ -1,10 +1,7 @@
 /**
  * Does in Node what expo-image-manipulator does on a phone: reduces an image to the working size
- * and encodes its strips as PNG. The strips are RGBA with the Paeth filter on every row, which is
- * the slowest to decode of what a platform's encoder may choose, and which fast-png cannot write.
+ * and encodes its strips as PNG.
  */
-import { crc32, deflateSync } from "node:zlib";
-
 import { createRgbImage, decodeStrip } from "@/detection/image/decodeStrip";
 import {
   getWorkingSize,
@@ -15,10 +12,7 @@ import {
 import type { RgbImage } from "@/detection/types";
 import type { Task } from "@/tasks/task";
 
-const PNG_SIGNATURE = Buffer.from([0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a]);
-/** Bit depth, colour type (RGBA), compression, filter method and interlacing. */
-const PNG_FORMAT = [8, 6, 0, 0, 0];
-const PAETH_FILTER = 4;
+import { encodePng } from "./encodePng";
 
 export interface EncodedImage {
   readonly originalSize: ImageSize;
@@ -48,53 +42,8 @@ function resizeAndTranspose({ width, height, data }: RgbImage, length: number): 
   return result;
 }
 
-function predictPaeth(left: number, above: number, aboveLeft: number): number {
-  const leftError = Math.abs(above - aboveLeft);
-  const aboveError = Math.abs(left - aboveLeft);
-  const diagonalError = Math.abs(left + above - 2 * aboveLeft);
-  if (leftError <= aboveError && leftError <= diagonalError) return left;
-  return aboveError <= diagonalError ? above : aboveLeft;
-}
-
-function encodeUint32(value: number): Buffer {
-  const bytes = Buffer.alloc(4);
-  bytes.writeUInt32BE(value);
-  return bytes;
-}
-
-function createChunk(type: string, content: Buffer): Buffer {
-  const body = Buffer.concat([Buffer.from(type), content]);
-  return Buffer.concat([encodeUint32(content.length), body, encodeUint32(crc32(body))]);
-}
-
-function encodeStrip(image: RgbImage, { originY, width, height }: Strip): Uint8Array {
-  const getSample = (column: number, row: number, channel: number) => {
-    if (column < 0 || row < 0) return 0;
-    return channel === 3 ? 255 : image.data[((originY + row) * width + column) * 3 + channel];
-  };
-  const rows = Buffer.alloc(height * (1 + width * 4));
-  for (let row = 0, offset = 0; row < height; row++) {
-    rows[offset++] = PAETH_FILTER;
-    for (let column = 0; column < width; column++) {
-      for (let channel = 0; channel < 4; channel++) {
-        const prediction = predictPaeth(
-          getSample(column - 1, row, channel),
-          getSample(column, row - 1, channel),
-          getSample(column - 1, row - 1, channel),
-        );
-        rows[offset++] = getSample(column, row, channel) - prediction;
-      }
-    }
-  }
-  return Buffer.concat([
-    PNG_SIGNATURE,
-    createChunk(
-      "IHDR",
-      Buffer.concat([encodeUint32(width), encodeUint32(height), Buffer.from(PNG_FORMAT)]),
-    ),
-    createChunk("IDAT", deflateSync(rows)),
-    createChunk("IEND", Buffer.alloc(0)),
-  ]);
+function encodeStrip({ data }: RgbImage, { originY, width, height }: Strip): Uint8Array {
+  return encodePng({ width, height, data: data.subarray(originY * width * 3) });
 }
 
 export function encodeImage(original: RgbImage): EncodedImage {

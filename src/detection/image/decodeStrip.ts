@@ -23,9 +23,21 @@ function getSamples({ data, channels, depth, palette }: DecodedPng, start: numbe
   };
 }
 
+/** The usual case, in a loop of its own. Returns false on meeting a pixel that is not opaque. */
+function copyOpaqueRgba(samples: ArrayLike<number>, target: Uint8Array): boolean {
+  for (let source = 0, offset = 0, sampleCount = samples.length; source < sampleCount;) {
+    target[offset++] = samples[source++];
+    target[offset++] = samples[source++];
+    target[offset++] = samples[source++];
+    if (samples[source++] !== 255) return false;
+  }
+  return true;
+}
+
 function copyPixels(samples: ArrayLike<number>, channelCount: number, target: Uint8Array): void {
   if (channelCount === 3) return target.set(samples);
   const isColor = channelCount === 4;
+  if (isColor && copyOpaqueRgba(samples, target)) return;
   const alphaOffset = channelCount - 1;
   const sampleCount = samples.length;
   for (let source = 0, offset = 0; source < sampleCount; source += channelCount) {

@@ -1,18 +1,28 @@
 /**
  * Finds the centre line of a stroke in an ink patch. Of the chords through a point of the stroke,
  * the shortest crosses it, and the longest must be much longer, which rules out blobs and areas.
+ * A stroke that branches or turns sharply nearby is a crossing, a glyph or part of a marker.
  */
-import type { GrayImage } from "@/detection/image/grayImage";
-import { type Direction, movePixel } from "@/detection/image/profile";
+import { type Component, findComponents } from "@/detection/image/components";
+import { createGrayImage, type GrayImage } from "@/detection/image/grayImage";
+import { type Direction, movePixel, spaceEvenly } from "@/detection/image/profile";
 import { sampleGray } from "@/detection/image/sampling";
-import { findMinimum } from "@/detection/image/statistics";
+import { findMinimum, getQuantile } from "@/detection/image/statistics";
 import { HALF_COVERAGE } from "@/detection/snap/inkPatch";
+import { paintComponent } from "@/detection/snap/patchShapes";
 import type { Pixel } from "@/geometry/types";
+import { runTaskSync } from "@/tasks/task";
 
 const DIRECTION_COUNT = 16;
 const MAX_HALF_CHORD_LENGTH = 20;
 const MAX_STROKE_WIDTH = 12;
 const MIN_LENGTH_TO_WIDTH_RATIO = 2.2;
+/** Branches are sought on circles whose radius is the stroke's width plus each of these. */
+const BRANCH_TEST_MARGINS = [3, 7, 11];
+/** Two exits cover twice the width of the stroke. More is the corner of a filled shape. */
+const MAX_EXIT_WIDTH_RATIO = 3;
+/** In radians. */
+const MAX_TURN = 0.9;
 const CENTRING_ROUND_COUNT = 2;
 /** The search starts clear of the flank, where chords are too short to have a direction. */
 const MIN_START_COVERAGE = 1.3 * HALF_COVERAGE;
@@ -71,16 +81,53 @@ function findNearestCoveredPixel({ width, data }: GrayImage, target: Pixel): Pix
   return nearest;
 }
 
+/** Returns the component of `coverage` that contains `point`, as a mask. */
+function isolateStroke(coverage: GrayImage, { px, py }: Pixel): GrayImage {
+  const containsPoint = ({ runs }: Component) =>
+    runs.some(
+      (row, offset) =>
+        offset % 3 === 0 &&
+        row === Math.floor(py) &&
+        runs[offset + 1] <= px &&
+        px < runs[offset + 2],
+    );
+  const stroke = runTaskSync(findComponents(coverage, HALF_COVERAGE)).find(containsPoint);
+  const mask = createGrayImage(coverage.width, coverage.height);
+  if (stroke) paintComponent(mask, stroke, 2 * HALF_COVERAGE);
+  return mask;
+}
+
+/** Returns whether the stroke leaves a circle about `point` at most twice, on opposite sides. */
+function isUnbranched(mask: GrayImage, { px, py }: Pixel, width: number, radius: number): boolean {
+  const angles = spaceEvenly(0, 2 * Math.PI, Math.ceil(2 * Math.PI * radius));
+  const isInked = angles.map(
+    (angle) =>
+      sampleGray(mask, px + radius * Math.cos(angle), py + radius * Math.sin(angle)) >=
+      HALF_COVERAGE / 2,
+  );
+  if (isInked.filter(Boolean).length > MAX_EXIT_WIDTH_RATIO * (width + 1)) return false;
+  const exits = angles.filter(
+    (_, index) => isInked[index] && !isInked[(index + 1) % angles.length],
+  );
+  return (
+    exits.length < 2 || (exits.length === 2 && Math.abs(exits[1] - exits[0] - Math.PI) <= MAX_TURN)
+  );
+}
+
 /** Returns the point of a stroke's centre line near `tap`, both in the coordinates of `coverage`. */
 export function findCentreLinePoint(coverage: GrayImage, tap: Pixel): Pixel | null {
   let point = findNearestCoveredPixel(coverage, tap);
   for (let round = 0; round < CENTRING_ROUND_COUNT && point; round++) {
     point = findMinimum(measureChords(coverage, point), ({ length }) => length)?.midpoint ?? null;
   }
-  const lengths = point ? measureChords(coverage, point).map(({ length }) => length) : [];
-  lengths.sort((first, second) => first - second);
-  const isStroke =
-    lengths[0] <= MAX_STROKE_WIDTH &&
-    lengths[lengths.length - 1] >= MIN_LENGTH_TO_WIDTH_RATIO * lengths[0];
-  return isStroke ? point : null;
+  if (!point) return null;
+  const centre = point;
+  const lengths = measureChords(coverage, centre).map(({ length }) => length);
+  const width = getQuantile(lengths, 0);
+  if (!(width <= MAX_STROKE_WIDTH && getQuantile(lengths, 1) >= MIN_LENGTH_TO_WIDTH_RATIO * width))
+    return null;
+  const mask = isolateStroke(coverage, centre);
+  return BRANCH_TEST_MARGINS.every((margin) => isUnbranched(mask, centre, width, width + margin))
+    ? centre
+    : null;
 }

@@ -1,87 +1,52 @@
 /**
  * Finds marker centres in an ink patch. Small holes are filled, so open markers become solid. A
  * component of compact shape is a marker as it is. From any other, such as a marker on a curve or
- * with error bars, erosion strips the strokes, and a compact remainder is a marker's core.
+ * with error bars, erosion strips the strokes. What remains is a marker's core if it is compact and
+ * the ink around it is symmetric, which that of overlapping markers is not.
  */
 import { type Component, findComponents } from "@/detection/image/components";
-import { createGrayImage, type GrayImage } from "@/detection/image/grayImage";
+import type { GrayImage } from "@/detection/image/grayImage";
+import { spaceEvenly } from "@/detection/image/profile";
+import { sampleGray } from "@/detection/image/sampling";
 import { HALF_COVERAGE, PATCH_SIZE } from "@/detection/snap/inkPatch";
+import {
+  fillHoles,
+  measureDepths,
+  measureShape,
+  STRAIGHT_COST,
+  touchesBorder,
+} from "@/detection/snap/patchShapes";
 import type { Pixel } from "@/geometry/types";
 import { runTaskSync } from "@/tasks/task";
 
 const MIN_MARKER_SIZE = 3;
 const MAX_ASPECT_RATIO = 1.35;
-/** The variance along a shape over that across it. A short slanted dash exceeds this. */
-const MAX_ELONGATION = 1.7;
+/**
+ * The variance along a shape over that across it. A triangle has 1.33 before any perspective, and
+ * a stroke through a marker stretches its core.
+ */
+const MAX_ELONGATION = { round: 1.4, pointed: 1.7, core: 2.4 };
+/** A shape that fills less of its bounding box than this is pointed. */
+const MAX_POINTED_FILL = 0.62;
 /** Erosion keeps the pixels at least this fraction as deep inside the ink as the deepest one. */
 const CORE_DEPTH_RATIO = 0.6;
-/** Chamfer distances: the cost of a step along a row or column, and of a diagonal step. */
-const STRAIGHT_COST = 3;
-const DIAGONAL_COST = 4;
 const MIN_CORE_DEPTH = 2.6 * STRAIGHT_COST;
-
-function touchesBorder({ left, top, right, bottom }: Component): boolean {
-  return left === 0 || top === 0 || right === PATCH_SIZE || bottom === PATCH_SIZE;
-}
-
-function paintComponent(image: GrayImage, { runs }: Component, value: number): void {
-  for (let offset = 0; offset < runs.length; offset += 3) {
-    const rowStart = runs[offset] * PATCH_SIZE;
-    image.data.fill(value, rowStart + runs[offset + 1], rowStart + runs[offset + 2]);
-  }
-}
-
-function fillHoles(coverage: GrayImage): GrayImage {
-  const inverse = createGrayImage(PATCH_SIZE, PATCH_SIZE);
-  const source = coverage.data;
-  // A lower threshold closes the diagonal gaps of a thin outline.
-  for (let index = 0; index < PATCH_SIZE * PATCH_SIZE; index++) {
-    if (source[index] < HALF_COVERAGE / 2) inverse.data[index] = 1;
-  }
-  const filled = { ...coverage, data: source.slice() };
-  for (const hole of runTaskSync(findComponents(inverse))) {
-    if (!touchesBorder(hole)) paintComponent(filled, dilateRuns(hole), 2 * HALF_COVERAGE);
-  }
-  return filled;
-}
-
-/** Returns `component` grown by a pixel, over the blurred inner flank of the outline around it. */
-function dilateRuns(component: Component): Component {
-  const runs: number[] = [];
-  for (let offset = 0; offset < component.runs.length; offset += 3) {
-    const [row, start, end] = component.runs.slice(offset, offset + 3);
-    runs.push(row - 1, start, end, row, start - 1, end + 1, row + 1, start, end);
-  }
-  return { ...component, runs };
-}
-
-/** Returns the centroid of `component`, and how much longer than wide it is, as a variance ratio. */
-function measureShape({ runs, area }: Component) {
-  let [sumX, sumY, sumXX, sumXY, sumYY] = [0, 0, 0, 0, 0];
-  for (let offset = 0; offset < runs.length; offset += 3) {
-    const y = runs[offset] + 0.5;
-    const x = (runs[offset + 1] + runs[offset + 2]) / 2;
-    const length = runs[offset + 2] - runs[offset + 1];
-    sumX += length * x;
-    sumY += length * y;
-    sumXX += length * (x * x + (length * length) / 12);
-    sumXY += length * x * y;
-    sumYY += length * (y * y + 1 / 12);
-  }
-  const centroid = { px: sumX / area, py: sumY / area };
-  const varianceX = sumXX / area - centroid.px ** 2;
-  const varianceY = sumYY / area - centroid.py ** 2;
-  const gap = Math.hypot(varianceX - varianceY, 2 * (sumXY / area - centroid.px * centroid.py));
-  return { centroid, elongation: (varianceX + varianceY + gap) / (varianceX + varianceY - gap) };
-}
+/** A component that covers more of the patch than this is a filled area, not markers on strokes. */
+const MAX_AREA_SHARE = 0.4;
+/** Symmetry is tested on a circle of this many times the core's depth, just outside a disc. */
+const SYMMETRY_RADIUS_RATIO = 1.35;
+const SYMMETRY_PAIR_COUNT = 16;
+const MAX_ASYMMETRIC_SHARE = 0.3;
 
 function isCompact(component: Component): boolean {
   const width = component.right - component.left;
   const height = component.bottom - component.top;
+  const isPointed = component.area < MAX_POINTED_FILL * width * height;
   return (
     !touchesBorder(component) &&
     Math.max(width, height) <= MAX_ASPECT_RATIO * Math.min(width, height) + 1 &&
-    measureShape(component).elongation <= MAX_ELONGATION
+    measureShape(component).elongation <=
+      (isPointed ? MAX_ELONGATION.pointed : MAX_ELONGATION.round)
   );
 }
 
@@ -106,45 +71,30 @@ function getBoxCentre({ data }: GrayImage, { left, top, right, bottom }: Compone
   return { px: getCentre(getColumnPeak, left, right), py: getCentre(getRowPeak, top, bottom) };
 }
 
-/** Returns the chamfer distance of each pixel of `component` from the background, and the largest. */
-function measureDepths({ runs }: Component) {
-  const depths = createGrayImage(PATCH_SIZE, PATCH_SIZE);
-  const { data } = depths;
-  const indices: number[] = [];
-  for (let offset = 0; offset < runs.length; offset += 3) {
-    if (runs[offset] === 0 || runs[offset] === PATCH_SIZE - 1) continue;
-    const end = Math.min(PATCH_SIZE - 1, runs[offset + 2]);
-    for (let column = Math.max(1, runs[offset + 1]); column < end; column++)
-      indices.push(runs[offset] * PATCH_SIZE + column);
-  }
-  const getDepthFrom = (index: number, step: number) =>
-    Math.min(
-      data[index + step] + STRAIGHT_COST,
-      data[index + step * PATCH_SIZE] + STRAIGHT_COST,
-      data[index + step * PATCH_SIZE - 1] + DIAGONAL_COST,
-      data[index + step * PATCH_SIZE + 1] + DIAGONAL_COST,
-    );
-  for (const index of indices) data[index] = getDepthFrom(index, -1);
-  let maxDepth = 0;
-  for (const index of indices.reverse()) {
-    data[index] = Math.min(data[index], getDepthFrom(index, 1));
-    if (data[index] > maxDepth) maxDepth = data[index];
-  }
-  return { depths, maxDepth };
+function isSymmetric(coverage: GrayImage, { px, py }: Pixel, radius: number): boolean {
+  if (Math.min(px, py, PATCH_SIZE - px, PATCH_SIZE - py) < radius) return false;
+  const asymmetricAngles = spaceEvenly(0, Math.PI, SYMMETRY_PAIR_COUNT).filter((angle) => {
+    const offsetX = radius * Math.cos(angle);
+    const offsetY = radius * Math.sin(angle);
+    const difference =
+      sampleGray(coverage, px + offsetX, py + offsetY) -
+      sampleGray(coverage, px - offsetX, py - offsetY);
+    return Math.abs(difference) > HALF_COVERAGE;
+  });
+  return asymmetricAngles.length <= MAX_ASYMMETRIC_SHARE * SYMMETRY_PAIR_COUNT;
 }
 
-/** A component that covers more of the patch than this is a filled area, not markers on strokes. */
-const MAX_AREA_SHARE = 0.4;
-
-function findCoreCentres(component: Component): Pixel[] {
+function findCoreCentres(coverage: GrayImage, component: Component): Pixel[] {
   if (component.area > MAX_AREA_SHARE * PATCH_SIZE ** 2) return [];
   const { depths, maxDepth } = measureDepths(component);
   if (maxDepth < MIN_CORE_DEPTH) return [];
-  const clearance = maxDepth / STRAIGHT_COST + 1;
   return runTaskSync(findComponents(depths, Math.ceil(CORE_DEPTH_RATIO * maxDepth) + 1))
-    .filter(isCompact)
-    .map((core) => measureShape(core).centroid)
-    .filter(({ px, py }) => Math.min(px, py, PATCH_SIZE - px, PATCH_SIZE - py) > clearance);
+    .map(measureShape)
+    .filter(({ elongation }) => elongation <= MAX_ELONGATION.core)
+    .map(({ centroid }) => centroid)
+    .filter((centre) =>
+      isSymmetric(coverage, centre, (SYMMETRY_RADIUS_RATIO * maxDepth) / STRAIGHT_COST),
+    );
 }
 
 /** Returns the centres of the markers that lie wholly within `coverage`, in its coordinates. */
@@ -155,6 +105,6 @@ export function findMarkerCentres(coverage: GrayImage): Pixel[] {
       ({ left, top, right, bottom }) => Math.min(right - left, bottom - top) >= MIN_MARKER_SIZE,
     )
     .flatMap((component) =>
-      isCompact(component) ? [getBoxCentre(filled, component)] : findCoreCentres(component),
+      isCompact(component) ? [getBoxCentre(filled, component)] : findCoreCentres(filled, component),
     );
 }

@@ -2,7 +2,10 @@
  * Snaps to where the end edge of a bar meets a side. End edges are sought in a few columns around
  * the tap. The rows just above and below each then show the sides that meet it.
  */
+import { getColorDistance } from "@/detection/image/color";
 import { DOWN, movePixel, RIGHT } from "@/detection/image/profile";
+import { getEdgeContrast } from "@/detection/image/profileEdges";
+import { getPixelColor } from "@/detection/image/sampling";
 import { findMinimum } from "@/detection/image/statistics";
 import {
   findLocalEdges,
@@ -10,6 +13,7 @@ import {
   isStep,
   type LocalEdge,
   MAX_SEARCH_RADIUS,
+  MIN_SNAP_CONTRAST,
 } from "@/detection/snap/localEdges";
 import type { RgbImage } from "@/detection/types";
 import { getDistance } from "@/geometry/pixels";
@@ -21,6 +25,8 @@ const COLUMN_FRACTIONS = [0, -0.5, 0.5, -1, 1];
 const CORNER_CLEARANCE = 5;
 /** The lowest contrast of a line that counts as the outline of an unfilled bar. */
 const MIN_OUTLINE_CONTRAST = 100;
+/** A narrower gap is a light outline, whose centre line is the side of both bars. */
+const MIN_GAP_WIDTH = 3;
 const MAX_END_COUNT = 3;
 
 function findEndEdges(image: RgbImage, pixel: Pixel, radius: number): LocalEdge[] {
@@ -53,7 +59,9 @@ function findSides(image: RgbImage, pixel: Pixel, radius: number, end: LocalEdge
       ({ position }) => Math.abs(position - edge.position) < CORNER_CLEARANCE / 2,
     );
     if (isStep(edge)) return isStep(end) || !isCrossing;
-    return !isCrossing && edge.strokeContrast >= MIN_OUTLINE_CONTRAST;
+    return (
+      !isCrossing && edge.strokeContrast >= Math.min(MIN_OUTLINE_CONTRAST, getEdgeContrast(end) / 2)
+    );
   };
   return [
     ...above.filter((edge) => isSide(edge, below)),
@@ -61,11 +69,20 @@ function findSides(image: RgbImage, pixel: Pixel, radius: number, end: LocalEdge
   ];
 }
 
+/** Returns whether `side` is a narrow gap between two bars: it has the colour beyond `end`. */
+function isGap(image: RgbImage, end: LocalEdge, side: LocalEdge): boolean {
+  const beyondEnd = getPixelColor(image, end.pixel.px, 2 * end.pixel.py - side.pixel.py);
+  const contrast = getColorDistance(getPixelColor(image, side.pixel.px, side.pixel.py), beyondEnd);
+  return side.strokeWidth >= MIN_GAP_WIDTH && contrast < MIN_SNAP_CONTRAST;
+}
+
 /** Measures `end` again next to `side`, since the plot may be tilted or the end may stop short. */
 function findCorner(image: RgbImage, end: LocalEdge, side: LocalEdge): Pixel | null {
   const distance = side.pixel.px - end.pixel.px;
   const nearby = followEdge(image, end, DOWN, distance - Math.sign(distance) * CORNER_CLEARANCE);
-  return nearby && { px: side.pixel.px, py: nearby.pixel.py };
+  if (!nearby) return null;
+  const gapOffset = isGap(image, nearby, side) ? (Math.sign(distance) * side.strokeWidth) / 2 : 0;
+  return { px: side.pixel.px - gapOffset, py: nearby.pixel.py };
 }
 
 export function snapToBarCorner(image: RgbImage, pixel: Pixel, searchRadius: number): Pixel | null {
