@@ -3,15 +3,18 @@ import { findLabels } from "@/detection/axes/labels/findLabels";
 import type { LocatedPlot } from "@/detection/axes/locatePlot";
 import { createPlotView, getAxisLength } from "@/detection/axes/plotView";
 import type { AxisReading } from "@/detection/axes/readAxis";
-import { predictFraction } from "@/detection/axes/scale/fitScale";
+import { estimateForeshorteningError, predictFraction } from "@/detection/axes/scale/fitScale";
 import type { Task } from "@/tasks/task";
 
 /** Fractions of the axis. */
 const MAX_RMS_RESIDUAL = 0.002;
 const MIN_TICK_SPAN = 0.4;
-/** Three ticks fit any perspective exactly, so they may only confirm that of the lines. */
+/**
+ * Ticks alone give the perspective if there are more than the three that any perspective fits, and
+ * if its standard error, which is also that of the far corner, is this fraction of the axis.
+ */
 const MIN_PERSPECTIVE_TICK_COUNT = 4;
-const MAX_UNCHECKED_FORESHORTENING = 0.015;
+const MAX_FORESHORTENING_ERROR = 0.002;
 /** Without marks, the end labels must be this close to the sides, as a fraction of the axis. */
 const MAX_SIDE_DISTANCE = 0.003;
 /** In pixels. */
@@ -49,17 +52,18 @@ export function isGeometryCertain(plot: LocatedPlot, { row, ticks, chosen }: Axi
   );
   const ends = [fractions[0], fractions[fractions.length - 1]];
   const isMarked = ticks.some((tick) => tick.isMarked);
-  // Programs centre text on a tick exactly along its line, but not across it.
-  const isCentred = (name === "x") !== row.labels[0].word.band.isRotated;
   const isAtSides = ends.every((end) => Math.abs(end - Math.round(end)) < MAX_SIDE_DISTANCE);
+  const inliers = fit.inlierIndices.map((index) => ticks[index]);
   const isPerspectiveCertain =
-    plot.isPerspectiveKnown[name] ||
-    (isMarked && fractions.length >= MIN_PERSPECTIVE_TICK_COUNT) ||
-    (fractions.length > 2 && Math.abs(fit.foreshortening) < MAX_UNCHECKED_FORESHORTENING);
+    plot.perspective[name] === "measured" ||
+    (plot.perspective[name] === "estimated" && inliers.length > 2 && fit.foreshortening === 0) ||
+    (inliers.length >= MIN_PERSPECTIVE_TICK_COUNT &&
+      estimateForeshorteningError(inliers) < MAX_FORESHORTENING_ERROR);
   return (
     Math.sqrt(squaredError / fractions.length) < MAX_RMS_RESIDUAL &&
     Math.abs(ends[1] - ends[0]) >= MIN_TICK_SPAN &&
-    (isMarked || isCentred || isAtSides) &&
+    // Programs centre an upright X label on its tick exactly, but other labels only roughly.
+    (isMarked || (name === "x" && row.isTextAlongAxis) || isAtSides) &&
     isPerspectiveCertain &&
     row.textHeight >= MIN_TEXT_HEIGHT &&
     getAxisLength(plot.view, name) >= MIN_AXIS_LENGTH

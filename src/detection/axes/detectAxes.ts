@@ -7,7 +7,7 @@ import { type AxisModifier, roundValue } from "@/detection/axes/labels/parseLabe
 import { readModifier } from "@/detection/axes/labels/readModifier";
 import type { Word } from "@/detection/axes/labels/words";
 import { locatePlot } from "@/detection/axes/locatePlot";
-import { getAxisPoint, type PlotView } from "@/detection/axes/plotView";
+import { convertToPosition, getAxisPoint, type PlotView } from "@/detection/axes/plotView";
 import type { AxisReading } from "@/detection/axes/readAxis";
 import { predictFraction } from "@/detection/axes/scale/fitScale";
 import { searchAxis } from "@/detection/axes/searchAxis";
@@ -18,7 +18,7 @@ import type { Corners, Pixel } from "@/geometry/types";
 import { scaleProgress, type Task } from "@/tasks/task";
 
 function getTickPixel(view: PlotView, { row }: AxisReading, fraction: number): Pixel {
-  const position = row.axis.name === "x" ? fraction * view.width : (1 - fraction) * view.height;
+  const position = convertToPosition(view, row.axis.name, fraction);
   return applyHomography(view.toImage, getAxisPoint(row.axis, position));
 }
 
@@ -55,11 +55,9 @@ function* completeAxis(
   const tickPositions = axis.ticks
     .filter(({ isAtTick }) => isAtTick)
     .map(({ fraction }) => getTickPixel(view, axis, fraction));
-  const modifier = axis.chosen && (yield* readModifier(reader, view, axis.row, tickLabels));
-  return {
-    tickPositions: axis.row.axis.name === "x" ? tickPositions : tickPositions.reverse(),
-    reading: modifier && createReading(view, axis, modifier),
-  };
+  if (axis.row.axis.name === "y") tickPositions.reverse();
+  const modifier = axis.chosen && (yield* readModifier(reader, view, axis, tickLabels));
+  return { tickPositions, reading: modifier && createReading(view, axis, modifier) };
 }
 
 /** Moves the top-right corner to where the spacing of the ticks puts it. */
@@ -100,7 +98,7 @@ export function* detectAxes(image: RgbImage): Task<DetectedAxes | null> {
     yAxis,
     isConfident:
       Boolean(xAxis.reading && yAxis.reading) &&
-      [x, y].every((axis) => axis !== null && isGeometryCertain(plot, axis)) &&
+      [x, y].every((axis) => axis && isGeometryCertain(plot, axis)) &&
       !(yield* hasSecondYAxis(plot)),
   };
 }

@@ -33,6 +33,15 @@ export function getAxisLength({ width, height }: PlotView, name: AxisName): numb
   return name === "x" ? width : height;
 }
 
+/** Converts a plot coordinate along an axis to a fraction from the bottom-left corner. */
+export function convertToFraction(view: PlotView, name: AxisName, position: number): number {
+  return name === "x" ? position / view.width : 1 - position / view.height;
+}
+
+export function convertToPosition(view: PlotView, name: AxisName, fraction: number): number {
+  return name === "x" ? fraction * view.width : (1 - fraction) * view.height;
+}
+
 /** Returns the plot coordinates at `position` along `axis`, `distance` towards its labels. */
 export function getAxisPoint({ name, offset }: AxisLine, position: number, distance = 0): Pixel {
   return name === "x"

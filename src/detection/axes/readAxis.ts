@@ -1,13 +1,9 @@
 /** Reads one row of labels: their ticks, their texts, and the scale that they agree on. */
-import { hasRoomForPoint, hasStrokeBefore } from "@/detection/axes/labels/faintMarks";
+import { hasRoomForPoint, hasStrokeBefore, isClipped } from "@/detection/axes/labels/faintMarks";
 import type { LabelRow } from "@/detection/axes/labels/findLabels";
 import { cropWord } from "@/detection/axes/labels/words";
-import { type AxisName, getAxisLength, type PlotView } from "@/detection/axes/plotView";
-import {
-  chooseScale,
-  type ChosenScale,
-  type LabelSample,
-} from "@/detection/axes/scale/chooseScale";
+import { convertToFraction, getAxisLength, type PlotView } from "@/detection/axes/plotView";
+import { chooseScale, type ChosenScale } from "@/detection/axes/scale/chooseScale";
 import { findTickMarks } from "@/detection/axes/scale/tickMarks";
 import { findDoubt, type LabelEvidence } from "@/detection/axes/scale/verifyScale";
 import { type GlyphReader, readText } from "@/detection/glyphs/readText";
@@ -22,7 +18,7 @@ const CENTRE_TOLERANCE = 0.3;
 /** A longer row is not a row of numbers, and would be slow to read. */
 const MAX_LABEL_COUNT = 40;
 
-export interface Tick extends LabelSample, LabelEvidence {
+export interface Tick extends LabelEvidence {
   /** True if `fraction` is that of a drawn mark, false if it comes from the label's centre. */
   readonly isMarked: boolean;
 }
@@ -33,11 +29,6 @@ export interface AxisReading {
   readonly ticks: readonly Tick[];
   /** Null unless the labels leave no doubt. */
   readonly chosen: ChosenScale | null;
-}
-
-/** Converts a plot coordinate along an axis to a fraction from the bottom-left corner. */
-function convertToFraction(view: PlotView, name: AxisName, position: number): number {
-  return name === "x" ? position / view.width : 1 - position / view.height;
 }
 
 export function* readAxis(
@@ -65,6 +56,7 @@ export function* readAxis(
       tolerance: mark === null ? centreTolerance : markTolerance,
       isMarked: mark !== null,
       isAtTick: mark !== null || offsets.length === 0,
+      isClipped: isClipped(word),
       hasStrokeBefore: hasStrokeBefore(word),
       hasRoomForPoint: hasRoomForPoint(word),
     });

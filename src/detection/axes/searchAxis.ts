@@ -47,9 +47,10 @@ export function* searchAxis(
   plot: LocatedPlot,
   name: AxisName,
 ): Task<AxisReading | null> {
-  const { view, labelRows, isPerspectiveKnown } = plot;
+  const { view, labelRows, perspective } = plot;
+  const isPerspectiveKnown = perspective[name] === "measured";
   const sideRow = labelRows[name];
-  const sideReading = sideRow && (yield* readAxis(reader, view, sideRow, isPerspectiveKnown[name]));
+  const sideReading = sideRow && (yield* readAxis(reader, view, sideRow, isPerspectiveKnown));
   if (sideReading?.chosen) return sideReading;
   const layouts = [
     { axis: { name, offset: name === "x" ? view.height : 0 }, isRotated: true },
@@ -57,7 +58,7 @@ export function* searchAxis(
   ];
   for (const { axis, isRotated } of layouts) {
     const row = yield* findLabels(view, axis, isRotated);
-    const reading = row && (yield* readAxis(reader, view, row, isPerspectiveKnown[name]));
+    const reading = row && (yield* readAxis(reader, view, row, isPerspectiveKnown));
     if (reading?.chosen) return reading;
   }
   return sideReading;

@@ -14,6 +14,8 @@ const SLOPE_TOLERANCE = 0.002;
 /** Nearer lines, in axis lengths, say too little. */
 const MIN_VOTER_DISTANCE = 0.05;
 const MIN_VOTER_COUNT = 2;
+/** In axis lengths. */
+const MIN_TOTAL_WEIGHT = 1.2;
 
 function getMiddle({ start, end }: Line): number {
   return (start + end) / 2;
@@ -23,8 +25,8 @@ function getDistanceFromAxis(axis: Line, line: LinearFunction): number {
   return evaluateLinear(line, getMiddle(axis)) - evaluateLinear(axis, getMiddle(axis));
 }
 
-/** Returns the change of slope per pixel of distance from `axis`, or 0 without evidence. */
-export function estimateConvergence(axis: Line, lines: readonly Line[]): number {
+/** Returns the change of slope per pixel of distance from `axis`, or null without evidence. */
+export function estimateConvergence(axis: Line, lines: readonly Line[]): number | null {
   const axisLength = getLineLength(axis);
   const voters = lines
     .filter((line) => line.start < axis.end && line.end > axis.start)
@@ -32,10 +34,10 @@ export function estimateConvergence(axis: Line, lines: readonly Line[]): number 
       distance: getDistanceFromAxis(axis, line),
       slopeChange: line.slope - axis.slope,
       tolerance: SLOPE_TOLERANCE + END_TOLERANCE / getLineLength(line),
-      weight: Math.min(line.support, axisLength) * (line.isStroke ? 2 : 1),
+      weight: Math.min(line.support, axisLength) ** 2 / axisLength,
     }))
     .filter(({ distance }) => Math.abs(distance) > MIN_VOTER_DISTANCE * axisLength);
-  let best = { convergence: 0, weight: 0 };
+  let best = { convergence: null as number | null, weight: MIN_TOTAL_WEIGHT * axisLength };
   for (const proposer of voters) {
     const proposal = proposer.slopeChange / proposer.distance;
     if (Math.abs(proposal) * axisLength > MAX_CONVERGENCE) continue;

@@ -15,15 +15,18 @@ import {
 } from "@/detection/axes/frame/line";
 import { findLineStack } from "@/detection/axes/frame/lineStack";
 import { evaluateLinear, type LinearFunction } from "@/detection/axes/linearFit";
+import type { AxisName } from "@/detection/axes/plotView";
 import type { ImageSize } from "@/detection/image/workingSize";
 import type { Corners } from "@/geometry/types";
 import type { Task } from "@/tasks/task";
 
 /** Lines meet if they come this close, relative to the image's longer side. Ticks overhang less. */
 const JOINT_TOLERANCE = 0.014;
+const MIN_JOINT_TOLERANCE = 12;
 /** Two strokes form a corner if they cross within this fraction of their lengths from their ends. */
 const MAX_CORNER_GAP = 0.15;
-const DETACHED_WEIGHT = 0.3;
+const CORNER_WEIGHT = 2;
+const CLOSED_SIDE_WEIGHT = 1.5;
 const DATA_WEIGHT = 0.02;
 /** A drawn stroke is likelier to belong to the plot than the boundary of an area. */
 const STROKE_WEIGHT = 2.5;
@@ -34,10 +37,15 @@ const MIN_CLOSING_LENGTH = 0.5;
 /** A smaller slope is a rendering with no rotation and no perspective. */
 const MAX_UPRIGHT_SLOPE = 0.0015;
 
+/**
+ * What is known of the perspective along an axis: `measured` from drawn sides or in an upright
+ * image, `estimated` from other lines or from a right angle between the axes, or `unknown`.
+ */
+export type PerspectiveEvidence = "measured" | "estimated" | "unknown";
+
 export interface FrameCandidate {
   readonly corners: Corners;
-  /** Whether drawn lines fix the perspective along each axis. If not, the ticks may correct it. */
-  readonly isPerspectiveKnown: { readonly x: boolean; readonly y: boolean };
+  readonly perspective: Readonly<Record<AxisName, PerspectiveEvidence>>;
 }
 
 /** One of the two lines that span a candidate, with the lines that close its ends. */
@@ -98,8 +106,11 @@ function createProposal(row: ClosingLines, column: ClosingLines, tolerance: numb
     startSide?.intercept ?? line.start,
     endSide?.intercept ?? line.end,
   ]);
-  const weight = getWeight(row.line) * getWeight(column.line) * (isJoined ? 1 : DETACHED_WEIGHT);
-  return { horizontal, vertical, bounds, weight };
+  const weight = getWeight(row.line) * getWeight(column.line) * (isCorner ? CORNER_WEIGHT : 1);
+  const closedSideCount = [horizontal, vertical]
+    .flatMap(({ startSide, endSide }) => [startSide, endSide])
+    .filter(Boolean).length;
+  return { horizontal, vertical, bounds, weight: weight * CLOSED_SIDE_WEIGHT ** closedSideCount };
 }
 
 /**
@@ -123,27 +134,32 @@ function isSpannedByData({ horizontal, vertical }: Proposal, tolerance: number):
 /** Returns the sides at the two ends of `span`. They are parallel to `partner` on the page. */
 function completeSides(span: Span, partner: Line, parallelLines: readonly Line[]) {
   const { line, startSide, endSide } = span;
-  if (startSide && endSide) return [startSide, endSide];
-  const convergence = estimateConvergence(partner, parallelLines);
+  const isUpright = Math.max(Math.abs(line.slope), Math.abs(partner.slope)) < MAX_UPRIGHT_SLOPE;
+  const isPerpendicular = Math.abs(line.slope + partner.slope) < MAX_UPRIGHT_SLOPE;
+  const isMeasured = isUpright || (startSide !== undefined && endSide !== undefined);
+  const convergence = isMeasured ? 0 : estimateConvergence(partner, parallelLines);
   const createSide = (end: number): LinearFunction =>
-    createParallelLine(partner, convergence, evaluateLinear(line, end), end);
-  return [startSide ?? createSide(line.start), endSide ?? createSide(line.end)];
+    createParallelLine(partner, convergence ?? 0, evaluateLinear(line, end), end);
+  const estimate: PerspectiveEvidence =
+    convergence !== null || isPerpendicular ? "estimated" : "unknown";
+  return {
+    sides: [startSide ?? createSide(line.start), endSide ?? createSide(line.end)],
+    evidence: isMeasured ? ("measured" as const) : estimate,
+  };
 }
 
 function createCandidate({ horizontal, vertical }: Proposal, lines: LinesByOrientation) {
-  const isUpright = [horizontal, vertical].every(
-    ({ line }) => Math.abs(line.slope) < MAX_UPRIGHT_SLOPE,
-  );
-  const [left, right] = completeSides(horizontal, vertical.line, isUpright ? [] : lines.vertical);
-  const [top, bottom] = completeSides(vertical, horizontal.line, isUpright ? [] : lines.horizontal);
-  const isClosed = ({ startSide, endSide }: Span) => isUpright || Boolean(startSide && endSide);
+  const uprightSides = completeSides(horizontal, vertical.line, lines.vertical);
+  const levelSides = completeSides(vertical, horizontal.line, lines.horizontal);
+  const [left, right] = uprightSides.sides;
+  const [top, bottom] = levelSides.sides;
   const corners: Corners = [
     intersectLines(bottom, left),
     intersectLines(bottom, right),
     intersectLines(top, right),
     intersectLines(top, left),
   ];
-  return { corners, isPerspectiveKnown: { x: isClosed(vertical), y: isClosed(horizontal) } };
+  return { corners, perspective: { x: levelSides.evidence, y: uprightSides.evidence } };
 }
 
 /** Returns at most `maxCount` candidates with the most votes, then those of parallel lines alone. */
@@ -152,7 +168,7 @@ export function* findFrameCandidates(
   { width, height }: ImageSize,
   maxCount: number,
 ): Task<FrameCandidate[]> {
-  const tolerance = JOINT_TOLERANCE * Math.max(width, height);
+  const tolerance = Math.max(MIN_JOINT_TOLERANCE, JOINT_TOLERANCE * Math.max(width, height));
   const rows = lines.horizontal
     .filter((line) => getLineLength(line) > MIN_SIDE_LENGTH * width)
     .map((line) => findClosingLines(line, lines.vertical, tolerance));
@@ -168,7 +184,7 @@ export function* findFrameCandidates(
       const votes = proposal.weight * (isSpannedByData(proposal, tolerance) ? DATA_WEIGHT : 1);
       const key = proposal.bounds.map((bound) => Math.round(bound / tolerance)).join();
       const tally = tallies.get(key) ?? { proposal, votes: 0 };
-      tallies.set(key, { proposal: tally.proposal, votes: tally.votes + votes });
+      tallies.set(key, { proposal: tally.proposal, votes: Math.hypot(tally.votes, votes) });
     }
     yield;
   }
@@ -180,7 +196,7 @@ export function* findFrameCandidates(
   }
   for (const orientation of ["horizontal", "vertical"] as const) {
     const corners = findLineStack(lines[orientation], orientation);
-    if (corners) candidates.push({ corners, isPerspectiveKnown: { x: true, y: true } });
+    if (corners) candidates.push({ corners, perspective: { x: "measured", y: "measured" } });
     yield;
   }
   return candidates;

@@ -14,7 +14,7 @@ import type { Corners } from "@/geometry/types";
 const MAX_EXAMINED_LINE_COUNT = 20;
 const MIN_LINE_COUNT = 3;
 /** How far an end may lie from the boundary, relative to the line's length. */
-const END_TOLERANCE = 0.015;
+const END_TOLERANCE = 0.004;
 /** The shorter of the outermost lines, relative to the longer. Perspective changes it no more. */
 const MIN_LENGTH_RATIO = 0.7;
 
@@ -34,13 +34,15 @@ export function findLineStack(lines: readonly Line[], orientation: Orientation):
       const ratio = getLineLength(first) / getLineLength(last);
       const isOrdered = evaluateLinear(first, first.start) < evaluateLinear(last, last.start);
       if (!isOrdered || Math.min(ratio, 1 / ratio) < MIN_LENGTH_RATIO) continue;
-      // Bars may hide one end of an inner line.
-      const members = strokes.filter(
-        (line) =>
-          isEndAligned(line, first, last, "start") || isEndAligned(line, first, last, "end"),
-      );
+      // Bars may hide one end of an inner line, so each boundary counts its own lines.
+      const atStart = strokes.filter((line) => isEndAligned(line, first, last, "start"));
+      const atEnd = strokes.filter((line) => isEndAligned(line, first, last, "end"));
+      const members = [...atStart, ...atEnd];
       const support = members.reduce((sum, line) => sum + line.support, 0);
-      if (members.length >= MIN_LINE_COUNT && support > (best?.support ?? 0)) {
+      if (
+        Math.min(atStart.length, atEnd.length) >= MIN_LINE_COUNT &&
+        support > (best?.support ?? 0)
+      ) {
         best = { first, last, support };
       }
     }

@@ -153,6 +153,20 @@ function countStrayPoints(strips: readonly number[]): number {
   return strayCount;
 }
 
+/** Drops the few points at each end that are much stronger: a sign in line with a grid line. */
+function trimStrongEnds(edges: EdgePoints, cells: number[], strength: number): number[] {
+  const countStrongPoints = (ordered: readonly number[]) => {
+    const count = ordered.findIndex(
+      (cell) => edges.strengths[cell] / strength < MAX_RESUME_STRENGTH_RATIO,
+    );
+    return count <= MAX_STRAY_POINT_COUNT ? count : 0;
+  };
+  return cells.slice(
+    countStrongPoints(cells),
+    cells.length - countStrongPoints([...cells].reverse()),
+  );
+}
+
 /**
  * Returns how far the edge goes on beyond `endStrip`, fainter and slightly displaced: a pale axis
  * does that where the bars that stand on it end.
@@ -181,7 +195,12 @@ function measureTail(
 /** Refits `chain` to its better points, since data that touches a line displaces the others. */
 function createStraightEdge(edges: EdgePoints, chain: Chain): StraightEdge {
   const line = solveFit(chain.sums);
-  const cells = [...chain.cells].sort((first, second) => first - second);
+  const strength = getMedianStrength(edges, chain);
+  const cells = trimStrongEnds(
+    edges,
+    [...chain.cells].sort((first, second) => first - second),
+    strength,
+  );
   const strips = cells.map((cell) => getStrip(edges, cell));
   const samples = cells
     .slice(countStrayPoints(strips), cells.length - countStrayPoints([...strips].reverse()))
@@ -190,7 +209,6 @@ function createStraightEdge(edges: EdgePoints, chain: Chain): StraightEdge {
     Math.abs(across - evaluateLinear(line, along)),
   );
   const maxResidual = 2 * getMedian(residuals);
-  const strength = getMedianStrength(edges, chain);
   const getEnd = (centre: number, direction: number) => {
     const tail = measureTail(edges, line, strength, Math.floor(centre / STRIP_WIDTH), direction);
     return centre + direction * (STRIP_WIDTH / 2 + tail);

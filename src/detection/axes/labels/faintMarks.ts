@@ -1,6 +1,6 @@
 /**
- * Checks of the pixels for a minus sign or a decimal point that the reader missed. Labels that all
- * lose the same mark still agree with one scale, so the vote cannot reveal it.
+ * Checks of the pixels for a minus sign, a decimal point or a digit that the reader missed. Labels
+ * that all lose the same glyph still agree with one scale, so the vote cannot reveal it.
  */
 import { getHeight, type Word } from "@/detection/axes/labels/words";
 
@@ -14,6 +14,10 @@ const ROW_BELOW_SIGN = 0.92;
 const MIN_SIGN_CONTRAST = 0.45;
 const ROW_ABOVE_POINT = 0.7;
 const MIN_POINT_GAP = 0.55;
+const NEIGHBOUR_REACH = 0.3;
+/** Rows that most digits reach and a tick mark does not, and rows that only a line reaches. */
+const DIGIT_ROWS = [0.1, 0.2, 0.3, 0.75, 0.9];
+const LINE_ROWS = [-0.35, 1.35];
 
 function getLevel(word: Word, column: number, rowFraction: number): number {
   const { width, data } = word.band.ink;
@@ -42,6 +46,19 @@ export function hasStrokeBefore(word: Word): boolean {
     // A stroke that fills the whole reach is a grid line.
     return length >= SIGN_LENGTH * height && length < word.left - start - 2;
   });
+}
+
+/** Returns whether `word` is part of a longer text: a dropped glyph or the border adjoins it. */
+export function isClipped(word: Word): boolean {
+  const { ink, threshold } = word.band;
+  const hasInk = (column: number, rows: readonly number[]) =>
+    rows.some((row) => getLevel(word, column, row) >= threshold);
+  const isGlyphColumn = (column: number) =>
+    column < 0 || column >= ink.width || (hasInk(column, DIGIT_ROWS) && !hasInk(column, LINE_ROWS));
+  const reach = Math.ceil(NEIGHBOUR_REACH * getHeight(word));
+  return [word.left - reach, word.right].some(
+    (start) => measureLongestRun(start, start + reach, isGlyphColumn) > 0,
+  );
 }
 
 /** Returns whether two glyphs of `word` are far enough apart for a decimal point between them. */

@@ -2,7 +2,8 @@
  * The tick labels of an axis, before they are read: the row of words nearest to the axis line that
  * have a similar height, stand apart from each other and spread along the axis.
  */
-import { sampleInkBand } from "@/detection/axes/labels/inkBand";
+import { measureInk, sampleContrastBand, selectInk } from "@/detection/axes/labels/inkBand";
+import { selectSideLabelGlyphs } from "@/detection/axes/labels/sideLabelGlyphs";
 import {
   createWord,
   findGlyphs,
@@ -13,14 +14,13 @@ import {
   type Word,
 } from "@/detection/axes/labels/words";
 import { type AxisLine, getAxisLength, type PlotView } from "@/detection/axes/plotView";
-import type { Component } from "@/detection/image/components";
 import { getMedian } from "@/detection/image/statistics";
 import type { PixelRectangle } from "@/detection/types";
 import type { Task } from "@/tasks/task";
 
 /** Sizes of the band, relative to the mean of the plot's width and height. */
 const DEPTH_FOR_TEXT_HEIGHT = 0.13;
-const DEPTH_FOR_TEXT_WIDTH = 0.24;
+const DEPTH_FOR_TEXT_WIDTH = 0.28;
 const END_MARGIN = 0.1;
 const MAX_TEXT_HEIGHT = 0.1;
 /** The ink level is measured between these depths, clear of the axis line. */
@@ -36,6 +36,8 @@ const MIN_LABEL_GAP = 0.3;
 const MAX_END_OVERHANG = 1;
 const MAX_HEIGHT_RATIO = 1.5;
 const MAX_WORD_LENGTH = 12;
+/** A word of narrower glyphs may be a run of ticks, so it cannot start a row. */
+const MIN_ANCHOR_WIDTH = 0.35;
 /** The labels cover at least this fraction of the axis. */
 const MIN_SPREAD = 0.25;
 
@@ -54,6 +56,8 @@ export interface LabelRow {
   /** In order of position. */
   readonly labels: readonly Label[];
   readonly textHeight: number;
+  /** True for upright X labels and rotated Y labels. */
+  readonly isTextAlongAxis: boolean;
 }
 
 function createLabel(word: Word, { name, offset }: AxisLine): Label {
@@ -72,7 +76,8 @@ function selectAlignedLabels(anchor: Label, candidates: readonly Label[]): Label
   const height = getHeight(anchor.word);
   const aligned = candidates.filter(({ word, nearDistance, farDistance }) => {
     const ratio = getHeight(word) / height;
-    const isOverlapping = nearDistance < anchor.farDistance && farDistance > anchor.nearDistance;
+    const reach = Math.min(anchor.farDistance, anchor.nearDistance + MAX_AXIS_DISTANCE * height);
+    const isOverlapping = nearDistance < reach && farDistance > anchor.nearDistance;
     return isOverlapping && Math.max(ratio, 1 / ratio) < MAX_HEIGHT_RATIO;
   });
   const isApart = (label: Label, neighbour: Label | undefined) =>
@@ -97,6 +102,9 @@ function selectLabelRow(view: PlotView, axis: AxisLine, words: readonly Word[]):
     .sort((first, second) => first.position - second.position);
   const anchors = candidates
     .filter(({ word, nearDistance }) => nearDistance < MAX_AXIS_DISTANCE * getHeight(word))
+    .filter(({ word }) =>
+      word.glyphs.some((glyph) => getWidth(glyph) > MIN_ANCHOR_WIDTH * getHeight(word)),
+    )
     .sort((first, second) => first.nearDistance - second.nearDistance);
   let labels: Label[] = [];
   for (const anchor of anchors) {
@@ -107,33 +115,9 @@ function selectLabelRow(view: PlotView, axis: AxisLine, words: readonly Word[]):
     if (spread > MIN_SPREAD * axisLength) labels = aligned;
   }
   if (labels.length === 0) return null;
-  return { axis, labels, textHeight: getMedian(labels.map(({ word }) => getHeight(word))) };
-}
-
-/**
- * Drops the letters of a rotated axis title, which may be as close to a label as its own glyphs
- * are. They share their columns with other letters that lie between the labels.
- */
-function removeTitleGlyphs(glyphs: readonly Component[], { labels, textHeight }: LabelRow) {
-  const lastGlyphColumn = getMedian(labels.map(({ word }) => word.right)) - textHeight;
-  const lastGlyphs = glyphs.filter(
-    (glyph) => glyph.right > lastGlyphColumn + textHeight / 2 && getHeight(glyph) > textHeight / 3,
-  );
-  const strays = glyphs.filter(
-    (glyph) =>
-      getWidth(glyph) > textHeight / 3 &&
-      glyph.top > labels[0].word.bottom &&
-      glyph.bottom < labels[labels.length - 1].word.top &&
-      (getHeight(glyph) > MAX_HEIGHT_RATIO * textHeight ||
-        lastGlyphs.every((last) => glyph.top >= last.bottom || glyph.bottom <= last.top)),
-  );
-  return glyphs.filter(({ left, right }) => {
-    const column = (left + right) / 2;
-    const strayLength = strays
-      .filter((stray) => stray.left < column && column < stray.right)
-      .reduce((sum, stray) => sum + getHeight(stray), 0);
-    return column > lastGlyphColumn || strayLength < textHeight;
-  });
+  const textHeight = getMedian(labels.map(({ word }) => getHeight(word)));
+  const isTextAlongAxis = (axis.name === "x") !== labels[0].word.band.isRotated;
+  return { axis, labels, textHeight, isTextAlongAxis };
 }
 
 /** `isRotated` looks for text that reads upwards. */
@@ -154,13 +138,16 @@ export function* findLabels(
   const area = isTextAlongAxis
     ? getArea(0, DEPTH_FOR_TEXT_HEIGHT, END_MARGIN)
     : getArea(0, DEPTH_FOR_TEXT_WIDTH, END_MARGIN / 2);
-  const textArea = getArea(TEXT_START_DEPTH, TEXT_END_DEPTH, 0);
-  const band = yield* sampleInkBand(view, area, textArea, isRotated);
+  const contrast = yield* sampleContrastBand(view, area, isRotated);
+  const { sign, threshold } = measureInk(contrast, getArea(TEXT_START_DEPTH, TEXT_END_DEPTH, 0));
+  const band = yield* selectInk(contrast, sign, threshold);
   const glyphs = (yield* findGlyphs(band)).filter((glyph) => {
     const { nearDistance } = createLabel(createWord(band, glyph), axis);
     return nearDistance > MAX_TICK_GAP && getHeight(glyph) <= MAX_TEXT_HEIGHT * plotSize;
   });
   const row = selectLabelRow(view, axis, yield* groupWords(band, glyphs));
   if (!row || isTextAlongAxis || isRotated) return row;
-  return selectLabelRow(view, axis, yield* groupWords(band, removeTitleGlyphs(glyphs, row)));
+  const words = row.labels.map(({ word }) => word);
+  const labelGlyphs = selectSideLabelGlyphs(glyphs, words, row.textHeight);
+  return selectLabelRow(view, axis, yield* groupWords(band, labelGlyphs));
 }

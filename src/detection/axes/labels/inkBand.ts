@@ -8,6 +8,7 @@ import { createGrayImage, type GrayImage } from "@/detection/image/grayImage";
 import { processRows } from "@/detection/image/processRows";
 import { sampleGray } from "@/detection/image/sampling";
 import { getMedian, getQuantile } from "@/detection/image/statistics";
+import type { ImageSize } from "@/detection/image/workingSize";
 import type { PixelRectangle } from "@/detection/types";
 import { applyHomography } from "@/geometry/homography";
 import type { Pixel } from "@/geometry/types";
@@ -19,6 +20,7 @@ const CELL_SIZE = 0.025;
 const SAMPLES_PER_CELL_SIDE = 6;
 const BACKGROUND_SPAN = 8;
 const LEVEL_SAMPLE_STEP = 3;
+const NOISE_SAMPLE_COUNT = 1000;
 /** Ink exceeds this many gray levels, and this multiple of the median deviation. */
 const MIN_INK_LEVEL = 10;
 const MIN_SIGNAL_TO_NOISE = 5;
@@ -26,18 +28,28 @@ const MIN_SIGNAL_TO_NOISE = 5;
 const STROKE_QUANTILE = 0.85;
 const THRESHOLD_FRACTION = 0.33;
 
-export interface InkBand {
-  readonly ink: GrayImage;
-  /** Pixels of at least this value belong to a glyph. */
-  readonly threshold: number;
+interface BandPosition {
   /** The plot coordinates of the band's top-left corner. */
   readonly origin: Pixel;
   /** True if the text reads upwards in the plot. */
   readonly isRotated: boolean;
 }
 
+/** Each pixel's signed difference from the background. */
+export interface ContrastBand extends BandPosition, ImageSize {
+  readonly differences: Int16Array;
+}
+
+export interface InkBand extends BandPosition {
+  readonly ink: GrayImage;
+  /** 1 for ink that is lighter than the background, -1 for darker ink. */
+  readonly sign: number;
+  /** Pixels of at least this value belong to a glyph. */
+  readonly threshold: number;
+}
+
 export function convertBandToPlot(
-  { origin, isRotated }: Pick<InkBand, "origin" | "isRotated">,
+  { origin, isRotated }: BandPosition,
   column: number,
   row: number,
 ): Pixel {
@@ -85,69 +97,74 @@ function subtractRow(band: GrayImage, cells: GrayImage, differences: Int16Array,
   }
 }
 
-/** Returns the sign of the ink's difference from the background, and the ink threshold. */
-function measureInk(differences: Int16Array, width: number, area: PixelRectangle) {
-  const samples: number[] = [];
-  for (let row = Math.ceil(area.top); row < area.bottom; row++) {
-    const first = Math.ceil(area.left) + (row % LEVEL_SAMPLE_STEP);
-    for (let column = first; column < area.right; column += LEVEL_SAMPLE_STEP) {
-      samples.push(differences[row * width + column]);
-    }
-  }
-  const sparseSamples = samples.filter((_, index) => index % 16 === 0);
-  const noise = getMedian(sparseSamples.map(Math.abs));
-  const floor = Math.max(MIN_INK_LEVEL, MIN_SIGNAL_TO_NOISE * noise);
-  const strongSamples = samples.filter((sample) => sample > floor || sample < -floor);
-  const sign = strongSamples.reduce((sum, sample) => sum + sample ** 3, 0) > 0 ? 1 : -1;
-  const levels = strongSamples.map((sample) => sample * sign).filter((level) => level > 0);
-  const strokeLevel = levels.length > 0 ? getQuantile(levels, STROKE_QUANTILE) : 0;
-  return { sign, threshold: Math.max(floor, THRESHOLD_FRACTION * strokeLevel) };
-}
-
-/** `area` is in plot coordinates. The ink level is measured in `textArea`, a part of it. */
-export function* sampleInkBand(
+/** `area` is in plot coordinates. */
+export function* sampleContrastBand(
   view: PlotView,
   area: PixelRectangle,
-  textArea: PixelRectangle,
   isRotated: boolean,
-): Task<InkBand> {
+): Task<ContrastBand> {
   const origin = alignWithPixels(view, { px: area.left, py: isRotated ? area.bottom : area.top });
-  const convertToBand = ({ left, top, right, bottom }: PixelRectangle): PixelRectangle =>
-    isRotated
-      ? {
-          left: area.bottom - bottom,
-          top: left - area.left,
-          right: area.bottom - top,
-          bottom: right - area.left,
-        }
-      : {
-          left: left - area.left,
-          top: top - area.top,
-          right: right - area.left,
-          bottom: bottom - area.top,
-        };
-  const size = convertToBand(area);
-  const band = createGrayImage(Math.ceil(size.right), Math.ceil(size.bottom));
-  const { width, data } = band;
+  const sides = [Math.ceil(area.right - area.left), Math.ceil(area.bottom - area.top)];
+  const [width, height] = isRotated ? sides.reverse() : sides;
+  const band = createGrayImage(width, height);
   const direction = isRotated ? { px: 0, py: -1 } : { px: 1, py: 0 };
   yield* processRows(band, (startRow, endRow) => {
     for (let row = startRow; row < endRow; row++) {
       const start = convertBandToPlot({ origin, isRotated }, 0.5, row + 0.5);
-      samplePlotLine(view, start, direction, data.subarray(row * width, (row + 1) * width));
+      samplePlotLine(view, start, direction, band.data.subarray(row * width, (row + 1) * width));
     }
   });
   const cellSize = Math.max(MIN_CELL_SIZE, CELL_SIZE * (view.width + view.height));
   const cells = yield* estimateCells(band, cellSize);
-  const differences = new Int16Array(data.length);
+  const differences = new Int16Array(band.data.length);
   yield* processRows(band, (startRow, endRow) => {
     for (let row = startRow; row < endRow; row++) subtractRow(band, cells, differences, row);
   });
-  const { sign, threshold } = measureInk(differences, width, convertToBand(textArea));
+  return { width, height, differences, origin, isRotated };
+}
+
+/** Returns the median deviation from the background, in gray levels. */
+export function measureNoise({ differences }: ContrastBand): number {
+  const step = differences.length / NOISE_SAMPLE_COUNT;
+  return getMedian(
+    Array.from({ length: NOISE_SAMPLE_COUNT }, (_, index) =>
+      Math.abs(differences[Math.floor(index * step)]),
+    ),
+  );
+}
+
+/** Returns the sign and the threshold of the ink in `area`, which is in plot coordinates. */
+export function measureInk(band: ContrastBand, area: PixelRectangle) {
+  const { width, differences, origin, isRotated } = band;
+  const xRange = [area.left - origin.px, area.right - origin.px];
+  const [[left, right], [top, bottom]] = isRotated
+    ? [[origin.py - area.bottom, origin.py - area.top], xRange]
+    : [xRange, [area.top - origin.py, area.bottom - origin.py]];
+  const floor = Math.max(MIN_INK_LEVEL, MIN_SIGNAL_TO_NOISE * measureNoise(band));
+  const samples: number[] = [];
+  for (let row = Math.ceil(top); row < bottom; row++) {
+    const first = row * width + Math.ceil(left) + (row % LEVEL_SAMPLE_STEP);
+    for (let index = first, end = row * width + right; index < end; index += LEVEL_SAMPLE_STEP) {
+      const difference = differences[index];
+      if (difference > floor || difference < -floor) samples.push(difference);
+    }
+  }
+  const sign = samples.reduce((sum, sample) => sum + sample ** 3, 0) > 0 ? 1 : -1;
+  const levels = samples.map((sample) => sample * sign).filter((level) => level > 0);
+  const strokeLevel = levels.length > 0 ? getQuantile(levels, STROKE_QUANTILE) : 0;
+  return { sign, threshold: Math.max(floor, THRESHOLD_FRACTION * strokeLevel) };
+}
+
+export function* selectInk(band: ContrastBand, sign: number, threshold: number): Task<InkBand> {
+  const { width, height, origin, isRotated } = band;
+  const ink = createGrayImage(width, height);
   yield* processRows(band, (startRow, endRow) => {
+    const { differences } = band;
+    const { data } = ink;
     for (let index = startRow * width, end = endRow * width; index < end; index++) {
       const level = differences[index] * sign;
-      data[index] = level > 0 ? level : 0;
+      if (level > 0) data[index] = level;
     }
   });
-  return { ink: band, threshold, origin, isRotated };
+  return { ink, sign, threshold, origin, isRotated };
 }

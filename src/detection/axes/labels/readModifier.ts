@@ -1,139 +1,119 @@
 /**
- * The multiplier or offset at the end of an axis: above the top of the Y axis, or beyond and below
- * the last label of the X axis. No other label can outvote it, so it is read at several widths and
- * accepted only if every reading agrees. Anything there that may be a number and is not understood
- * leaves the axis without a reading.
+ * The multiplier or offset at the end of an axis. No other label can outvote it, so it is read at
+ * several widths and accepted only if every reading agrees. Anything there that may be a number and
+ * is not understood leaves the axis without a reading.
  */
-import { type LabelRow, MIN_TEXT_HEIGHT } from "@/detection/axes/labels/findLabels";
-import { sampleInkBand } from "@/detection/axes/labels/inkBand";
-import { type AxisModifier, parseModifier } from "@/detection/axes/labels/parseLabel";
+import { findEndWords } from "@/detection/axes/labels/endWords";
+import { hasRoomForPoint } from "@/detection/axes/labels/faintMarks";
+import { type AxisModifier, parseLabel, parseModifier } from "@/detection/axes/labels/parseLabel";
 import {
-  createWord,
   cropWord,
-  findGlyphs,
   getHeight,
   getPlotBounds,
   getWidth,
-  groupWords,
   type Word,
 } from "@/detection/axes/labels/words";
-import type { PlotView } from "@/detection/axes/plotView";
-import { OTHER_SYMBOL } from "@/detection/glyphs/alphabet";
-import { type GlyphReader, readText } from "@/detection/glyphs/readText";
-import type { PixelRectangle } from "@/detection/types";
+import { convertToPosition, type PlotView } from "@/detection/axes/plotView";
+import type { AxisReading } from "@/detection/axes/readAxis";
+import { predictFraction } from "@/detection/axes/scale/fitScale";
+import { OTHER_SYMBOL, SUPERSCRIPT_DIGITS } from "@/detection/glyphs/alphabet";
+import { type GlyphReader, readText, type TextReading } from "@/detection/glyphs/readText";
+import type { GrayImage } from "@/detection/image/grayImage";
 import type { Task } from "@/tasks/task";
 
-/** In text heights. */
-const MARGIN_WIDTH = 9;
-const MARGIN_HEIGHT = 2;
-const MAX_END_DISTANCE = 4;
-const MAX_AXIS_DISTANCE = 2.2;
-const MIN_RELATIVE_HEIGHT = 0.55;
-const MAX_RELATIVE_HEIGHT = 2;
-const STRETCHES = [1, 0.88, 1.14];
+const OTHER_STRETCHES = [0.88, 1.14];
 const MIN_MEAN_CONFIDENCE = 0.8;
-/** A word with at least this share of letters is a title. */
-const MIN_LETTER_SHARE = 0.4;
+/** A title has this many letters, or no digit. */
+const MIN_TITLE_LETTER_COUNT = 3;
+/** In text heights. An inverted word of another length is noise. */
+const MIN_MODIFIER_LENGTH = 1.5;
+const MAX_MODIFIER_LENGTH = 12;
 
-/** Away from the side of the plot, this is a label of another panel. */
-const PLAIN_NUMBER = /^-?[\d.,]+$/;
+/** The shortest text that an inverted word must give to count as more than noise. */
+const MIN_INVERTED_SYMBOL_COUNT = 3;
+/** Programs choose a multiplier that leaves the labels at most this large. */
+const MAX_MANTISSA = 10;
+/** A number that lies this near its position on the scale, in text heights, is a tick label. */
+const LABEL_TOLERANCE = 1;
 
-const NO_MODIFIER: AxisModifier = { factor: 1, offset: 0 };
-
-/** Returns where a modifier lies if the axis ends `overrun` pixels beyond the side of the plot. */
-function getEndArea(view: PlotView, row: LabelRow, overrun: number): PixelRectangle {
-  const { axis, labels, textHeight } = row;
-  const reach = MAX_END_DISTANCE * textHeight;
-  const distance = MAX_AXIS_DISTANCE * textHeight;
-  if (axis.name === "y") {
-    return { left: -reach, top: -distance - overrun, right: axis.offset + reach, bottom: 0 };
-  }
-  return {
-    left: view.width - reach,
-    top: axis.offset - textHeight,
-    right: view.width + reach + overrun,
-    bottom: view.height + labels[labels.length - 1].farDistance + distance,
-  };
-}
-
-/** Where only grid lines are drawn, the axis may go on for up to one tick interval. */
-function getMaxOverrun(view: PlotView, { axis, labels }: LabelRow): number {
-  const [first, last] = [labels[0].position, labels[labels.length - 1].position];
-  const interval = (last - first) / (labels.length - 1);
-  return Math.max(0, axis.name === "y" ? interval - first : last + interval - view.width);
-}
-
-function isOverlapping(first: PixelRectangle, second: PixelRectangle): boolean {
-  return (
-    Math.max(first.left, second.left) < Math.min(first.right, second.right) &&
-    Math.max(first.top, second.top) < Math.min(first.bottom, second.bottom)
-  );
-}
-
-function* findEndWords(view: PlotView, row: LabelRow, tickLabels: readonly Word[]): Task<Word[]> {
-  const target = getEndArea(view, row, getMaxOverrun(view, row));
-  const [marginX, marginY] = [MARGIN_WIDTH * row.textHeight, MARGIN_HEIGHT * row.textHeight];
-  const area = {
-    left: target.left - marginX,
-    top: target.top - marginY,
-    right: target.right + marginX,
-    bottom: target.bottom + marginY,
-  };
-  const sampled = yield* sampleInkBand(view, area, area, false);
-  // The end of an axis may be empty or hold other ink, so the labels set the threshold.
-  const band = { ...sampled, threshold: row.labels[0].word.band.threshold };
-  const bottom = row.axis.name === "x" ? row.axis.offset : view.height;
-  const plotArea = { left: 0, top: 0, right: view.width, bottom };
-  const excludedAreas = tickLabels.map(getPlotBounds);
-  const glyphs = (yield* findGlyphs(band)).filter((glyph) => {
-    const bounds = getPlotBounds(createWord(band, glyph));
-    const [px, py] = [(bounds.left + bounds.right) / 2, (bounds.top + bounds.bottom) / 2];
-    return (
-      getHeight(glyph) <= MAX_RELATIVE_HEIGHT * row.textHeight &&
-      ![plotArea, ...excludedAreas].some(
-        (excluded) =>
-          px > excluded.left && px < excluded.right && py > excluded.top && py < excluded.bottom,
-      )
-    );
-  });
-  return (yield* groupWords(band, glyphs)).filter((word) => {
-    const height = getHeight(word);
-    return (
-      height >= Math.max(MIN_TEXT_HEIGHT - 1, MIN_RELATIVE_HEIGHT * row.textHeight) &&
-      getWidth(word) > height &&
-      isOverlapping(getPlotBounds(word), target)
-    );
-  });
-}
+/** A tick label of another axis, perhaps with its tick mark read as a sign. */
+const PLAIN_NUMBER = /^[-×.]*[\d.,]+%?$/;
+/** A multiplier at either end of a title: the two are adjacent, and the title may not own it. */
+const ADJACENT_MULTIPLIER = new RegExp(`^(1e-?\\d|×10)|(1e-?\\d+|×10⁻?[${SUPERSCRIPT_DIGITS}]+)$`);
 
 function isTitle(text: string): boolean {
   const letterCount = [...text].filter((symbol) => symbol === OTHER_SYMBOL).length;
-  return letterCount >= Math.max(1, MIN_LETTER_SHARE * text.replace(/e/g, "").length);
+  const hasLetters = letterCount >= MIN_TITLE_LETTER_COUNT || !/\d/.test(text);
+  return hasLetters && !ADJACENT_MULTIPLIER.test(text);
 }
 
-/** `tickLabels` are the words that the axes account for. Returns null if a modifier is doubtful. */
+function* isReadingStable(reader: GlyphReader, ink: GrayImage, first: TextReading): Task<boolean> {
+  let confidenceSum = first.confidence;
+  for (const stretch of OTHER_STRETCHES) {
+    const other = yield* readText(reader, ink, stretch);
+    if (other.text !== first.text) return false;
+    confidenceSum += other.confidence;
+  }
+  return confidenceSum >= MIN_MEAN_CONFIDENCE * (1 + OTHER_STRETCHES.length);
+}
+
+/** Returns whether `word` is a tick label of `axis` beyond the side that was found. */
+function isContinuation(view: PlotView, axis: AxisReading, word: Word, text: string): boolean {
+  const value = parseLabel(text);
+  if (value === null || !axis.chosen) return false;
+  const { name } = axis.row.axis;
+  const { left, top, right, bottom } = getPlotBounds(word);
+  const position = name === "x" ? (left + right) / 2 : (top + bottom) / 2;
+  const expected = convertToPosition(view, name, predictFraction(axis.chosen.fit, value));
+  return Math.abs(position - expected) < LABEL_TOLERANCE * axis.row.textHeight;
+}
+
+function* verifyModifier(
+  reader: GlyphReader,
+  word: Word,
+  reading: TextReading,
+): Task<AxisModifier | null> {
+  const modifier = parseModifier(reading.text);
+  const mayLackMinusSign = /^1e\d+$/.test(reading.text) && hasRoomForPoint(word);
+  if (!modifier || mayLackMinusSign) return null;
+  return (yield* isReadingStable(reader, cropWord(word), reading)) ? modifier : null;
+}
+
+/**
+ * Returns a factor of 1 and an offset of 0 if `axis` has no modifier, and null if that is in doubt.
+ * `tickLabels` are the words that the two axes account for.
+ */
 export function* readModifier(
   reader: GlyphReader,
   view: PlotView,
-  row: LabelRow,
+  axis: AxisReading,
   tickLabels: readonly Word[],
 ): Task<AxisModifier | null> {
-  let modifier = NO_MODIFIER;
-  for (const word of yield* findEndWords(view, row, tickLabels)) {
-    const ink = cropWord(word);
-    const first = yield* readText(reader, ink, STRETCHES[0]);
-    const isAtSide = isOverlapping(getPlotBounds(word), getEndArea(view, row, 0));
-    if (isTitle(first.text) || (!isAtSide && PLAIN_NUMBER.test(first.text))) continue;
-    const parsed = parseModifier(first.text);
-    if (!parsed || modifier !== NO_MODIFIER) return null;
-    let confidenceSum = first.confidence;
-    for (const stretch of STRETCHES.slice(1)) {
-      const other = yield* readText(reader, ink, stretch);
-      if (other.text !== first.text) return null;
-      confidenceSum += other.confidence;
+  let modifier: AxisModifier | null = null;
+  let isPositionCovered = false;
+  for (const { word, isAtUsualPosition, isInverted } of yield* findEndWords(
+    view,
+    axis.row,
+    tickLabels,
+  )) {
+    const length = getWidth(word) / getHeight(word);
+    const isModifierSized = length >= MIN_MODIFIER_LENGTH && length <= MAX_MODIFIER_LENGTH;
+    if (isInverted && !(isAtUsualPosition && isModifierSized)) continue;
+    const reading = yield* readText(reader, cropWord(word));
+    const { text } = reading;
+    if (isInverted && (text.length < MIN_INVERTED_SYMBOL_COUNT || isTitle(text))) continue;
+    if (isTitle(text)) {
+      isPositionCovered ||= isAtUsualPosition;
+    } else if (PLAIN_NUMBER.test(text) && !isAtUsualPosition) {
+      if (isContinuation(view, axis, word, text)) return null;
+    } else {
+      if (modifier) return null;
+      modifier = yield* verifyModifier(reader, word, reading);
+      if (!modifier) return null;
     }
-    if (confidenceSum < MIN_MEAN_CONFIDENCE * STRETCHES.length) return null;
-    modifier = parsed;
   }
-  return modifier;
+  // A title may be printed over a multiplier.
+  const hasSmallLabels = axis.chosen?.values.every((value) => Math.abs(value ?? 0) <= MAX_MANTISSA);
+  const mayBeHidden = isPositionCovered && hasSmallLabels && axis.chosen?.fit.scale === "linear";
+  return modifier ?? (mayBeHidden ? null : { factor: 1, offset: 0 });
 }

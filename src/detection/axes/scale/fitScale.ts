@@ -11,6 +11,10 @@ const MAX_FORESHORTENING = 0.3;
 const COARSE_STEP = 0.02;
 const FINE_STEP = 0.001;
 const MIN_FREE_SAMPLE_COUNT = 3;
+/** The standard error of a tick's position, relative to its tolerance. */
+const RELATIVE_TICK_ERROR = 0.17;
+/** A foreshortening of fewer standard errors is noise, and the frame is left as it is. */
+const MIN_SIGNIFICANCE = 3;
 
 export interface TickSample {
   /** The position as a fraction of the axis, from the corner where the axes meet. */
@@ -97,6 +101,20 @@ export function isBetterFit(fit: ScaleFit, other: ScaleFit | null): boolean {
   return !other || surplus > 0 || (surplus === 0 && fit.cost < other.cost);
 }
 
+/**
+ * Returns the standard error of a foreshortening that is fitted to `ticks`. It bends the scale by
+ * `fraction * (1 - fraction)`, of which only the part that no straight line explains is evidence.
+ */
+export function estimateForeshorteningError(ticks: readonly Omit<TickSample, "value">[]): number {
+  const bends = ticks.map(({ fraction }) => [fraction, fraction * (1 - fraction)] as const);
+  const line = fitLinearFunction(bends);
+  const information = bends.reduce((sum, [fraction, bend], index) => {
+    const tickError = RELATIVE_TICK_ERROR * ticks[index].tolerance;
+    return sum + ((bend - evaluateLinear(line, fraction)) / tickError) ** 2;
+  }, 0);
+  return 1 / Math.sqrt(information);
+}
+
 function* searchForeshortening(
   scale: AxisScale,
   observations: readonly Observation[],
@@ -127,22 +145,16 @@ export function* fitScale(
       ? []
       : [{ index, coordinate: getCoordinate(scale, value), fraction, tolerance }],
   );
-  if (isPerspectiveKnown || observations.length < MIN_FREE_SAMPLE_COUNT) {
-    return yield* searchForeshortening(scale, observations, 0, 0, 1);
-  }
-  const coarse = yield* searchForeshortening(
-    scale,
-    observations,
-    0,
-    MAX_FORESHORTENING,
-    COARSE_STEP,
-  );
-  if (!coarse) return null;
-  return yield* searchForeshortening(
-    scale,
-    observations,
-    coarse.foreshortening,
-    COARSE_STEP,
-    FINE_STEP,
-  );
+  const search = (centre: number, radius: number, step: number) =>
+    searchForeshortening(scale, observations, centre, radius, step);
+  const straight = yield* search(0, 0, FINE_STEP);
+  if (isPerspectiveKnown || observations.length < MIN_FREE_SAMPLE_COUNT) return straight;
+  const coarse = yield* search(0, MAX_FORESHORTENING, COARSE_STEP);
+  const fine = coarse && (yield* search(coarse.foreshortening, COARSE_STEP, FINE_STEP));
+  if (!fine || !straight) return straight;
+  const error = estimateForeshorteningError(fine.inlierIndices.map((index) => samples[index]));
+  const isSignificant = Math.abs(fine.foreshortening) > MIN_SIGNIFICANCE * error;
+  return isSignificant || fine.inlierIndices.length > straight.inlierIndices.length
+    ? fine
+    : straight;
 }

@@ -6,11 +6,12 @@
  */
 import type { LabelRow } from "@/detection/axes/labels/findLabels";
 import { getAxisPoint, type PlotView, samplePlotLine } from "@/detection/axes/plotView";
+import { findRidge, type Ridge } from "@/detection/axes/scale/ridge";
 import { getMedian } from "@/detection/image/statistics";
 import type { Task } from "@/tasks/task";
 
 /** In text heights: how far a mark may be from its label's centre, and from the usual offset. */
-const SEARCH_RADIUS = 0.65;
+const SEARCH_RADIUS = 0.5;
 const OFFSET_TOLERANCE = 0.35;
 /** Half the width of a ridge: in pixels, and in text heights. */
 const MIN_RIDGE_RADIUS = 3;
@@ -31,38 +32,6 @@ const MIN_GRID_SECTION_COUNT = 2;
 /** A kind of mark counts only if this share of the labels has it. */
 const MIN_MARKED_SHARE = 0.6;
 
-interface Mark {
-  readonly position: number;
-  readonly contrast: number;
-}
-
-/** Returns the most prominent dark or light ridge near the middle of `profile`. */
-function findRidge(profile: Float32Array, ridgeRadius: number, searchRadius: number): Mark | null {
-  const middle = (profile.length - 1) / 2;
-  let best = { index: 0, contrast: 0, score: 0 };
-  for (let index = ridgeRadius; index < profile.length - ridgeRadius; index++) {
-    const before = profile[index] - profile[index - ridgeRadius];
-    const after = profile[index] - profile[index + ridgeRadius];
-    if (before * after <= 0) continue;
-    const contrast = Math.abs(before) < Math.abs(after) ? before : after;
-    const score = Math.abs(contrast) * (1 - 0.5 * ((index - middle) / searchRadius) ** 2);
-    if (score > best.score) best = { index, contrast, score };
-  }
-  if (best.score === 0) return null;
-  const base = profile[best.index] - best.contrast;
-  let weightSum = 0;
-  let momentSum = 0;
-  for (const step of [-1, 1]) {
-    for (let offset = step < 0 ? -1 : 0; Math.abs(offset) <= ridgeRadius; offset += step) {
-      const weight = (profile[best.index + offset] - base) / best.contrast;
-      if (weight <= 0) break;
-      weightSum += weight;
-      momentSum += weight * offset;
-    }
-  }
-  return { position: best.index - middle + momentSum / weightSum, contrast: best.contrast };
-}
-
 /** Searches between two distances from the axis line, which are positive towards the labels. */
 function findMark(view: PlotView, row: LabelRow, centre: number, from: number, to: number) {
   const ridgeRadius = Math.round(Math.max(MIN_RIDGE_RADIUS, RIDGE_RADIUS * row.textHeight));
@@ -74,21 +43,22 @@ function findMark(view: PlotView, row: LabelRow, centre: number, from: number, t
   const depthCount = Math.max(1, Math.round(to - from));
   for (let depth = 0.5; depth < depthCount; depth++) {
     samplePlotLine(view, getAxisPoint(row.axis, centre - radius, from + depth), direction, levels);
-    for (let index = 0; index < levels.length; index++)
+    for (let index = 0; index < levels.length; index++) {
       profile[index] += levels[index] / depthCount;
+    }
   }
-  const ridge = findRidge(profile, ridgeRadius, searchRadius);
+  const ridge = findRidge(profile, ridgeRadius);
   return ridge && { position: centre + ridge.position, contrast: ridge.contrast };
 }
 
-function findGridLine(view: PlotView, row: LabelRow, centre: number): Mark | null {
+function findGridLine(view: PlotView, row: LabelRow, centre: number): Ridge | null {
   const { name, offset } = row.axis;
   const plotDepth = name === "x" ? view.height : view.width;
   const farSide = name === "x" ? -offset : offset - plotDepth;
   const marks = Array.from({ length: GRID_SECTION_COUNT }, (_, section) => {
     const from = farSide + ((section + 0.5) / GRID_SECTION_COUNT) * plotDepth;
     return findMark(view, row, centre, from, from + GRID_SECTION_DEPTH);
-  }).filter((mark): mark is Mark => mark !== null && Math.abs(mark.contrast) >= MIN_GRID_CONTRAST);
+  }).filter((mark): mark is Ridge => mark !== null && Math.abs(mark.contrast) >= MIN_GRID_CONTRAST);
   const agreeing = marks
     .map(({ position }) =>
       marks.filter((mark) => Math.abs(mark.position - position) < GRID_TOLERANCE),
@@ -104,10 +74,10 @@ function findGridLine(view: PlotView, row: LabelRow, centre: number): Mark | nul
 /** Returns the positions of the marks that resemble the others in contrast and in offset. */
 function selectConsistentMarks(
   row: LabelRow,
-  marks: readonly (Mark | null)[],
+  marks: readonly (Ridge | null)[],
   minContrast: number,
 ) {
-  const getOffset = (mark: Mark, index: number) => mark.position - row.labels[index].position;
+  const getOffset = (mark: Ridge, index: number) => mark.position - row.labels[index].position;
   const usualContrast = getMedian(marks.flatMap((mark) => (mark ? [mark.contrast] : [])));
   const usualOffset = getMedian(
     marks.flatMap((mark, index) => (mark ? [getOffset(mark, index)] : [])),
@@ -139,7 +109,7 @@ export function* findTickMarks(view: PlotView, row: LabelRow): Task<(number | nu
   const minContrasts = [MIN_TICK_CONTRAST, MIN_TICK_CONTRAST, MIN_GRID_CONTRAST];
   let best: (number | null)[] = row.labels.map(() => null);
   for (const [kind, search] of searches.entries()) {
-    const marks: (Mark | null)[] = [];
+    const marks: (Ridge | null)[] = [];
     for (const { position } of row.labels) {
       marks.push(search(position));
       yield;

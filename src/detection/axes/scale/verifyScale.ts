@@ -4,7 +4,12 @@
  * case has a rule of its own.
  */
 import { parseLabel } from "@/detection/axes/labels/parseLabel";
-import { type ChosenScale, isPowerOfTen } from "@/detection/axes/scale/chooseScale";
+import {
+  type ChosenScale,
+  isPowerOfTen,
+  type LabelSample,
+} from "@/detection/axes/scale/chooseScale";
+import { predictFraction } from "@/detection/axes/scale/fitScale";
 import { OTHER_SYMBOL } from "@/detection/glyphs/alphabet";
 import { getMedian } from "@/detection/image/statistics";
 
@@ -13,12 +18,14 @@ const MIN_INLIER_SHARE = 0.6;
 const MIN_MEDIAN_CONFIDENCE = 0.8;
 /** A label that is read this surely is not dismissed as a misreading. */
 const SURE_CONFIDENCE = 0.9;
+/** Within this multiple of its tolerance, an outlier is a right label paired with a wrong mark. */
+const MAX_MISPLACED_RESIDUAL = 4;
 
-export interface LabelEvidence {
-  readonly text: string;
+export interface LabelEvidence extends LabelSample {
   readonly confidence: number;
   /** False if no tick or grid line belongs to the label, on an axis whose other labels have one. */
   readonly isAtTick: boolean;
+  readonly isClipped: boolean;
   readonly hasStrokeBefore: boolean;
   readonly hasRoomForPoint: boolean;
 }
@@ -28,6 +35,7 @@ export type Doubt =
   | "unclearText"
   | "lettersInLabels"
   | "brokenAxis"
+  | "clippedLabels"
   | "lostMinusSign"
   | "lostDecimalPoint"
   | "lostSuperscript";
@@ -48,18 +56,16 @@ function hasEnoughLabels(inliers: readonly LabelEvidence[], outliers: readonly L
   );
 }
 
-/** Returns whether the scale goes on beyond the inliers as a sure label there contradicts. */
+/** Returns whether labels that are read surely contradict the scale, as beyond a break. */
 function isBroken(labels: readonly LabelEvidence[], { fit, values }: ChosenScale): boolean {
   const first = fit.inlierIndices[0];
   const last = fit.inlierIndices[fit.inlierIndices.length - 1];
-  const contradictingIndices = labels.flatMap(({ confidence, isAtTick }, index) =>
-    isAtTick &&
-    confidence >= SURE_CONFIDENCE &&
-    values[index] !== null &&
-    !fit.inlierIndices.includes(index)
-      ? [index]
-      : [],
-  );
+  const contradictingIndices = labels.flatMap((label, index) => {
+    const value = values[index];
+    if (value === null || !label.isAtTick || label.confidence < SURE_CONFIDENCE) return [];
+    const residual = Math.abs(predictFraction(fit, value) - label.fraction);
+    return residual < MAX_MISPLACED_RESIDUAL * label.tolerance ? [] : [index];
+  });
   if (contradictingIndices.length > 1) return true;
   // A single label beyond the inliers that continues their order may follow a break.
   const direction = Math.sign((values[last] ?? NaN) - (values[first] ?? NaN));
@@ -89,6 +95,7 @@ export function findDoubt(labels: readonly LabelEvidence[], chosen: ChosenScale)
     isAtTick && confidence >= SURE_CONFIDENCE && /\d/.test(text) && text.endsWith(OTHER_SYMBOL);
   if (outliers.some(hasLetters)) return "lettersInLabels";
   if (isBroken(labels, chosen)) return "brokenAxis";
+  if (isMajority(inliers, (label) => label.isClipped)) return "clippedLabels";
   const unsigned = inliers.filter(({ text }) => !text.startsWith("-") && parseLabel(text) !== 0);
   if (hasOnlyOutliersWith(/^-|⁻/) || isMajority(unsigned, (label) => label.hasStrokeBefore)) {
     return "lostMinusSign";
