@@ -48,10 +48,11 @@ export function formatResidual(residual: number | null, weighting: Weighting): s
 
 /** Shows the first digit that differs from 1, so that only an exact fit reads "1". */
 function formatRSquared(rSquared: number): string {
-  if (rSquared === 1 || rSquared < 0) return formatValue(rSquared, METRIC_DIGITS);
+  if (rSquared === 1 || rSquared <= -1) return formatValue(rSquared, METRIC_DIGITS);
   const decimals = Math.max(Math.ceil(-Math.log10(1 - rSquared)), MIN_R_SQUARED_DECIMALS);
-  if (decimals <= MAX_R_SQUARED_DECIMALS) return rSquared.toFixed(decimals);
-  return `>0.${"9".repeat(MAX_R_SQUARED_DECIMALS)}`;
+  if (decimals > MAX_R_SQUARED_DECIMALS) return `>0.${"9".repeat(MAX_R_SQUARED_DECIMALS)}`;
+  // Rounding first drops the sign of a value that rounds to 0.
+  return typesetSign(Number(rSquared.toFixed(decimals)).toFixed(decimals));
 }
 
 export function formatMetric(fit: FitResult, metric: RankingMetric): string {

@@ -16,6 +16,7 @@ describe("formatMetric", () => {
     [0.999996, "0.999996"],
     [1 - 1e-12, ">0.9999999"],
     [1, "1"],
+    [-1.78e-15, "0.0000"],
     [-12.345, "−12.3"],
   ])("shows an R² of %p as %s", (rSquared, expectedText) => {
     expect(formatMetric(buildFit({ rSquared }), "rSquared")).toBe(expectedText);

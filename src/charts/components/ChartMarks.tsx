@@ -46,7 +46,7 @@ function PointMarks({ layer, layout }: { layer: PointLayer; layout: ChartLayout 
         stroke={theme.secondaryText}
         strokeWidth={1.2}
       />
-      <Path d={markerPath} fill="none" stroke={theme.card} strokeWidth={2} />
+      <Path d={markerPath} fill="none" stroke={theme.card} strokeWidth={1.4} />
       <Path d={markerPath} fill={color} />
     </G>
   );

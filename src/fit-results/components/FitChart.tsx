@@ -1,6 +1,6 @@
-import { createChartData } from "@/charts/chartData";
 import { StaticChart } from "@/charts/components/StaticChart";
 import { getCurveColorIndex } from "@/charts/curveStyle";
+import { useChartData } from "@/charts/hooks/useChartData";
 import type { ChartCurve } from "@/charts/types";
 import { getModel } from "@/fitting/catalog";
 import type { CurveSamples } from "@/fitting/types";
@@ -17,20 +17,11 @@ interface FitChartProps {
   residuals?: CurveSamples | null;
 }
 
-function useSeriesChartData(series: Series) {
-  const { dataKind, xAxis, yAxis } = useProject().content;
-  const data = createChartData(
-    dataKind,
-    [series],
-    { ...xAxis, title: "" },
-    { ...yAxis, title: "" },
-  );
-  return { data, description: describePointCount(series.points.length, dataKind) };
-}
-
 /** A series with the curve of one of its fits, on the project's axis scales. */
 export function FitChart({ series, entry, height, hasBand = false, residuals }: FitChartProps) {
-  const { data, description } = useSeriesChartData(series);
+  const { dataKind, xAxis, yAxis } = useProject().content;
+  const data = useChartData(dataKind, [series], { ...xAxis, title: "" }, { ...yAxis, title: "" });
+  const description = describePointCount(series.points.length, dataKind);
   const curves: ChartCurve[] = entry?.fit.curve
     ? [
         {

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import { LargeDataBoundary } from "@/charts/components/LargeDataBoundary";
 import { FitRanking } from "@/fit-results/components/FitRanking";
 import { useFitBlocker } from "@/fit-results/hooks/useFitBlocker";
 import { isFittableKind } from "@/projects/fits/fitSelection";
@@ -11,8 +12,7 @@ import { useHeaderHeight } from "@/ui/ScreenHeader";
 import { SeriesPicker } from "@/workspace/components/SeriesPicker";
 import { showView } from "@/workspace/projectViews";
 
-/** The Fit view of a project: the ranking of the active series, or why it cannot be fitted. */
-export function FitView() {
+function SeriesFits() {
   const { image, content } = useProject();
   const series = useActiveSeries();
   const blocker = useFitBlocker(series);
@@ -37,6 +37,15 @@ export function FitView() {
         )}
       </EmptyState>
     </View>
+  );
+}
+
+/** The Fit view of a project: the ranking of the active series, or why it cannot be fitted. */
+export function FitView() {
+  return (
+    <LargeDataBoundary>
+      <SeriesFits />
+    </LargeDataBoundary>
   );
 }
 

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent } from "react";
 
+import { LargeDataBoundary } from "@/charts/components/LargeDataBoundary";
 import { FitActions, ShowOnGraphButton } from "@/fit-results/components/FitActions";
 import { FitReport } from "@/fit-results/components/FitReport";
 import { FormulaHeading } from "@/fit-results/components/FormulaHeading";
@@ -77,20 +78,23 @@ function ModelDetail({ modelId }: { modelId: string }) {
     >
       {renderNotice()}
       {isConverged ? (
-        <FitReport
-          series={series}
-          entry={entry}
-          actions={
-            <FitActions
-              savedFit={entry.savedFit}
-              canRefit={!blocker}
-              isFitting={isFitting}
-              onRefit={refit}
-            />
-          }
-        />
+        <LargeDataBoundary>
+          <FitReport
+            series={series}
+            entry={entry}
+            actions={
+              <FitActions
+                savedFit={entry.savedFit}
+                canRefit={!blocker}
+                isFitting={isFitting}
+                onRefit={refit}
+              />
+            }
+          />
+        </LargeDataBoundary>
       ) : (
         <>
+          {" "}
           <Card>
             <FormulaHeading modelId={modelId} />
           </Card>
@@ -103,10 +107,15 @@ function ModelDetail({ modelId }: { modelId: string }) {
             <>
               <Button
                 title={entry ? "Refit" : "Fit this model"}
+                variant={entry ? "secondary" : "primary"}
                 disabled={blocker !== null}
                 onPress={refit}
               />
-              <Button title="Choose another model" variant="secondary" onPress={navigateBack} />
+              <Button
+                title="Choose another model"
+                variant={entry ? "primary" : "secondary"}
+                onPress={navigateBack}
+              />
             </>
           )}
         </>

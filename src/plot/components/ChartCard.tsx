@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { View } from "react-native";
 
-import { createChartData } from "@/charts/chartData";
 import { NO_ZOOM } from "@/charts/chartLayout";
 import { ZoomableChart } from "@/charts/components/ZoomableChart";
+import { useChartData } from "@/charts/hooks/useChartData";
 import type { ChartCurve, ChartSelection } from "@/charts/types";
 import { ReadoutBar } from "@/plot/components/ReadoutBar";
 import { usePlotHeight } from "@/plot/hooks/usePlotHeight";
@@ -32,7 +32,7 @@ export function ChartCard({ series, curves, xAxis, yAxis }: ChartCardProps) {
   const height = usePlotHeight();
   const [zoom, setZoom] = useState(NO_ZOOM);
   const [lastSelection, setSelection] = useState<ChartSelection | null>(null);
-  const data = createChartData(dataKind, series, xAxis, yAxis);
+  const data = useChartData(dataKind, series, xAxis, yAxis);
   const { drawableCount, hiddenCount } = data;
 
   if (drawableCount === 0 && hiddenCount > 0) {

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
+import { LargeDataBoundary } from "@/charts/components/LargeDataBoundary";
 import { AxesPlot, type AxesPlotProps } from "@/plot/components/AxesPlot";
 import { AxisTitlesSheet } from "@/plot/components/AxisTitlesSheet";
 import { PiePlot } from "@/plot/components/PiePlot";
@@ -67,7 +68,9 @@ export function PlotView({ renderStaleNotice }: AxesPlotProps) {
               )
             }
           />
-          {isPie ? <PiePlot /> : <AxesPlot renderStaleNotice={renderStaleNotice} />}
+          <LargeDataBoundary>
+            {isPie ? <PiePlot /> : <AxesPlot renderStaleNotice={renderStaleNotice} />}
+          </LargeDataBoundary>
         </ScrollView>
       )}
       {isEditingTitles && <AxisTitlesSheet onClose={() => setIsEditingTitles(false)} />}
@@ -75,4 +78,4 @@ export function PlotView({ renderStaleNotice }: AxesPlotProps) {
   );
 }
 
-const styles = StyleSheet.create({ container: { flex: 1 }, content: { gap: 10 } });
+const styles = StyleSheet.create({ container: { flex: 1 }, content: { flexGrow: 1, gap: 10 } });
