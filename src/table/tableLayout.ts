@@ -1,7 +1,6 @@
 /** Sizes the columns to their longest text, so that no number is ever cut short. */
-import { formatNumber } from "@/numbers/formatNumber";
 import { isFittableKind } from "@/projects/fits/fitSelection";
-import type { DataPoint, ProjectContent } from "@/projects/types";
+import type { CellLengths } from "@/table/cellLengths";
 import { getNumberColumns, type NumberColumn } from "@/table/numberColumns";
 
 /** The advance of a tabular digit and of an average letter in each text variant of Inter. */
@@ -40,56 +39,16 @@ export interface TableLayout {
   readonly rowHeight: number;
 }
 
-interface DisplaySettings {
-  readonly availableWidth: number;
-  readonly decimals: number;
-  readonly fontScale: number;
-}
-
-/** Returns the length of the column's longest number, or 0 if it has none. */
-function measureNumbers(
-  points: readonly DataPoint[],
-  { getValue }: NumberColumn,
-  decimals: number,
-): number {
-  let min = Infinity;
-  let max = -Infinity;
-  let smallestMagnitude = Infinity;
-  for (let index = 0; index < points.length; index++) {
-    const value = getValue(points[index]);
-    if (value === null) continue;
-    if (value < min) min = value;
-    if (value > max) max = value;
-    const magnitude = value < 0 ? -value : value;
-    if (magnitude < smallestMagnitude && magnitude > 0) smallestMagnitude = magnitude;
-  }
-  if (min > max) return 0;
-  // The longest text in fixed notation can belong to a value just below the scientific range.
-  const fixedExtremes = [Math.max(min, -1e14), Math.min(max, 1e14)];
-  return [min, max, ...fixedExtremes, min < 0 ? -smallestMagnitude : smallestMagnitude]
-    .filter(Number.isFinite)
-    .reduce((length, value) => Math.max(length, formatNumber(value, decimals).length), 0);
-}
-
-function measureLabels(points: readonly DataPoint[]): number {
-  let length = 0;
-  for (let index = 0; index < points.length; index++) {
-    const { label } = points[index];
-    if (label.length > length) length = label.length;
-  }
-  return length;
-}
-
 /** Uses the largest text with which the table fits in `availableWidth`, or else the smallest. */
 export function computeTableLayout(
-  content: ProjectContent,
-  points: readonly DataPoint[],
-  { availableWidth, decimals, fontScale }: DisplaySettings,
+  { content, points, byField }: CellLengths,
+  availableWidth: number,
+  fontScale: number,
 ): TableLayout {
   const scale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
   const isNote = isFittableKind(content.dataKind);
   const numberColumns = getNumberColumns(content)
-    .map((column) => ({ column, length: measureNumbers(points, column, decimals) }))
+    .map((column) => ({ column, length: byField[column.field] ?? 0 }))
     .filter(({ column, length }) => length > 0 || column.input !== "optional");
   const indexWidth = Math.max(
     String(points.length).length * CHARACTER_WIDTHS.callout.digit * scale,
@@ -114,7 +73,7 @@ export function computeTableLayout(
     return { textVariant, indexWidth, columns, width, rowHeight };
   }
 
-  const labelLength = Math.min(measureLabels(points), MAX_LABEL_LENGTH);
+  const labelLength = Math.min(byField.label ?? 0, MAX_LABEL_LENGTH);
   const compactLayout = createLayout("callout", labelLength);
   const layouts = [
     createLayout("body", labelLength),

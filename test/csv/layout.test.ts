@@ -88,6 +88,24 @@ describe("header", () => {
     expect(importText(`fuel,share\nCoal,${cell}\nGas,3`).names).toEqual(["fuel", "share"]);
   });
 
+  it("is not a first row of numbers that has one invalid cell", () => {
+    expect(importText("1,2,failed\n2,3,0.1\n3,4,0.2").xValues).toEqual([1, 2, 3]);
+  });
+
+  it("is not a setting above an instrument's marker line", () => {
+    const text = "TITLE,Blank\nXUNITS,nm\nNPOINTS,2\nXYDATA\n400,0.1\n401,0.2";
+
+    expect(importText(text)).toMatchObject({
+      names: ["", ""],
+      xValues: [400, 401],
+      skippedRowCount: 4,
+    });
+  });
+
+  it("keeps a unit with its name between spaces", () => {
+    expect(importText("% Wavelength (nm) Abs\n400 0.1").names).toEqual(["Wavelength (nm)", "Abs"]);
+  });
+
   it("takes the first row when the user turns it on", () => {
     const table = runTaskSync(readTable("1,2\n3,4", { hasHeader: true }));
 

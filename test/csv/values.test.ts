@@ -21,6 +21,10 @@ describe("invalid cells", () => {
     },
   );
 
+  it("keeps a column numeric when most cells are one marker", () => {
+    expect(importText("x,y,z\n1,ND,1\n2,ND,2\n3,ND,3\n4,5,4\n5,6,5").yValues).toEqual([5, 6]);
+  });
+
   it("marks the cell for the preview", () => {
     expect(importText("x,y\n1,2\n2,n/a\n3,4").invalidRowIndexes.get(1)).toEqual([1]);
   });

@@ -18,7 +18,7 @@ test("imports a semicolon file, edits a row and exports it", async ({ page }) =>
   await tap(page, /^Row 2,/);
   await page.getByLabel("Y", { exact: true }).fill("−4.5");
   await tap(page, "Save");
-  await tap(page, /^Export/);
+  await tap(page, "Share");
   await page.getByText("Export CSV").waitFor();
 
   expect(await readSharedFile(page, "Export")).toBe(

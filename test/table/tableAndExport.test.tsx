@@ -120,7 +120,7 @@ describe("export", () => {
   it("shares a header and five rows (acceptance check 11)", async () => {
     const { device } = await openTable(buildSampleProject(5));
 
-    await press(/^Export/);
+    await press("Share");
     await screen.findByText("Export CSV");
     await exportFile();
 

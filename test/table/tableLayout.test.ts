@@ -1,3 +1,4 @@
+import { measureCells } from "@/table/cellLengths";
 import { computeTableLayout } from "@/table/tableLayout";
 
 import { buildCsvProject } from "./tableProjects";
@@ -6,11 +7,11 @@ const PHONE_TABLE_WIDTH = 358;
 
 function computeLayout(text: string, fontScale = 1) {
   const { content } = buildCsvProject(text);
-  return computeTableLayout(content, content.series[0].points, {
-    availableWidth: PHONE_TABLE_WIDTH,
-    decimals: 6,
+  return computeTableLayout(
+    measureCells(content, content.series[0].points, 6),
+    PHONE_TABLE_WIDTH,
     fontScale,
-  });
+  );
 }
 
 it.each([
@@ -39,4 +40,14 @@ it("makes the rows taller for large text", () => {
   expect(computeLayout("x,y\n1,2", 2).rowHeight).toBeGreaterThan(
     computeLayout("x,y\n1,2").rowHeight,
   );
+});
+
+it("widens a column of a large table for an edited value", () => {
+  const { content } = buildCsvProject("1,2\n".repeat(6000));
+  const { points } = content.series[0];
+  const editedPoints = points.with(3000, { ...points[3000], y: -1000 });
+
+  const { byField } = measureCells(content, editedPoints, 6, measureCells(content, points, 6));
+
+  expect(byField).toMatchObject({ x: "1.000000".length, y: "-1000.000000".length });
 });

@@ -44,9 +44,9 @@ function isNameRow({ cells, kinds }: SampleRow, bodyWidth: number): boolean {
 }
 
 /** True for the headers "Country,2020,2021" and, as pandas writes it, ",0,1". */
-function isNumericHeader({ cells }: SampleRow, body: readonly SampleRow[]): boolean {
+function isNumericHeader({ cells, kinds }: SampleRow, body: readonly SampleRow[]): boolean {
   const [firstName, ...names] = cells;
-  if (names.length === 0 || body.length === 0) return false;
+  if (names.length === 0 || body.length === 0 || isValueKind(kinds[0])) return false;
   if (firstName === "" && names.every((name, index) => name === String(index))) return true;
   const hasYears = (row: Row) => row.slice(1).some((cell) => YEAR_PATTERN.test(cell));
   return (
@@ -56,23 +56,16 @@ function isNumericHeader({ cells }: SampleRow, body: readonly SampleRow[]): bool
   );
 }
 
-/** `hasHeader` overrides the detection. Returns null when `rows` hold no number. */
-export function* detectLayout(rows: readonly Row[], hasHeader?: boolean): Task<Layout | null> {
-  const sample: SampleRow[] = [];
-  for (const cells of rows) {
-    sample.push({ cells, kinds: classifyRow(cells) });
-    yield;
-  }
-  const valueIndexes = findValueIndexes(sample);
-  if (valueIndexes.length === 0) return null;
+/** Returns the indexes of the rows of column names, and of the first row of the body. */
+function locateRows(sample: readonly SampleRow[], valueIndexes: readonly number[]) {
   const isBodyRow = ({ kinds }: SampleRow) =>
     valueIndexes.some((index) => isValueKind(kinds[index])) &&
     valueIndexes.every((index) => kinds[index] !== "text");
-  const bodyWidth = findMode(sample.filter(isBodyRow).map((row) => row.cells.length)) ?? 1;
   // "Coal,n/a" and "Coal,<0.5" are data rows without a value.
   const hasInvalidValue = ({ cells, kinds }: SampleRow) =>
     valueIndexes.every((index) => cells[index] && kinds[index] === "missing") ||
     valueIndexes.some((index) => QUALIFIED_NUMBER_PATTERN.test(cells[index] ?? ""));
+  const bodyWidth = findMode(sample.filter(isBodyRow).map((row) => row.cells.length)) ?? 1;
   const nameIndexes = sample.flatMap((row, index) =>
     isNameRow(row, bodyWidth) && !hasInvalidValue(row) ? [index] : [],
   );
@@ -84,27 +77,52 @@ export function* detectLayout(rows: readonly Row[], hasHeader?: boolean): Task<L
     const isLongerBelow = sample.length - laterIndex >= nameIndexes[0] - bodyIndex;
     if (laterIndex !== -1 && isLongerBelow) bodyIndex = laterIndex;
   }
+  // A row that starts with a number is data, even if it has text in a later value column.
+  const isDirtyRow = ({ cells, kinds }: SampleRow) =>
+    cells.length === bodyWidth && isValueKind(kinds[0]);
+  while (bodyIndex > 0 && isDirtyRow(sample[bodyIndex - 1])) bodyIndex--;
+  return { bodyWidth, bodyIndex, nameIndexes: nameIndexes.filter((index) => index < bodyIndex) };
+}
 
-  const lastNameIndex = nameIndexes.findLast((index) => index < bodyIndex);
-  const rowAbove = sample[bodyIndex - 1] as SampleRow | undefined;
-  let headerIndex: number | null = null;
-  let firstDataIndex = bodyIndex;
-  if (lastNameIndex !== undefined) {
+function findHeader(sample: readonly SampleRow[], valueIndexes: readonly number[]): Layout {
+  const { bodyWidth, bodyIndex, nameIndexes } = locateRows(sample, valueIndexes);
+  const rowAbove = bodyIndex > 0 ? sample[bodyIndex - 1] : null;
+  const lastNameIndex = nameIndexes.at(-1);
+  // Instruments end a list of settings with a marker line, such as "XYDATA", and write no names.
+  const isBelowMarker = bodyWidth > 1 && rowAbove?.cells.length === 1 && lastNameIndex !== 0;
+
+  if (lastNameIndex !== undefined && !isBelowMarker) {
     const isUnitRow =
       nameIndexes.includes(lastNameIndex - 1) &&
-      rows[lastNameIndex].every((cell) => UNIT_PATTERN.test(cell));
-    headerIndex = isUnitRow ? lastNameIndex - 1 : lastNameIndex;
-    firstDataIndex = lastNameIndex + 1;
-  } else if (rowAbove?.cells.length === bodyWidth && rowAbove.kinds.some(isValueKind)) {
-    // Names mixed with numbers, such as "time,10,20".
-    headerIndex = bodyIndex - 1;
-  } else if (isNumericHeader(sample[bodyIndex], sample.slice(bodyIndex + 1))) {
-    headerIndex = firstDataIndex++;
+      sample[lastNameIndex].cells.every((cell) => UNIT_PATTERN.test(cell));
+    const headerIndex = isUnitRow ? lastNameIndex - 1 : lastNameIndex;
+    return { headerIndex, firstDataIndex: lastNameIndex + 1, bodyWidth };
   }
+  // Names mixed with numbers, such as "time,10,20".
+  if (rowAbove?.cells.length === bodyWidth && rowAbove.kinds.some(isValueKind)) {
+    return { headerIndex: bodyIndex - 1, firstDataIndex: bodyIndex, bodyWidth };
+  }
+  return isNumericHeader(sample[bodyIndex], sample.slice(bodyIndex + 1))
+    ? { headerIndex: bodyIndex, firstDataIndex: bodyIndex + 1, bodyWidth }
+    : { headerIndex: null, firstDataIndex: bodyIndex, bodyWidth };
+}
 
-  if (hasHeader === true && headerIndex === null) headerIndex = firstDataIndex++;
-  if (hasHeader === false && headerIndex !== null) {
-    return { headerIndex: null, firstDataIndex: headerIndex, bodyWidth };
+/** `hasHeader` overrides the detection. Returns null when `rows` hold no number. */
+export function* detectLayout(rows: readonly Row[], hasHeader?: boolean): Task<Layout | null> {
+  const sample: SampleRow[] = [];
+  for (const cells of rows) {
+    sample.push({ cells, kinds: classifyRow(cells) });
+    yield;
   }
-  return { headerIndex, firstDataIndex, bodyWidth };
+  const valueIndexes = findValueIndexes(sample);
+  if (valueIndexes.length === 0) return null;
+  const layout = findHeader(sample, valueIndexes);
+  const { headerIndex, firstDataIndex } = layout;
+  if (hasHeader === true && headerIndex === null) {
+    return { ...layout, headerIndex: firstDataIndex, firstDataIndex: firstDataIndex + 1 };
+  }
+  if (hasHeader === false && headerIndex !== null) {
+    return { ...layout, headerIndex: null, firstDataIndex: headerIndex };
+  }
+  return layout;
 }

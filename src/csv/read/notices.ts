@@ -1,6 +1,7 @@
 import type { CollectedPoints, SkipReason } from "@/csv/read/collectPoints";
 import { getColumnName, type MappedColumn } from "@/csv/read/mappedColumns";
 import type { CsvMapping, CsvTable } from "@/csv/types";
+import { describeCount } from "@/numbers/describeCount";
 
 export const PREVIEW_ROW_COUNT = 20;
 
@@ -8,11 +9,6 @@ export const PREVIEW_ROW_COUNT = 20;
 export interface ImportNotice {
   readonly tone: "info" | "warning";
   readonly text: string;
-}
-
-/** Returns text such as "1 row" or "1,200 rows". */
-export function describeCount(count: number, noun: string): string {
-  return `${count.toLocaleString("en-US")} ${noun}${count === 1 ? "" : "s"}`;
 }
 
 function describeReason(reason: SkipReason, table: CsvTable, isXTime: boolean): string {

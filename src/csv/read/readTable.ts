@@ -12,36 +12,49 @@ import type { Task } from "@/tasks/task";
 const DELIMITER_HINT_PATTERN = /^"?sep=(.)"?[,;\t ]*\n/i;
 /** The kind of a column is that of most of its first cells that hold something. */
 const KIND_SAMPLE_SIZE = 50;
+/** The preamble is shorter than the sample, so this many rows prove that the limit is exceeded. */
+const MAX_SPLIT_ROW_COUNT = MAX_ROW_COUNT + SAMPLE_ROW_COUNT + 1;
 
 function detectColumnKind(rows: readonly Row[], columnIndex: number): CsvColumn["kind"] {
-  const counts = { number: 0, time: 0, text: 0 };
+  const cells = { number: [] as string[], time: [] as string[], text: [] as string[] };
   let sampleSize = 0;
   for (let index = 0; index < rows.length && sampleSize < KIND_SAMPLE_SIZE; index++) {
     const cell = rows[index][columnIndex];
     const kind = cell ? classifyCell(cell) : "missing";
     if (kind === "missing") continue;
-    counts[kind]++;
+    cells[kind].push(cell);
     sampleSize++;
   }
   if (sampleSize === 0) return "empty";
-  if (counts.number >= sampleSize / 2) return "number";
-  return counts.time >= sampleSize / 2 ? "time" : "text";
+  if (cells.number.length >= sampleSize / 2) return "number";
+  if (cells.time.length >= sampleSize / 2) return "time";
+  // A column of measurements can be mostly one marker, such as "ND" or "<LOD".
+  return new Set(cells.number).size > new Set(cells.text).size ? "number" : "text";
+}
+
+/** Joins "Wavelength" and "(nm)", and drops the comment sign that NumPy or MATLAB puts first. */
+function joinSpacedNames(words: Row): string[] {
+  return words
+    .join(" ")
+    .replace(/^[#%] /, "")
+    .split(/ (?![([])/);
 }
 
 function getColumnNames(header: Row, firstRow: Row | undefined, delimiter: Delimiter): string[] {
-  const names = header.map(unescapeFormula);
+  const names = (delimiter === " " ? joinSpacedNames(header) : header).map(unescapeFormula);
   // NumPy writes its header as a comment.
-  if (delimiter === " " && names[0] === "#") names.shift();
-  names[0] = names[0]?.replace(/^# (?!of\b)/, "") ?? "";
+  names[0] = names[0].replace(/^# (?!of\b)/, "");
   // R writes no name above its row names. With commas, the extra cell may be a split decimal.
   const hasRowNames =
     delimiter !== "," &&
     firstRow?.length === names.length + 1 &&
+    firstRow.every(Boolean) &&
     classifyCell(firstRow[names.length]) === "number";
   return hasRowNames ? ["", ...names] : names;
 }
 
-function* readRows(text: string, options: TableOptions, maxRowCount: number): Task<CsvTable> {
+/** Reads the text that `decodeText` returned. Throws `CsvRefusalError`. */
+export function* readTable(text: string, options: TableOptions = {}): Task<CsvTable> {
   const hint = DELIMITER_HINT_PATTERN.exec(text.slice(0, 80));
   // The hint's line end stays, so that line numbers match the file.
   const body = hint ? text.slice(hint[0].length - 1) : text;
@@ -50,7 +63,7 @@ function* readRows(text: string, options: TableOptions, maxRowCount: number): Ta
     DELIMITERS.find((candidate) => candidate === hint?.[1]) ??
     (yield* detectDelimiter(body));
 
-  const { rows: allRows, refusal } = yield* splitRows(body, delimiter, maxRowCount);
+  const { rows: allRows, refusal } = yield* splitRows(body, delimiter, MAX_SPLIT_ROW_COUNT);
   if (refusal) throw refusal;
   if (allRows.length === 0) throw new CsvRefusalError("empty");
   const layout = yield* detectLayout(allRows.slice(0, SAMPLE_ROW_COUNT), options.hasHeader);
@@ -73,15 +86,4 @@ function* readRows(text: string, options: TableOptions, maxRowCount: number): Ta
   while (columns.length > 1 && isUnused(columns.length - 1)) columns.pop();
   const preambleRowCount = firstDataIndex - (hasHeader ? 1 : 0);
   return { delimiter, hasHeader, columns, rows, preambleRowCount };
-}
-
-/** Reads only the first rows, for a preview that does not wait for a large file. */
-export function readLeadingRows(text: string, options: TableOptions = {}): Task<CsvTable> {
-  return readRows(text, options, SAMPLE_ROW_COUNT);
-}
-
-/** Reads the text that `decodeText` returned. Throws `CsvRefusalError`. */
-export function readTable(text: string, options: TableOptions = {}): Task<CsvTable> {
-  // The preamble is shorter than the sample, so this many rows prove that the limit is exceeded.
-  return readRows(text, options, MAX_ROW_COUNT + SAMPLE_ROW_COUNT + 1);
 }

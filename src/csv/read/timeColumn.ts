@@ -60,7 +60,7 @@ export function* readTimeColumn(
     const clockChange =
       Math.round(((time.seconds ?? 0) - origin.seconds) * TICKS_PER_SECOND) / TICKS_PER_SECOND;
     if (time.day !== null) return (time.day - (origin.day ?? 0)) * SECONDS_PER_DAY + clockChange;
-    // A clock without a date that steps by over 12 hours against the day has passed midnight.
+    // A clock without a date that steps back by over 12 hours has passed midnight.
     if (clockChange - previousElapsed < -SECONDS_PER_DAY / 2) midnightCount++;
     previousElapsed = clockChange;
     return midnightCount * SECONDS_PER_DAY + clockChange;

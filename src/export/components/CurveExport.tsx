@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from "react";
 
-import { describeCount } from "@/csv/read/notices";
 import { createCsvFileName } from "@/csv/write/fileName";
 import { countRows } from "@/csv/write/writeCsv";
 import { ExportLayout } from "@/export/components/ExportLayout";
 import { createCurveDataset, getSampleRange, isValidSampleCount } from "@/export/curveDataset";
 import type { ExportableFit } from "@/export/hooks/useExportableFits";
+import { describeCount } from "@/numbers/describeCount";
 import { formatSignificant } from "@/numbers/formatNumber";
 import { useProject } from "@/projects/hooks/useSession";
 import { ListCard } from "@/ui/Card";

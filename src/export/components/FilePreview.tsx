@@ -1,8 +1,8 @@
 import { ScrollView, StyleSheet, View } from "react-native";
 
-import { describeCount } from "@/csv/read/notices";
 import { countRows, writeCsv, type CsvFormat } from "@/csv/write/writeCsv";
 import type { ExportFile } from "@/export/shareDataset";
+import { describeCount } from "@/numbers/describeCount";
 import { runTaskSync } from "@/tasks/task";
 import { Divider, Card } from "@/ui/Card";
 import { IconTile, ListRow } from "@/ui/ListRow";

@@ -7,7 +7,8 @@ import { proxy, ref } from "valtio/vanilla";
 import { buildDataset, type ImportResult } from "@/csv/read/buildDataset";
 import { decodeText } from "@/csv/read/decodeText";
 import { detectMapping } from "@/csv/read/detectMapping";
-import { readLeadingRows, readTable } from "@/csv/read/readTable";
+import { readPreview } from "@/csv/read/readPreview";
+import { readTable } from "@/csv/read/readTable";
 import { assertByteCount, CsvRefusalError } from "@/csv/read/refusal";
 import type { CsvMapping, CsvTable, TableOptions } from "@/csv/types";
 import type { PickedDocument } from "@/services/documentPicker";
@@ -86,13 +87,12 @@ function showTable({ state, userMapping }: CsvImportStore, table: CsvTable): Csv
 
 function* runStages(store: CsvImportStore, bytes: Uint8Array): Task<ImportResult> {
   const { tableOptions } = store.state;
-  store.text ??= yield* scaleProgress(decodeText(bytes), 0, DECODED_PROGRESS);
   if (!store.completeTable) {
-    const leadingRows = readLeadingRows(store.text, tableOptions);
-    const preview = yield* scaleProgress(leadingRows, DECODED_PROGRESS, DECODED_PROGRESS);
-    showTable(store, preview);
-    const allRows = readTable(store.text, { ...tableOptions, delimiter: preview.delimiter });
-    store.completeTable = yield* scaleProgress(allRows, DECODED_PROGRESS, SPLIT_PROGRESS);
+    const preview = yield* scaleProgress(readPreview(bytes, tableOptions), 0, 0);
+    if (preview) showTable(store, preview);
+    store.text ??= yield* scaleProgress(decodeText(bytes), 0, DECODED_PROGRESS);
+    const reading = readTable(store.text, tableOptions);
+    store.completeTable = yield* scaleProgress(reading, DECODED_PROGRESS, SPLIT_PROGRESS);
   }
   const mapping = showTable(store, store.completeTable);
   return yield* scaleProgress(buildDataset(store.completeTable, mapping), SPLIT_PROGRESS, 1);

@@ -1,14 +1,13 @@
 import type { Ref } from "react";
-import { FlatList, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { FlatList, ScrollView, StyleSheet, View } from "react-native";
 
 import { usePreferences } from "@/preferences/usePreferences";
-import { useActiveSeries, useProject } from "@/projects/hooks/useSession";
+import { useActiveSeries } from "@/projects/hooks/useSession";
 import type { DataPoint } from "@/projects/types";
 import { HEADER_HEIGHT, TableHeader } from "@/table/components/TableHeader";
 import { TableRow } from "@/table/components/TableRow";
-import { computeTableLayout } from "@/table/tableLayout";
+import { useTableLayout } from "@/table/hooks/useTableLayout";
 import { Card } from "@/ui/Card";
-import { useContentPadding, usePaneWidth } from "@/ui/useContentPadding";
 
 interface DataTableProps {
   listRef: Ref<FlatList<DataPoint>>;
@@ -29,12 +28,9 @@ export function DataTable({
   onRowPress,
   onRowLongPress,
 }: DataTableProps) {
-  const { content } = useProject();
   const { points } = useActiveSeries();
   const { decimals } = usePreferences();
-  const { fontScale } = useWindowDimensions();
-  const availableWidth = usePaneWidth() - 2 * useContentPadding().paddingHorizontal;
-  const layout = computeTableLayout(content, points, { availableWidth, decimals, fontScale });
+  const layout = useTableLayout();
   const { rowHeight } = layout;
 
   return (

@@ -1,5 +1,5 @@
-import { describeCount } from "@/csv/read/notices";
 import { writeCsv } from "@/csv/write/writeCsv";
+import { describeCount } from "@/numbers/describeCount";
 import { usePreferences } from "@/preferences/usePreferences";
 import { createDataset } from "@/projects/datasets";
 import { deleteRows, setRowsExcluded } from "@/projects/edits/rowEdits";

@@ -1,3 +1,5 @@
+import { subscribeKey } from "valtio/vanilla/utils";
+
 import { setColumnRole } from "@/csv/read/editMapping";
 import { MAX_BYTE_COUNT } from "@/csv/read/refusal";
 import {
@@ -71,4 +73,22 @@ it("shows the result of the last of two quick changes", async () => {
   ]);
 
   expect(store.state.result.dataset.xTitle).toBe("c");
+});
+
+it("shows the leading rows of a large file before the rest", async () => {
+  const store = createCsvImportStore(createDocument("1.5,2.5\n".repeat(10_000)));
+  const rowCounts: number[] = [];
+  subscribeKey(store.state, "table", (table) => rowCounts.push(table.rows.length), true);
+
+  await readFile(store);
+
+  expect(rowCounts).toEqual([4096, 10_000]);
+});
+
+it("accepts a large file whose preview ends inside a quoted cell", async () => {
+  const store = createCsvImportStore(createDocument(`x,y,label\n1,2,"${"line\n".repeat(10_000)}"`));
+
+  await readFile(store);
+
+  expect(store.state.result.importedRowCount).toBe(1);
 });

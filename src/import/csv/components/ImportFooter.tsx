@@ -2,11 +2,11 @@ import { router, useNavigation } from "expo-router";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { describeCount } from "@/csv/read/notices";
 import { ReadingProgress } from "@/import/csv/components/ReadingProgress";
 import { createCsvProject } from "@/import/csv/createCsvProject";
 import type { CsvImportStore } from "@/import/csv/csvImportStore";
 import { useCsvImportState } from "@/import/csv/hooks/useCsvImport";
+import { describeCount } from "@/numbers/describeCount";
 import { useProjectStore } from "@/projects/hooks/useProjectStore";
 import { Button } from "@/ui/Button";
 import { Notice } from "@/ui/Notice";
