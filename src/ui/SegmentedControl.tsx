@@ -1,9 +1,18 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
 
 import { FloatingSurface } from "@/ui/FloatingSurface";
 import { Text } from "@/ui/Text";
 import { MIN_TARGET_SIZE, TOOLBAR_FONT_SCALE, useTheme } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
+
+/** Below this width, four segments between two header buttons need the smaller type. */
+const NARROW_WINDOW_WIDTH = 360;
 
 export interface Option<Value> {
   readonly value: Value;
@@ -30,6 +39,7 @@ export function SegmentedControl<Value>({
   style,
 }: SegmentedControlProps<Value>) {
   const theme = useTheme();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const Track = isFloating ? FloatingSurface : View;
   const thumbColor = isFloating ? theme.accentTint : theme.raisedBackground;
   const selectedTextColor = isFloating ? "accent" : "text";
@@ -51,7 +61,7 @@ export function SegmentedControl<Value>({
           >
             {isSelected && <View style={[styles.thumb, { backgroundColor: thumbColor }]} />}
             <Text
-              variant="callout"
+              variant={isNarrow ? "caption" : "callout"}
               weight="semibold"
               color={isSelected ? selectedTextColor : "secondaryText"}
               numberOfLines={1}
@@ -74,7 +84,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     minWidth: MIN_TARGET_SIZE,
     height: MIN_TARGET_SIZE,
-    paddingHorizontal: 3,
+    paddingHorizontal: 1,
     alignItems: "center",
     justifyContent: "center",
   },

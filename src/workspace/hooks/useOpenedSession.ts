@@ -18,7 +18,9 @@ export function useOpenedSession(projectId: string): SessionResult {
     );
     void opening.then(setResult);
     return () => {
-      void opening.then((session) => typeof session === "object" && releaseSession(session));
+      void opening.then((session) => {
+        if (typeof session === "object") void releaseSession(session);
+      });
     };
   }, [store, projectId]);
   return result;
