@@ -3,7 +3,7 @@ import { measureHeight, refineSides, splitAtSeparators } from "@/detection/bars/
 import { applyBinWidth, estimateBinWidth } from "@/detection/bars/binWidth";
 import { findColumnSpans } from "@/detection/bars/columnSpans";
 import { fillHollowBars } from "@/detection/bars/hollowBars";
-import { findPlateaus } from "@/detection/bars/plateaus";
+import { findPlateaus, isSloped } from "@/detection/bars/plateaus";
 import {
   type Bar,
   createSilhouettes,
@@ -35,12 +35,12 @@ export interface PlotBar {
   readonly baselineRow: number;
 }
 
-function isMadeOfPlateaus({ heights, floorHeight, plot }: Silhouette, plateaus: readonly Bar[]) {
+function isMadeOfPlateaus(silhouette: Silhouette, plateaus: readonly Bar[]) {
+  const { heights, floorHeight, plot } = silhouette;
   const area = heights.reduce((sum, height) => sum + Math.max(0, height - floorHeight), 0);
-  const plateauArea = plateaus.reduce(
-    (sum, { left, right, height }) => sum + (right - left) * (height - floorHeight),
-    0,
-  );
+  const plateauArea = plateaus
+    .filter((plateau) => !isSloped(silhouette, plateau))
+    .reduce((sum, { left, right, height }) => sum + (right - left) * (height - floorHeight), 0);
   const hasTallPlateau = plateaus.some(({ height }) => height > 2 * getMaxAxisThickness(plot));
   const minArea = Math.max(MIN_PLATEAU_SHARE * area, MIN_PLOT_SHARE * plot.width * plot.height);
   return hasTallPlateau && plateauArea >= minArea;

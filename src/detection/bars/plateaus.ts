@@ -93,3 +93,12 @@ export function* findPlateaus(silhouette: Silhouette): Task<Bar[]> {
   }
   return plateaus.filter(({ left, right }) => right - left >= minWidth);
 }
+
+/** Returns whether `plateau` is one of the steps into which a gentle slope is cut. */
+export function isSloped(silhouette: Silhouette, { left, right }: Bar): boolean {
+  const third = (right - left) / 3;
+  const rise =
+    createBar(silhouette, right - third, right).height -
+    createBar(silhouette, left, left + third).height;
+  return Math.abs(rise) > LEVEL_TOLERANCE;
+}

@@ -19,8 +19,11 @@ const MIN_EDGE_MAGNITUDE = 12;
 const MAX_EDGE_WEIGHT = 50;
 const MAX_RADIUS_FRACTION = 0.94;
 const MAX_LINE_COUNT = 6000;
-/** For each round, the distance beyond which a line is ignored, as a fraction of the radius. */
-const CUTOFF_FRACTIONS = [0.4, 0.3, 0.2, 0.15, 0.1, 0.07, 0.05, 0.05, 0.04, 0.04, 0.03, 0.03];
+/**
+ * For each round, the distance beyond which a line is ignored, as a fraction of the radius. The
+ * last is well over the width of a separator, so that both of its flanks count.
+ */
+const CUTOFF_FRACTIONS = [0.4, 0.3, 0.2, 0.15, 0.12, 0.1, 0.1, 0.1];
 /** The pull towards the first guess. It decides only along a direction that no boundary fixes. */
 const PRIOR_WEIGHT_FRACTION = 0.002;
 /** The centre of a pie under any usable perspective is within this fraction of the radius. */

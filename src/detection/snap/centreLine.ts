@@ -19,8 +19,8 @@ const MAX_STROKE_WIDTH = 12;
 const MIN_LENGTH_TO_WIDTH_RATIO = 2.2;
 /** Branches are sought on circles whose radius is the stroke's width plus each of these. */
 const BRANCH_TEST_MARGINS = [3, 7, 11];
-/** Two exits cover twice the width of the stroke. More is the corner of a filled shape. */
-const MAX_EXIT_WIDTH_RATIO = 3;
+/** An exit that is wider than this many stroke widths is the inside of a filled shape. */
+const MAX_EXIT_WIDTH_RATIO = 1.6;
 /** In radians. */
 const MAX_TURN = 0.9;
 const CENTRING_ROUND_COUNT = 2;
@@ -105,10 +105,11 @@ function isUnbranched(mask: GrayImage, { px, py }: Pixel, width: number, radius:
       sampleGray(mask, px + radius * Math.cos(angle), py + radius * Math.sin(angle)) >=
       HALF_COVERAGE / 2,
   );
-  if (isInked.filter(Boolean).length > MAX_EXIT_WIDTH_RATIO * (width + 1)) return false;
   const exits = angles.filter(
     (_, index) => isInked[index] && !isInked[(index + 1) % angles.length],
   );
+  const maxInkedLength = MAX_EXIT_WIDTH_RATIO * (width + 1) * exits.length;
+  if (isInked.filter(Boolean).length > maxInkedLength) return false;
   return (
     exits.length < 2 || (exits.length === 2 && Math.abs(exits[1] - exits[0] - Math.PI) <= MAX_TURN)
   );

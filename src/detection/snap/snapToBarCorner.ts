@@ -44,6 +44,11 @@ function findEndEdges(image: RgbImage, pixel: Pixel, radius: number): LocalEdge[
     .slice(0, MAX_END_COUNT);
 }
 
+function endsAtSide(image: RgbImage, end: LocalEdge, side: LocalEdge): boolean {
+  const distance = side.pixel.px - end.pixel.px;
+  return followEdge(image, end, DOWN, distance + Math.sign(distance) * CORNER_CLEARANCE) === null;
+}
+
 /** Returns the sides that meet `end`, leaving out grid lines, which cross it or end on a fill. */
 function findSides(image: RgbImage, pixel: Pixel, radius: number, end: LocalEdge): LocalEdge[] {
   const [above, below] = [-1, 1].map((sign) =>
@@ -59,9 +64,9 @@ function findSides(image: RgbImage, pixel: Pixel, radius: number, end: LocalEdge
       ({ position }) => Math.abs(position - edge.position) < CORNER_CLEARANCE / 2,
     );
     if (isStep(edge)) return isStep(end) || !isCrossing;
-    return (
-      !isCrossing && edge.strokeContrast >= Math.min(MIN_OUTLINE_CONTRAST, getEdgeContrast(end) / 2)
-    );
+    if (edge.strokeContrast < Math.min(MIN_OUTLINE_CONTRAST, getEdgeContrast(end) / 2))
+      return false;
+    return !isCrossing || endsAtSide(image, end, edge);
   };
   return [
     ...above.filter((edge) => isSide(edge, below)),
