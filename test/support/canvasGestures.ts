@@ -31,7 +31,8 @@ export async function fireCanvasGesture(
   name: "tap" | "hold" | "drag" | "pinch",
   events: GestureEvents,
 ): Promise<void> {
-  await act(async () => fireGestureHandler(getByGestureTestId(`canvas-${name}`), events));
+  const canvasId = screen.getAllByTestId("canvas").at(-1).props.id;
+  await act(async () => fireGestureHandler(getByGestureTestId(`${canvasId}-${name}`), events));
   await flushFrames();
 }
 

@@ -1,4 +1,4 @@
-import { type Ref, useMemo, useState } from "react";
+import { type Ref, useId, useMemo, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 
@@ -69,7 +69,9 @@ export function ImageCanvas({
   const cursorState = useCursor(callbacks);
   const canPlace = callbacks.onTap !== undefined;
   const handlePositions = packPixels(handles);
+  const canvasId = useId();
   const gesture = useCanvasGesture({
+    canvasId,
     viewport,
     isFitted,
     frame,
@@ -83,6 +85,7 @@ export function ImageCanvas({
     <View style={[styles.canvas, { backgroundColor: theme.canvasBackground }]}>
       <GestureDetector gesture={gesture}>
         <View
+          id={canvasId}
           testID="canvas"
           accessible
           role="img"

@@ -21,6 +21,8 @@ const MIN_DRAG_DISTANCE = 8;
 export const TOUCH_RADIUS = 24;
 
 interface CanvasGestureOptions extends ViewportState {
+  /** Prefixes the test id of each gesture, since several canvases can be mounted. */
+  readonly canvasId: string;
   readonly frame: CanvasFrame;
   readonly cursorState: CursorState;
   readonly handlePositions: Float32Array;
@@ -54,7 +56,7 @@ function moveTouch(start: Touch, finger: ScreenPoint, frame: CanvasFrame): Touch
 
 /** Tap, hold-and-slide, drag, pan and pinch. All of them run on the UI thread. */
 export function useCanvasGesture(options: CanvasGestureOptions) {
-  const { viewport, isFitted, frame, handlePositions, canPlace } = options;
+  const { canvasId, viewport, isFitted, frame, handlePositions, canPlace } = options;
   const { touch, isReportPending, reportMove, reportEnd, reportTap } = options.cursorState;
   const touchDownPoint = useSharedValue<ScreenPoint>({ x: 0, y: 0 });
   const startTouch = useSharedValue<Touch | null>(null);
@@ -108,7 +110,7 @@ export function useCanvasGesture(options: CanvasGestureOptions) {
   };
 
   const tap = Gesture.Tap()
-    .withTestId("canvas-tap")
+    .withTestId(`${canvasId}-tap`)
     .maxDistance(MIN_DRAG_DISTANCE)
     .onEnd(({ x, y }, isSuccessful) => {
       const pixel = convertToPixel(viewport.get(), { x, y });
@@ -120,7 +122,7 @@ export function useCanvasGesture(options: CanvasGestureOptions) {
     });
 
   const hold = Gesture.Pan()
-    .withTestId("canvas-hold")
+    .withTestId(`${canvasId}-hold`)
     .activateAfterLongPress(HOLD_DELAY_MS)
     .maxPointers(1)
     .onStart(({ x, y }) => startCursor({ x, y }, { x, y }, canPlace))
@@ -128,7 +130,7 @@ export function useCanvasGesture(options: CanvasGestureOptions) {
     .onEnd((_, isSuccessful) => endCursor(isSuccessful));
 
   const drag = Gesture.Pan()
-    .withTestId("canvas-drag")
+    .withTestId(`${canvasId}-drag`)
     .minDistance(MIN_DRAG_DISTANCE)
     .averageTouches(true)
     .onBegin(({ x, y }) => touchDownPoint.set({ x, y }))
@@ -139,7 +141,7 @@ export function useCanvasGesture(options: CanvasGestureOptions) {
     .onEnd((_, isSuccessful) => endCursor(isSuccessful));
 
   const pinch = Gesture.Pinch()
-    .withTestId("canvas-pinch")
+    .withTestId(`${canvasId}-pinch`)
     .onStart(() => endCursor(false))
     .onChange(({ scaleChange, focalX, focalY }) => {
       isFitted.set(false);

@@ -27,8 +27,9 @@ const NUDGES: readonly { icon: IconName; direction: string; deltaX: number; delt
 function SnapSwitch() {
   const store = usePreferencesStore();
   const { isSnapEnabled } = usePreferences();
-  const { isLoading } = useSnapshot(usePixelCache().state);
-  const isPreparing = isSnapEnabled && isLoading;
+  const { imageId, isLoading } = useSnapshot(usePixelCache().state);
+  const { image } = useProject();
+  const isPreparing = isSnapEnabled && (isLoading || imageId !== image?.id);
   const theme = useTheme();
   const color = isSnapEnabled ? "accent" : "secondaryText";
   return (

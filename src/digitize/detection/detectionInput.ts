@@ -2,6 +2,11 @@ import type { Size } from "@/canvas/types";
 import { findSearchCorners } from "@/detection/findSearchCorners";
 import { scalePixel } from "@/detection/image/workingSize";
 import type { RgbImage } from "@/detection/types";
+import {
+  applyHomography,
+  createRectangleHomography,
+  invertHomography,
+} from "@/geometry/homography";
 import type {
   AxesCalibration,
   AxisCalibration,
@@ -11,6 +16,9 @@ import type {
 } from "@/geometry/types";
 import type { DataKind } from "@/projects/types";
 import type { Task } from "@/tasks/task";
+
+/** How far the search reaches beyond a seed outside the plot area, as a fraction of that area. */
+const SEED_MARGIN = 0.25;
 
 /** What every run of detection on one project shares. */
 export interface DetectionInput {
@@ -63,4 +71,35 @@ export function* createDetectionInput(
       ? getImageCorners(pixels)
       : yield* findSearchCorners(pixels, scaleCalibration(calibration, imageSize, pixels));
   return { ...source, searchCorners };
+}
+
+/**
+ * Returns the area to search, in the coordinates of `input.pixels`. A seed outside the plot area
+ * shows that the area was too small, so it grows on that side. `seeds` are in image pixels.
+ */
+export function getSearchCorners(input: DetectionInput, seeds: readonly Pixel[]): Corners {
+  const fromUnitSquare = createRectangleHomography(input.searchCorners);
+  const toUnitSquare = invertHomography(fromUnitSquare);
+  let [left, top, right, bottom] = [0, 0, 1, 1];
+  for (const seed of seeds) {
+    const { px, py } = applyHomography(
+      toUnitSquare,
+      scalePixel(seed, input.imageSize, input.pixels),
+    );
+    if (px < left) left = px - SEED_MARGIN;
+    if (px > right) right = px + SEED_MARGIN;
+    if (py < top) top = py - SEED_MARGIN;
+    if (py > bottom) bottom = py + SEED_MARGIN;
+  }
+  const locate = (px: number, py: number) => applyHomography(fromUnitSquare, { px, py });
+  return [locate(left, bottom), locate(right, bottom), locate(right, top), locate(left, top)];
+}
+
+/** Returns the closed outline of the searched area in image pixels; none for a pie. */
+export function getSearchOutline(input: DetectionInput, seeds: readonly Pixel[]): Pixel[] {
+  if (input.calibration.kind === "pie") return [];
+  const corners = getSearchCorners(input, seeds);
+  return [...corners, corners[0]].map((corner) =>
+    scalePixel(corner, input.pixels, input.imageSize),
+  );
 }

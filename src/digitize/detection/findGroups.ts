@@ -5,7 +5,7 @@ import { scalePixel } from "@/detection/image/workingSize";
 import { detectSlices } from "@/detection/pie/detectSlices";
 import { detectSeries } from "@/detection/series/detectSeries";
 import type { DetectionOptions, SeriesStyle } from "@/detection/types";
-import type { DetectionInput } from "@/digitize/detection/detectionInput";
+import { type DetectionInput, getSearchCorners } from "@/digitize/detection/detectionInput";
 import type { DetectionSettings, Proposal, ProposalGroup } from "@/digitize/detection/types";
 import { getBarOrientation } from "@/digitize/featureFinder";
 import {
@@ -102,6 +102,11 @@ export function* findGroups(
   settings: DetectionSettings,
   style?: SeriesStyle,
 ): Task<ProposalGroup[]> {
-  const groups = yield* findAllGroups(input, createOptions(input, settings), style);
+  const searchCorners = getSearchCorners(input, settings.seeds);
+  const groups = yield* findAllGroups(
+    { ...input, searchCorners },
+    createOptions(input, settings),
+    style,
+  );
   return groups.filter(({ proposals }) => proposals.length > 0);
 }

@@ -1,11 +1,11 @@
-import type { Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 
 import type { Preferences } from "@/preferences/preferencesStore";
 
 import type { DrawnChart } from "../../digitize/support/charts";
 import { openApp } from "./app";
 
-/** Opens the Image view of a drawn chart's project, without the first-use hint. */
+/** Opens the Image view of a drawn chart's project, without the first-use hint and ready to snap. */
 export async function openChart(
   page: Page,
   { project, imageBytes }: DrawnChart,
@@ -17,4 +17,5 @@ export async function openChart(
     images: { [project.image.id]: imageBytes },
     preferences: { hasDismissedHoldHint: true, ...preferences },
   });
+  await expect(page.getByRole("switch", { name: "Snap" })).toHaveAttribute("aria-busy", "false");
 }

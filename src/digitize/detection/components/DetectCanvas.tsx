@@ -29,7 +29,7 @@ interface DetectCanvasProps {
   isAdjusting: boolean;
 }
 
-/** Draws the project as it would be after adding, and a grey cross on each proposal left out. */
+/** Draws the searched area, the project as it would be after adding, and what is left out. */
 export function DetectCanvas(props: DetectCanvasProps) {
   const { image, content, insets, detection, reviews, isAdjusting } = props;
   const { haptics } = useServices();
@@ -39,6 +39,13 @@ export function DetectCanvas(props: DetectCanvasProps) {
   const color = imageTheme.secondaryText;
   const omittedPixels = listProposals(reviews, "omitted");
   const reviewLayers: CanvasLayer[] = [
+    {
+      kind: "lines",
+      lines: [detection.searchOutline],
+      color: imageTheme.accent,
+      width: 1.5,
+      dashPattern: "4 5",
+    },
     { kind: "marks", pixels: omittedPixels, shape: "cross", radius: OMITTED_MARK_RADIUS, color },
     {
       kind: "lines",
