@@ -1,6 +1,8 @@
 /** Numbers as the plot and the fit screens show them. An undefined number is an empty text. */
 import type { Estimate, FitResult, RankingMetric, Weighting } from "@/fitting/types";
 import { formatSignificant } from "@/numbers/formatNumber";
+import { describePointCount } from "@/projects/descriptions";
+import type { DataKind } from "@/projects/types";
 
 const MIN_VALUE_DIGITS = 6;
 const MAX_VALUE_DIGITS = 12;
@@ -74,4 +76,9 @@ export function describeMetrics(fit: FitResult, metrics: readonly RankingMetric[
 export function formatShare(share: number, decimals = 1): string {
   const text = (100 * share).toFixed(decimals);
   return share > 0 && Number(text) === 0 ? `<${(10 ** -decimals).toFixed(decimals)}%` : `${text}%`;
+}
+
+export function describeHiddenMarks(hiddenCount: number, dataKind: DataKind): string {
+  const marks = describePointCount(hiddenCount, dataKind);
+  return `${marks} not shown: a log axis has no zero or negative values.`;
 }

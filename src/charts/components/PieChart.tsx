@@ -5,6 +5,7 @@ import Svg, { G, Path, Text as SvgText } from "react-native-svg";
 import { BASELINE_OFFSET_EM } from "@/charts/components/ChartAxes";
 import { formatShare } from "@/charts/displayFormat";
 import { useChartSize } from "@/charts/hooks/useChartSize";
+import { MAX_TAP_DISTANCE } from "@/charts/hooks/useChartZoom";
 import {
   createSlicePath,
   findSliceIndex,
@@ -40,6 +41,7 @@ export function PieChart({ label, slices, selectedIndex, onSelect }: PieChartPro
   const radius = Math.min(width, height) / 2 - OUTER_MARGIN;
   const tap = Gesture.Tap()
     .withTestId("pie-tap")
+    .maxDistance(MAX_TAP_DISTANCE)
     .runOnJS(true)
     .onEnd((event) => onSelect(findSliceIndex(slices, centre, radius, event)));
 

@@ -6,6 +6,7 @@ import { scheduleOnRN } from "react-native-worklets";
 import type { ChartZoom, Position, Rectangle } from "@/charts/types";
 import { panZoom, scaleZoom } from "@/charts/zoom";
 
+export const MAX_TAP_DISTANCE = 10;
 /** The ticks belong to the drawn zoom, so they fade while a gesture shows another. */
 const MOVING_AXES_OPACITY = 0.25;
 
@@ -43,6 +44,7 @@ export function useChartZoom({ plotArea, zoom, onZoomChange, onTap }: ChartZoomO
     .withTestId("chart-pinch")
     .onStart(startGesture)
     .onChange(({ scaleChange, focalX, focalY }) => {
+      "worklet";
       liveZoom.set(
         scaleZoom(liveZoom.get(), scaleChange, (focalX - x) / width, (focalY - y) / height),
       );
@@ -54,13 +56,15 @@ export function useChartZoom({ plotArea, zoom, onZoomChange, onTap }: ChartZoomO
     .averageTouches(true)
     .onStart(startGesture)
     .onChange(({ changeX, changeY }) => {
+      "worklet";
       liveZoom.set(panZoom(liveZoom.get(), changeX / width, changeY / height));
     })
     .onEnd(endGesture);
   const tap = Gesture.Tap()
     .withTestId("chart-tap")
-    .maxDistance(10)
+    .maxDistance(MAX_TAP_DISTANCE)
     .onEnd((event, isSuccess) => {
+      "worklet";
       if (isSuccess) scheduleOnRN(onTap, { x: event.x, y: event.y });
     });
 

@@ -102,15 +102,17 @@ export function CatalogScreen() {
         contentContainerStyle={[padding, { paddingBottom: keyboardHeight + 8 }]}
       />
       {keyboardHeight === 0 && (
-        <FitBar series={series} isDisabled={isBlocked}>
-          {entries.length > 0 && (
-            <Button
-              title="Results"
-              variant="floating"
-              onPress={() => returnToView(projectId, "fit")}
-            />
-          )}
-        </FitBar>
+        <View style={padding}>
+          <FitBar series={series} isDisabled={isBlocked}>
+            {entries.length > 0 && (
+              <Button
+                title="Results"
+                variant="floating"
+                onPress={() => returnToView(projectId, "fit")}
+              />
+            )}
+          </FitBar>
+        </View>
       )}
     </Screen>
   );

@@ -9,13 +9,13 @@ import { useShowToast } from "@/ui/Toast";
 const FORMS = [
   {
     title: "For a spreadsheet",
-    subtitle: "Reads x from cell A2",
+    subtitle: "Full precision, with x in cell A2",
     name: "Spreadsheet formula",
     formatFormula: formatSpreadsheetFormula,
   },
   {
     title: "For Python",
-    subtitle: "A NumPy function of x",
+    subtitle: "Full precision, as a NumPy function",
     name: "Python formula",
     formatFormula: formatPythonFormula,
   },

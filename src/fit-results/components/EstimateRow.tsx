@@ -61,14 +61,14 @@ const styles = StyleSheet.create({
   name: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 116,
+    flexBasis: 104,
     flexDirection: "row",
     alignItems: "center",
     gap: 8,
   },
   symbol: { minWidth: 24 },
   label: { flexShrink: 1 },
-  error: { minWidth: 86 },
+  error: { minWidth: 80 },
   values: {
     marginLeft: "auto",
     flexShrink: 1,

@@ -15,7 +15,6 @@ import { Text } from "@/ui/Text";
 import { TOOLBAR_FONT_SCALE } from "@/ui/theme";
 import { useShowToast } from "@/ui/Toast";
 import { useBottomInset } from "@/ui/useBottomInset";
-import { useContentPadding } from "@/ui/useContentPadding";
 
 /** Cancel appears where "Fit all" was, so it ignores the second tap of a double tap. */
 const DOUBLE_TAP_INTERVAL_MS = 350;
@@ -72,7 +71,6 @@ export function FitBar({ series, isDisabled, children }: FitBarProps) {
   const currentFitCount = useFitList(series).filter(({ isStale }) => !isStale).length;
   const showToast = useShowToast();
   const paddingBottom = useBottomInset();
-  const padding = useContentPadding();
 
   function fitAll() {
     if (currentFitCount === MODELS.length) showToast(`All ${MODELS.length} models are up to date.`);
@@ -84,7 +82,7 @@ export function FitBar({ series, isDisabled, children }: FitBarProps) {
   }
 
   return (
-    <View style={[styles.bar, padding, { paddingBottom }]}>
+    <View style={[styles.bar, { paddingBottom }]}>
       {run ? (
         <RunProgress run={run} onCancel={cancelRun} />
       ) : (

@@ -1,5 +1,8 @@
+import { StyleSheet } from "react-native";
+
 import { StaticChart } from "@/charts/components/StaticChart";
 import { getCurveColorIndex } from "@/charts/curveStyle";
+import { describeHiddenMarks } from "@/charts/displayFormat";
 import { useChartData } from "@/charts/hooks/useChartData";
 import type { ChartCurve } from "@/charts/types";
 import { getModel } from "@/fitting/catalog";
@@ -8,6 +11,7 @@ import { describePointCount } from "@/projects/descriptions";
 import type { FitListEntry } from "@/projects/fits/fitList";
 import { useProject } from "@/projects/hooks/useSession";
 import type { Series } from "@/projects/types";
+import { Text } from "@/ui/Text";
 
 interface FitChartProps {
   series: Series;
@@ -37,6 +41,21 @@ export function FitChart({ series, entry, height, hasBand = false, residuals }: 
     : [];
   const label = `Plot of ${description}${curves.map(({ name }) => ` with the ${name} curve`).join("")}`;
   return (
-    <StaticChart label={label} data={data} curves={curves} height={height} residuals={residuals} />
+    <>
+      <StaticChart
+        label={label}
+        data={data}
+        curves={curves}
+        height={height}
+        residuals={residuals}
+      />
+      {data.hiddenCount > 0 && (
+        <Text variant="caption" color="secondaryText" style={styles.caption}>
+          {describeHiddenMarks(data.hiddenCount, dataKind)}
+        </Text>
+      )}
+    </>
   );
 }
+
+const styles = StyleSheet.create({ caption: { paddingHorizontal: 16, paddingBottom: 10 } });

@@ -1,8 +1,7 @@
-import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { formatValue } from "@/charts/displayFormat";
-import { FitOptionsSheet } from "@/fit-results/components/FitOptionsSheet";
+
 import { getWeighting } from "@/projects/fits/fitSelection";
 import { useProject } from "@/projects/hooks/useSession";
 import type { FitOptions, Series } from "@/projects/types";
@@ -17,9 +16,9 @@ function describeRange({ minX, maxX }: FitOptions): string {
 }
 
 /** Says what the fits of `series` use: the series, the X range and the residuals. */
-export function FitOptionsRow({ series }: { series: Series }) {
+export function FitOptionsRow({ series, onEdit }: { series: Series; onEdit: () => void }) {
   const { content } = useProject();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
   const isRelative = getWeighting(content, series) === "relative";
   const titles = [
     describeRange(series.fitOptions),
@@ -29,15 +28,8 @@ export function FitOptionsRow({ series }: { series: Series }) {
     <View style={styles.row}>
       {content.series.length > 1 && <SeriesPicker />}
       {titles.map((title, index) => (
-        <Chip
-          key={index}
-          title={title}
-          hasMenu
-          onPress={() => setIsSheetOpen(true)}
-          style={styles.chip}
-        />
+        <Chip key={index} title={title} hasMenu onPress={onEdit} style={styles.chip} />
       ))}
-      {isSheetOpen && <FitOptionsSheet series={series} onClose={() => setIsSheetOpen(false)} />}
     </View>
   );
 }

@@ -1,18 +1,19 @@
-import { useState } from "react";
-import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
+import { useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 
-import { METRIC_LABELS } from "@/charts/displayFormat";
-import { CardSegment } from "@/fit-results/components/CardSegment";
 import { FitBar } from "@/fit-results/components/FitBar";
 import { FitChart } from "@/fit-results/components/FitChart";
 import { FitOptionsRow } from "@/fit-results/components/FitOptionsRow";
+import { FitOptionsSheet } from "@/fit-results/components/FitOptionsSheet";
 import { LeaderNotice } from "@/fit-results/components/LeaderNotice";
-import { METRICS, RankingRow, type FitMark } from "@/fit-results/components/RankingRow";
+import { OverviewLayout } from "@/fit-results/components/OverviewLayout";
+import { RankingList } from "@/fit-results/components/RankingList";
+import type { FitMark } from "@/fit-results/components/RankingRow";
 import { RunNotice } from "@/fit-results/components/RunNotice";
 import { useFitRun } from "@/fit-results/hooks/useFitRun";
 import { useSimplestTracedFit } from "@/fit-results/hooks/useSimplestTracedFit";
 import { openCatalog } from "@/fit-results/navigation";
-import { MODELS } from "@/fitting/catalog";
+import { getModel, MODELS } from "@/fitting/catalog";
 import type { RankingMetric } from "@/fitting/types";
 import type { FitListEntry } from "@/projects/fits/fitList";
 import { useFitList } from "@/projects/fits/useFitList";
@@ -20,21 +21,8 @@ import { useProject } from "@/projects/hooks/useSession";
 import type { Series } from "@/projects/types";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
-import { useHeaderHeight } from "@/ui/ScreenHeader";
-import { SegmentedControl } from "@/ui/SegmentedControl";
 import { Text } from "@/ui/Text";
-
-import { useContentPadding } from "@/ui/useContentPadding";
-
-const TOP_FIT_COUNT = 10;
-const MIN_CHART_HEIGHT = 170;
-const CHART_HEIGHT_FRACTION = 0.25;
-const METRIC_OPTIONS = METRICS.map((value) => ({ value, label: METRIC_LABELS[value] }));
-
-function describeAllFits(entries: readonly FitListEntry[]): string {
-  const failedCount = entries.filter(({ fit }) => fit.status === "failed").length;
-  return `Show all ${entries.length}${failedCount > 0 ? ` (${failedCount} failed)` : ""}`;
-}
+import { useAnnouncement } from "@/ui/useAnnouncement";
 
 function NoFits({ isRunning }: { isRunning: boolean }) {
   return (
@@ -52,17 +40,14 @@ function NoFits({ isRunning }: { isRunning: boolean }) {
 }
 
 export function FitRanking({ series, isBlocked }: { series: Series; isBlocked: boolean }) {
-  const { id: projectId, content } = useProject();
+  const { id: projectId } = useProject();
   const [metric, setMetric] = useState<RankingMetric>("aicc");
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [isEditingOptions, setIsEditingOptions] = useState(false);
   const entries = useFitList(series, metric);
   const isRunning = useFitRun().run?.seriesId === series.id;
-  const chartHeight = Math.max(
-    useWindowDimensions().height * CHART_HEIGHT_FRACTION,
-    MIN_CHART_HEIGHT,
-  );
-  const padding = useContentPadding();
-  const paddingTop = useHeaderHeight();
+
+  const leader = isRunning ? undefined : entries.find(({ rank }) => rank === 1);
+  useAnnouncement(leader && `Best fit: ${getModel(leader.fit.modelId).name}`);
 
   // The point count of a traced curve is arbitrary, so statistical ties mean nothing for it.
   const isTraced = series.tracedLineWidth !== null;
@@ -78,13 +63,12 @@ export function FitRanking({ series, isBlocked }: { series: Series; isBlocked: b
     return tiedEntries.includes(entry) ? "Tied" : null;
   }
 
-  const visibleEntries = isExpanded ? entries : entries.slice(0, TOP_FIT_COUNT);
-  const header = (
-    <View style={styles.header}>
+  const renderOverview = (chartHeight: number) => (
+    <View style={styles.overview}>
       <Card>
         <FitChart series={series} entry={entries[0]} height={chartHeight} />
       </Card>
-      <FitOptionsRow series={series} />
+      <FitOptionsRow series={series} onEdit={() => setIsEditingOptions(true)} />
       <RunNotice series={series} />
       {!isRunning && (
         <LeaderNotice
@@ -94,56 +78,18 @@ export function FitRanking({ series, isBlocked }: { series: Series; isBlocked: b
           simplestFit={simplestFit}
         />
       )}
-      {entries.length > 0 && (
-        <View style={styles.titleRow}>
-          <Text role="heading" variant="headline" style={styles.title}>
-            {isExpanded ? "All fits" : "Top fits"}
-          </Text>
-          <SegmentedControl
-            label="Rank by"
-            options={METRIC_OPTIONS}
-            value={metric}
-            onChange={setMetric}
-            style={styles.metrics}
-          />
-        </View>
-      )}
     </View>
   );
 
-  return (
-    <View style={[styles.container, { paddingTop }]}>
-      <FlatList
-        data={visibleEntries}
-        keyExtractor={({ fit }) => fit.modelId}
-        renderItem={({ item, index }) => (
-          <CardSegment isFirst={index === 0} isLast={index === visibleEntries.length - 1}>
-            <RankingRow
-              projectId={projectId}
-              fit={item.fit}
-              rank={item.rank}
-              deltaAicc={item.deltaAicc}
-              mark={getMark(item)}
-              metric={metric}
-              xScale={content.xAxis.scale}
-              yScale={content.yAxis.scale}
-            />
-          </CardSegment>
-        )}
-        ListHeaderComponent={header}
-        ListEmptyComponent={isBlocked ? null : <NoFits isRunning={isRunning} />}
-        ListFooterComponent={
-          entries.length > TOP_FIT_COUNT ? (
-            <Button
-              title={isExpanded ? `Show top ${TOP_FIT_COUNT}` : describeAllFits(entries)}
-              variant="plain"
-              onPress={() => setIsExpanded(!isExpanded)}
-            />
-          ) : null
-        }
-        windowSize={7}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, padding]}
+  const renderRanking = (overview: ReactElement | null) => (
+    <>
+      <RankingList
+        overview={overview}
+        entries={entries}
+        getMark={getMark}
+        metric={metric}
+        onMetricChange={setMetric}
+        emptyState={isBlocked ? null : <NoFits isRunning={isRunning} />}
       />
       <FitBar series={series} isDisabled={isBlocked}>
         <Button
@@ -153,16 +99,20 @@ export function FitRanking({ series, isBlocked }: { series: Series; isBlocked: b
           onPress={() => openCatalog(projectId)}
         />
       </FitBar>
-    </View>
+    </>
+  );
+
+  return (
+    <>
+      <OverviewLayout renderOverview={renderOverview} renderRanking={renderRanking} />
+      {isEditingOptions && (
+        <FitOptionsSheet series={series} onClose={() => setIsEditingOptions(false)} />
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1 },
-  content: { paddingVertical: 4 },
-  header: { gap: 10, marginBottom: 10 },
-  titleRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 8 },
-  title: { flexGrow: 1, paddingLeft: 4 },
-  metrics: { width: 204 },
+  overview: { gap: 10, paddingTop: 4, paddingBottom: 6 },
   noFits: { paddingHorizontal: 16, paddingTop: 32, gap: 8 },
 });

@@ -18,8 +18,12 @@ import { Notice } from "@/ui/Notice";
 import { SheetScreen } from "@/ui/SheetScreen";
 import { useShowToast } from "@/ui/Toast";
 
-function describeEntry({ fit, rank, isStale }: FitListEntry): string {
-  const status = fit.status === "failed" ? "Failed" : `AICc rank ${rank}`;
+function describeEntry(
+  { fit, rank, isStale }: FitListEntry,
+  entries: readonly FitListEntry[],
+): string {
+  const rankedCount = entries.filter((entry) => entry.rank !== null).length;
+  const status = fit.status === "failed" ? "Failed" : `Rank ${rank} of ${rankedCount}`;
   const pointCount = fit.pointCount.toLocaleString("en-US");
   return `${isStale ? "Stale" : status} · n = ${pointCount} · k = ${fit.parameterCount}`;
 }
@@ -27,7 +31,8 @@ function describeEntry({ fit, rank, isStale }: FitListEntry): string {
 function ModelDetail({ modelId }: { modelId: string }) {
   const { content } = useProject();
   const series = useActiveSeries();
-  const entry = useFitList(series).find(({ fit }) => fit.modelId === modelId);
+  const entries = useFitList(series);
+  const entry = entries.find(({ fit }) => fit.modelId === modelId);
   const blocker = useFitBlocker(series);
   const showToast = useShowToast();
   const singleFit = useSingleFit(series);
@@ -69,7 +74,10 @@ function ModelDetail({ modelId }: { modelId: string }) {
     );
   }
 
-  const subtitleParts = [content.series.length > 1 && series.name, entry && describeEntry(entry)];
+  const subtitleParts = [
+    content.series.length > 1 && series.name,
+    entry && describeEntry(entry, entries),
+  ];
   return (
     <SheetScreen
       title={getModel(modelId).name}

@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { NO_ZOOM } from "@/charts/chartLayout";
 import { ZoomableChart } from "@/charts/components/ZoomableChart";
+import { describeHiddenMarks } from "@/charts/displayFormat";
 import { useChartData } from "@/charts/hooks/useChartData";
 import type { ChartCurve, ChartSelection } from "@/charts/types";
 import { ReadoutBar } from "@/plot/components/ReadoutBar";
@@ -83,10 +84,7 @@ export function ChartCard({ series, curves, xAxis, yAxis }: ChartCardProps) {
         />
       </Card>
       {hiddenCount > 0 && (
-        <Notice
-          tone="warning"
-          message={`${describePointCount(hiddenCount, dataKind)} not shown: a log axis has no zero or negative values.`}
-        />
+        <Notice tone="warning" message={describeHiddenMarks(hiddenCount, dataKind)} />
       )}
     </>
   );
