@@ -4,6 +4,7 @@
  * runs through or among them is a connecting line or a fit.
  */
 import { getMedian, getQuantile } from "@/detection/image/statistics";
+import { isSmooth } from "@/detection/series/curves/curveFilters";
 import type { Curve } from "@/detection/series/curves/traceCurves";
 import { getTintDistance, isNeutral } from "@/detection/series/ink/inkColor";
 import type { MarkerSeries } from "@/detection/series/markers/detectMarkers";
@@ -14,10 +15,12 @@ import type { Task } from "@/tasks/task";
 /** A dot of a curve is at most this many stroke widths wide. */
 const MAX_DOT_SIZE = 1.8;
 /** The largest dot, as a share of the plot's diagonal. */
-const MAX_DOT_SIZE_RATIO = { thin: 0.007, thick: 0.013 };
+const MAX_DOT_SIZE_RATIO = { any: 0.007, round: 0.009, angular: 0.013 };
 const MIN_DOT_COUNT = 25;
 /** The largest distance between the centres of dots, in dot sizes. */
 const MAX_DOT_SPACING = 3.6;
+/** The largest ratio of the upper to the lower quartile of those distances. */
+const MAX_SPACING_SPREAD = 1.3;
 const MIN_SHARE_ON_CURVE = 0.6;
 const MAX_SAME_TINT_DISTANCE = 0.35;
 /** The median distance from markers to their fit, as a share of the plot's diagonal. */
@@ -29,13 +32,14 @@ const MAX_SAMPLE_COUNT = 24;
 
 /**
  * Tells whether the markers of `series` may be the dots or dashes of a curve, and so must be traced.
- * Dots are small. Those of a thick line are larger, but angular, many, close and evenly spaced.
+ * Dots are small. Those of a thick line are larger, but many, close and evenly spaced.
  */
 export function mayBeDots({ template, markers }: MarkerSeries, diagonal: number): boolean {
   const { size, isFilled, model } = template;
-  if (size <= diagonal * MAX_DOT_SIZE_RATIO.thin) return true;
-  if (size > diagonal * MAX_DOT_SIZE_RATIO.thick || !isFilled || model.shape.name === "circle")
-    return false;
+  if (size <= diagonal * MAX_DOT_SIZE_RATIO.any) return true;
+  const maxSize =
+    diagonal * MAX_DOT_SIZE_RATIO[model.shape.name === "circle" ? "round" : "angular"];
+  if (size > maxSize || !isFilled) return false;
   if (markers.length < MIN_DOT_COUNT) return false;
   const spacings = sampleEvenly(markers, MAX_SAMPLE_COUNT).map((marker) =>
     getNearestDistance(
@@ -43,15 +47,17 @@ export function mayBeDots({ template, markers }: MarkerSeries, diagonal: number)
       marker,
     ),
   );
-  return getQuantile(spacings, 0.75) <= size * MAX_DOT_SPACING;
+  const [narrow, wide] = [getQuantile(spacings, 0.25), getQuantile(spacings, 0.75)];
+  return wide <= size * MAX_DOT_SPACING && wide <= narrow * MAX_SPACING_SPREAD;
 }
 
 function* isPartOfCurves(series: MarkerSeries, curves: readonly Curve[]): Task<boolean> {
   const { size } = series.template;
   const wideCurves = curves.filter(
-    ({ strokeWidth, blankCount, points }) =>
-      size <= strokeWidth * MAX_DOT_SIZE + 1 &&
-      blankCount <= points.length * (1 - 1 / MAX_DOT_SPACING),
+    (curve) =>
+      size <= curve.strokeWidth * MAX_DOT_SIZE + 1 &&
+      curve.blankCount <= curve.points.length * (1 - 1 / MAX_DOT_SPACING) &&
+      isSmooth(curve),
   );
   const samples = sampleEvenly(series.markers, MAX_SAMPLE_COUNT);
   let onCurveCount = 0;

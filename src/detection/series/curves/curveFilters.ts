@@ -2,10 +2,11 @@
  * Tells curves from other linked strokes. A curve spans a fair part of the plot, is not a box or a
  * rule, and is not the fringe of other curves, as the blend of two adjacent colours is.
  */
+import { getMedian } from "@/detection/image/statistics";
 import type { Stroke } from "@/detection/series/curves/strokes";
 import { getPlotSize, type InkMap } from "@/detection/series/ink/inkMap";
 import { processItems } from "@/detection/series/processItems";
-import { getNearestDistance, sampleEvenly } from "@/detection/series/vectors";
+import { getHeading, getNearestDistance, getTurn, sampleEvenly } from "@/detection/series/vectors";
 import type { Pixel } from "@/geometry/types";
 import type { Task } from "@/tasks/task";
 
@@ -24,6 +25,11 @@ const MIN_RISE = 0.02;
 /** Directions are measured over this many points, and are axial within the tolerance in pixels. */
 const DIRECTION_STEP = 12;
 const AXIAL_TOLERANCE = 0.8;
+/** A line with more gaps must be smooth, or it is a chain of scattered marks. */
+const MAX_RAGGED_BLANK_SHARE = 0.08;
+/** The largest median turn in radians between steps of `SMOOTHNESS_STEP` stroke widths. */
+const MAX_MEDIAN_TURN = 0.22;
+const SMOOTHNESS_STEP = 2;
 const MAX_SHARED_SHARE = 0.8;
 const SHARED_SAMPLE_COUNT = 30;
 
@@ -48,6 +54,21 @@ function measureDirections(points: readonly Pixel[]) {
   return { axialShare: axialCount / stepCount, backtrack };
 }
 
+/** Tells whether the direction of `stroke` changes little from one dash or dot to the next. */
+export function isSmooth({ points, strokeWidth }: Stroke): boolean {
+  const step = Math.round(Math.max(DIRECTION_STEP, strokeWidth * SMOOTHNESS_STEP));
+  const turns: number[] = [];
+  for (let index = step; index + step < points.length; index += step) {
+    const point = points[index];
+    turns.push(
+      Math.abs(
+        getTurn(getHeading(points[index - step], point), getHeading(point, points[index + step])),
+      ),
+    );
+  }
+  return getMedian(turns) <= MAX_MEDIAN_TURN;
+}
+
 /** The points of `stroke` must run from left to right. */
 export function hasCurveShape(
   ink: InkMap,
@@ -63,6 +84,8 @@ export function hasCurveShape(
   if (Math.max(span, Math.min(span * STEEP_SPAN_FACTOR, rise / 2)) < minSpan) return false;
   if (measuredCount < points.length * MIN_MEASURED_SHARE) return false;
   if (strokeWidth > diagonal * MAX_STROKE_WIDTH_RATIO) return false;
+
+  if (stroke.blankCount > points.length * MAX_RAGGED_BLANK_SHARE && !isSmooth(stroke)) return false;
 
   const { axialShare, backtrack } = measureDirections(points);
   const isAxial = axialShare > MAX_AXIAL_SHARE;

@@ -9,6 +9,7 @@ import { processItems } from "@/detection/series/processItems";
 import type { Task } from "@/tasks/task";
 
 const HALF_MAXIMUM = 0.45;
+const CHROMA_WEIGHT = 0.25;
 /** No pixel this close to the border is set, so that neighbours need no bounds check. */
 const BORDER_WIDTH = 2;
 
@@ -56,7 +57,9 @@ export function* createInkMask(
       const neighbour = data[index + offsets[step]];
       if (neighbour > peak) peak = neighbour;
     }
-    if (peak < minStrength || strength < peak * HALF_MAXIMUM) return;
+    // A pale colour, such as yellow on white, stands out by its chroma rather than its strength.
+    const chroma = Math.abs(ink.redGreen[index]) + Math.abs(ink.yellowBlue[index]);
+    if (peak + chroma * CHROMA_WEIGHT < minStrength || strength < peak * HALF_MAXIMUM) return;
     mask.data[index] = 1;
     pixels.push(index);
   });

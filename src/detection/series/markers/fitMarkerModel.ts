@@ -28,7 +28,8 @@ const ROUNDS = [
   { modelCount: 1, stepCount: 3 },
 ];
 const LINE_WEIGHT = 0.05;
-const MAX_ASPECT = 1.35;
+/** Bars would grow along any line that continues them, so their shapes are held closer to square. */
+const MAX_ASPECT = { outline: 1.35, bars: 1.12 };
 const DAMPING = 0.02;
 
 type Parameter = Exclude<keyof MarkerModel, "shape">;
@@ -119,12 +120,13 @@ function listParameters({ shape, strokeWidth }: MarkerModel): Parameter[] {
 
 function constrainModel(model: MarkerModel, peakStrength: number): MarkerModel {
   const clamp = (value: number, min: number, max: number) => Math.max(min, Math.min(max, value));
-  const halfWidth = Math.max(1, Math.min(model.halfWidth, model.halfHeight * MAX_ASPECT));
+  const maxAspect = MAX_ASPECT[model.shape.bars ? "bars" : "outline"];
+  const halfWidth = Math.max(1, Math.min(model.halfWidth, model.halfHeight * maxAspect));
   const strength = clamp(model.strength, peakStrength / 2, peakStrength * 1.6);
   return {
     ...model,
     halfWidth,
-    halfHeight: Math.max(1, Math.min(model.halfHeight, halfWidth * MAX_ASPECT)),
+    halfHeight: Math.max(1, Math.min(model.halfHeight, halfWidth * maxAspect)),
     strokeWidth:
       model.strokeWidth > 0 ? clamp(model.strokeWidth, 0.7, Math.max(1, halfWidth * 0.9)) : 0,
     blur: clamp(model.blur, 0.7, 4),

@@ -22,6 +22,8 @@ export interface MarkerShape {
 
 const TRIANGLE_INRADIUS = (Math.sqrt(5) - 1) / 2;
 const TRIANGLE_OFFSET = 1 - TRIANGLE_INRADIUS;
+/** The tips of a star are blunted by its edge line, at about this share of their full length. */
+const STAR_TIP_RADIUS = 0.82;
 const CENTRED = { px: 0, py: 0, radius: 1 };
 
 function createTriangle(name: string, apexX: number, apexY: number): MarkerShape {
@@ -58,7 +60,7 @@ export const MARKER_SHAPES: readonly MarkerShape[] = [
   createTriangle("triangle-left", -1, 0),
   createTriangle("triangle-right", 1, 0),
   { name: "pentagon", vertices: createFiveVertices(1), incircle: { ...CENTRED, radius: 0.81 } },
-  { name: "star", vertices: createFiveVertices(2), isStar: true, incircle: { ...CENTRED, radius: 0.45 } },
+  { name: "star", vertices: createFiveVertices(2), isStar: true, incircle: { ...CENTRED, radius: 0.4 } },
   { name: "plus", bars: [[1, 0], [0, 1]], incircle: CENTRED },
   { name: "cross", bars: [[1, 1], [1, -1]], incircle: CENTRED },
   { name: "asterisk", bars: [[1, 1], [1, -1], [0, 1]], incircle: CENTRED },
@@ -115,6 +117,7 @@ function createStarRenderer(model: MarkerModel, vertices: Vertices): Renderer {
   const halfStroke = model.strokeWidth / 2 / model.blur;
   const interior = halfStroke > 0 ? model.fillStrength - model.strength : 0;
   const edges = createEdges(model, vertices);
+  const tipRadius = model.halfWidth * STAR_TIP_RADIUS;
   return (offsetX, offsetY) => {
     let least = Infinity;
     let secondLeast = Infinity;
@@ -124,9 +127,10 @@ function createStarRenderer(model: MarkerModel, vertices: Vertices): Renderer {
       if (depth < secondLeast) secondLeast = depth < least ? least : depth;
       if (depth < least) least = depth;
     }
+    const tipDepth = (tipRadius - Math.sqrt(offsetX * offsetX + offsetY * offsetY)) / model.blur;
+    const depth = tipDepth < secondLeast ? tipDepth : secondLeast;
     return (
-      model.strength * getCoverage(secondLeast + halfStroke) +
-      interior * getCoverage(secondLeast - halfStroke)
+      model.strength * getCoverage(depth + halfStroke) + interior * getCoverage(depth - halfStroke)
     );
   };
 }

@@ -17,9 +17,10 @@ import type { Task } from "@/tasks/task";
 
 /** The share of its ink that a match may lack, at sensitivity 0 and 1. */
 const MAX_MISSING = { insensitive: 0.03, sensitive: 0.13 };
-const MAX_EXCESS = { resolved: 0.62, unresolved: 0.2 };
-/** The share of a marker's body that no other marker may cover. */
-const MIN_EXCLUSIVE_SHARE = 0.15;
+const MAX_EXCESS = { resolved: 0.62, unresolved: 0.3 };
+/** The share of a marker's body that no other marker may cover. Markers of strokes hide little
+ * of each other, and a passing line could supply a small share of one. */
+const MIN_EXCLUSIVE_SHARE = { filled: 0.15, stroked: 0.42 };
 const MAX_TINT_DISTANCE = 0.45;
 /** Markers that are closer than this share of their size are one marker. */
 const MIN_SEPARATION_RATIO = 0.28;
@@ -34,7 +35,7 @@ export function addCoverage(coverage: Uint8Array, ink: InkMap, match: MarkerMatc
 /** Tells whether enough of `match` is ink of its tint that at most `maxCount` markers cover. */
 function hasExclusiveInk(coverage: Uint8Array, ink: InkMap, match: MarkerMatch, maxCount: number) {
   const centre = getCentreIndex(ink, match);
-  const { body, tint } = match.template;
+  const { body, tint, isFilled } = match.template;
   const exclusive: number[] = [];
   for (let step = 0; step < body.length; step++) {
     const index = centre + body[step].offset;
@@ -42,7 +43,7 @@ function hasExclusiveInk(coverage: Uint8Array, ink: InkMap, match: MarkerMatch, 
       exclusive.push(index);
   }
   return (
-    exclusive.length >= body.length * MIN_EXCLUSIVE_SHARE &&
+    exclusive.length >= body.length * MIN_EXCLUSIVE_SHARE[isFilled ? "filled" : "stroked"] &&
     getTintDistance(tint, measureTint(ink, exclusive)) <= MAX_TINT_DISTANCE
   );
 }
