@@ -10,7 +10,7 @@ export const FORM_CSS = `
   ${FORM} > div > div > div:first-child { padding-bottom: 8px; }
   ${FORM} > div > div > div:first-child [dir="auto"] { font: 15px Inter_600SemiBold; }
   ${FORM} > div > div > div:nth-child(2) { border: 0; border-radius: 20px; }
-  ${FORM} > div > div > div:nth-child(2) [dir="auto"] { font-size: 17px; padding: 8px 0; }
+  ${FORM} > div > div > div:nth-child(2) [dir="auto"] { font-size: 17px; padding: 8px 0; overflow-wrap: anywhere; }
   ${FORM} > div > div > div:nth-child(2) [dir="auto"]:first-child { flex-shrink: 0; }
   ${FORM} > div > div > div:nth-child(3) { padding-top: 8px; }
   ${FORM} [role="separator"] { margin-left: 16px; }

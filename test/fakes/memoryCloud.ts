@@ -48,6 +48,10 @@ export function createMemorySyncStore(drive: MemoryDrive, runRequest: RunRequest
 
   return {
     list: () => runRequest(() => listStoredFiles(drive).map(describeFile)),
+    listTrash: () =>
+      runRequest(() =>
+        [...drive.files.values()].filter((file) => file.isTrashed).map(describeFile),
+      ),
     find: (fileId) =>
       runRequest(() => {
         const file = drive.files.get(fileId);

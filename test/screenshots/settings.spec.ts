@@ -61,6 +61,7 @@ test("conflict", async ({ page }) => {
   await runDevAction(page, "Edit projects on another device");
   await setForcedState(page, "offline", false);
   await expect(page.getByLabel("Conflict copy")).toBeVisible();
+  await expect(page.getByLabel("Waiting to sync")).toBeHidden();
   await captureState(page, "home-conflict");
 });
 
@@ -83,9 +84,10 @@ test("licences", async ({ page }) => {
 });
 
 test("render error", async ({ page }) => {
-  const calibration = { kind: "cartesian" } as never;
-  await openApp(page, { projects: [buildSampleProject(3, {}, { calibration })] });
-  await tap(page, /^Yeast growth/);
+  const projectWithoutAxis = buildProject([[1, 2]], {}, { xAxis: null });
+  await openApp(page, { url: "/project/project-1?view=plot", projects: [projectWithoutAxis] });
   await expect(page.getByText(/Your work is saved/)).toBeVisible();
   await captureState(page, "recovery");
+  await tap(page, "Back to projects");
+  await expect(page.getByRole("heading", { name: "Projects" })).toBeVisible();
 });

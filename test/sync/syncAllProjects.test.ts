@@ -56,6 +56,16 @@ it("restores an image that the device has lost", async () => {
   expect(first.device.files.hasFile(getImagePath(IMAGE))).toBe(true);
 });
 
+it("restores an image whose only copy is in the trash", async () => {
+  const { drive, first } = await createSyncedPair();
+  await first.openStore().trash(listStoredFiles(drive)[0].id);
+  first.device.files.deleteFile(getImagePath(IMAGE));
+  await first.sync();
+
+  expect(first.device.files.hasFile(getImagePath(IMAGE))).toBe(true);
+  expect(listStoredFiles(drive).map(({ name }) => name)).toContain("image-1.png");
+});
+
 it("delivers a project without its lost image, and leaves it pending", async () => {
   const drive = createMemoryDrive();
   const [first, second] = [await createSyncDevice(drive), await createSyncDevice(drive)];

@@ -40,12 +40,16 @@ export function getFileUrl(baseUrl: string, fileId: string): string {
 }
 
 /** Finds files by tag and not by parent, because the user can move them and folders can repeat. */
-export async function listTaggedFiles(api: DriveApi, tag: "data" | "folder"): Promise<DriveFile[]> {
+export async function listTaggedFiles(
+  api: DriveApi,
+  tag: "data" | "folder",
+  { isTrashed = false } = {},
+): Promise<DriveFile[]> {
   const files: DriveFile[] = [];
   let pageToken: string | undefined;
   do {
     const query = encodeParameters({
-      q: `appProperties has { key='unplot' and value='${tag}' } and trashed = false`,
+      q: `appProperties has { key='unplot' and value='${tag}' } and trashed = ${isTrashed}`,
       spaces: "drive",
       pageSize: String(MAX_PAGE_SIZE),
       fields: `nextPageToken,files(${FILE_FIELDS})`,

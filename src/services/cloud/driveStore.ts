@@ -38,10 +38,13 @@ export function createDriveStore(api: DriveApi, resolveFolderId: FolderResolver)
     return folderId;
   }
 
+  async function listFiles(filter: { isTrashed: boolean }): Promise<RemoteFile[]> {
+    return (await listTaggedFiles(api, "data", filter)).flatMap((file) => convertFile(file) ?? []);
+  }
+
   return {
-    async list() {
-      return (await listTaggedFiles(api, "data")).flatMap((file) => convertFile(file) ?? []);
-    },
+    list: () => listFiles({ isTrashed: false }),
+    listTrash: () => listFiles({ isTrashed: true }),
     async find(fileId) {
       const file = await findDriveFile(api, fileId);
       return file && convertFile(file);

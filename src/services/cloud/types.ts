@@ -30,6 +30,8 @@ export interface FileUpload {
 export interface SyncStore {
   /** May lag behind writes: a file can be missing from the result or have an older revision. */
   list(): Promise<RemoteFile[]>;
+  /** The trashed files, which can still be downloaded. */
+  listTrash(): Promise<RemoteFile[]>;
   /** Never lags. Resolves with null if the file is absent, trashed or inaccessible. */
   find(fileId: string): Promise<RemoteFile | null>;
   reserveId(): Promise<string>;

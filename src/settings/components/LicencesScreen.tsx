@@ -38,11 +38,7 @@ function LicenceRow({ name, licence, textIndex }: (typeof licences.packages)[num
 export function LicencesScreen() {
   const theme = useTheme();
   return (
-    <SheetScreen
-      title="Licences"
-      subtitle="The open-source software that Unplot is built with"
-      isScrollable={false}
-    >
+    <SheetScreen title="Licences" subtitle="Open-source software in Unplot" isScrollable={false}>
       <FlatList
         nestedScrollEnabled
         data={licences.packages}

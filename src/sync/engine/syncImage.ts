@@ -21,6 +21,12 @@ async function findImageFile(run: SyncRun, imageId: string): Promise<RemoteFile 
   return getFiles(run, "image", imageId).at(-1);
 }
 
+/** An edit can outlive a deletion that trashed the image and removed it from every device. */
+async function findTrashedImageFile(run: SyncRun, imageId: string) {
+  const files = await run.remote.listTrash();
+  return files.find(({ label }) => label.kind === "image" && label.key === imageId);
+}
+
 async function uploadImage(run: SyncRun, image: ImageKey): Promise<void> {
   const bytes = await run.journal.projects.services.files.readFile(getImagePath(image));
   const fileId = await run.remote.reserveId();
@@ -54,7 +60,8 @@ async function downloadImage(run: SyncRun, image: ImageKey, file: RemoteFile): P
 export async function syncImage(run: SyncRun, image: ImageKey): Promise<boolean> {
   const remoteFile = await findImageFile(run, image.id);
   if (!run.journal.projects.services.files.hasFile(getImagePath(image))) {
-    return remoteFile !== undefined && downloadImage(run, image, remoteFile);
+    const sourceFile = remoteFile ?? (await findTrashedImageFile(run, image.id));
+    if (!sourceFile || !(await downloadImage(run, image, sourceFile))) return false;
   }
   if (!remoteFile) await uploadImage(run, image);
   return true;

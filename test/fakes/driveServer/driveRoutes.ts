@@ -10,16 +10,16 @@ import {
 const MAX_MULTIPART_SIZE = 5_000_000;
 const CHUNK_GRANULARITY = 256 * 1024;
 const QUERY_PATTERN =
-  /^appProperties has \{ key='(\w+)' and value='(\w+)' \}( and trashed = false)?$/;
+  /^appProperties has \{ key='(\w+)' and value='(\w+)' \}(?: and trashed = (true|false))?$/;
 
 function listFiles(state: DriveState, { searchParams }: URL): ServerResponse {
   const query = QUERY_PATTERN.exec(searchParams.get("q") ?? "");
   const pageSize = Number(searchParams.get("pageSize") ?? 100);
   if (!query || pageSize > 1000) return createErrorResponse(400, "badRequest");
-  const [, key, value, excludesTrashed] = query;
+  const [, key, value, trashed] = query;
   const matches = [...state.files.values()]
     .filter((file) => file.appProperties[key] === value && !state.unlistedIds.has(file.id))
-    .filter((file) => !(excludesTrashed && file.trashed));
+    .filter((file) => trashed === undefined || trashed === String(file.trashed));
   const pageToken = searchParams.get("pageToken");
   const startIndex = Number(pageToken ?? 0);
   const isEmptyPage = state.hasEmptyFirstPage && pageToken === null;

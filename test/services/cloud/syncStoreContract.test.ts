@@ -77,6 +77,15 @@ describe.each(Object.entries(IMPLEMENTATIONS))("the %s store", (_name, startImpl
     expect([await store.list(), await store.find(id)]).toEqual([[], null]);
   });
 
+  it("lists a trashed file in the trash, where it can be downloaded", async () => {
+    await createFile(store);
+    const file = await createFile(store);
+    await store.trash(file.id);
+
+    expect(await store.listTrash()).toEqual([file]);
+    expect(await store.download(file.id)).toHaveLength(3);
+  });
+
   it("rejects a second create under one id", async () => {
     const { id } = await createFile(store);
 

@@ -46,8 +46,9 @@ export function createFaultyStore(network: FaultyNetwork, pause: () => Promise<v
   return {
     ...store,
     async list() {
-      listings.push(await store.list());
-      if (!scheduler.hasChance(STALE_LISTING_PROBABILITY)) return listings.at(-1);
+      const listing = await store.list();
+      listings.push(listing);
+      if (!scheduler.hasChance(STALE_LISTING_PROBABILITY)) return listing;
       return scheduler.pickItem(listings).filter(() => scheduler.hasChance(0.8));
     },
   };

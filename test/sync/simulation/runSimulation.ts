@@ -73,7 +73,7 @@ async function checkConvergence(processes: readonly Process[], drive: MemoryDriv
   for (const { app, openSession } of processes) {
     assert.deepEqual(await app.readAllProjects(), expectedProjects);
     assert.equal(countPendingChanges(app.projects.state.summaries, app.journal.state.records), 0);
-    for (const { image } of expectedProjects.filter((project) => project.image)) {
+    for (const image of expectedProjects.flatMap((project) => project.image ?? [])) {
       const bytes = await app.projects.services.files.readFile(getImagePath(image));
       assert.deepEqual(bytes, getImageBytes(image));
     }
@@ -103,8 +103,9 @@ export async function runSimulation(seed: number): Promise<SimulationCounts> {
     const deviceIndex = scheduler.getIndex(DEVICE_COUNT);
     const context: UserContext = { world, process: processes[deviceIndex], ...edits };
     const action = USER_ACTIONS.find(({ probability }) => scheduler.hasChance(probability));
-    if (step === 0 || action) {
-      void (step === 0 ? createNewProject : action.run)(context).catch(ignoreFault);
+    const runAction = step === 0 ? createNewProject : action?.run;
+    if (runAction) {
+      void runAction(context).catch(ignoreFault);
     } else if (scheduler.hasChance(RESTART_PROBABILITY)) {
       forgetUnsavedEdits(context);
       await context.process.kill();
@@ -130,7 +131,7 @@ export async function runSimulation(seed: number): Promise<SimulationCounts> {
   await syncUntilIdle(processes, network.drive);
   // A new device has to find everything in the Drive alone.
   devices.push(createSimulatedDevice(world));
-  processes.push(await devices.at(-1).launch());
+  processes.push(await devices[DEVICE_COUNT].launch());
   await syncUntilIdle(processes.slice(-1), network.drive);
 
   const projects = await checkConvergence(processes, network.drive);

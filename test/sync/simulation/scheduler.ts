@@ -16,7 +16,7 @@ export function createScheduler(seed: number) {
   return {
     getIndex,
     hasChance: (probability: number) => getRandom() < probability,
-    pickItem: <Item>(items: readonly Item[]): Item | undefined => items[getIndex(items.length)],
+    pickItem: <Item>(items: readonly Item[]): Item => items[getIndex(items.length)],
     waitForTurn: () => new Promise<void>((resolve) => waitingSteps.push(resolve)),
     hasWaitingStep: () => waitingSteps.length > 0,
     resumeRandomStep: () => waitingSteps.splice(getIndex(waitingSteps.length), 1)[0]?.(),

@@ -47,8 +47,8 @@ export async function createNewProject(context: UserContext): Promise<void> {
 
 async function openRandomProject({ world, process }: UserContext) {
   const { projects } = process.app;
-  const summary = world.scheduler.pickItem(projects.state.summaries);
-  return summary ? openSession(projects, summary.id) : null;
+  if (projects.state.summaries.length === 0) return null;
+  return openSession(projects, world.scheduler.pickItem(projects.state.summaries).id);
 }
 
 export async function switchProject(context: UserContext): Promise<void> {

@@ -1,3 +1,5 @@
+import assert from "node:assert/strict";
+
 import { createPoint, updateSeries } from "@/projects/content";
 import { createProjectStore, loadProjectList, type ProjectServices } from "@/projects/projectStore";
 import { openSession, releaseSession, type ProjectSession } from "@/projects/session";
@@ -15,8 +17,14 @@ export async function launchSyncApp(services: ProjectServices) {
   const projects = createProjectStore(services);
   const journal = createSyncJournal(projects);
   await loadProjectList(projects);
-  const readSavedProject = (projectId: string) =>
-    projects.database.runTransaction((connection) => readProject(connection, projectId));
+
+  async function readSavedProject(projectId: string): Promise<Project> {
+    const project = await projects.database.runTransaction((connection) =>
+      readProject(connection, projectId),
+    );
+    assert(project, `No project has the id ${projectId}`);
+    return project;
+  }
 
   return {
     projects,
@@ -41,6 +49,7 @@ export async function launchSyncApp(services: ProjectServices) {
       ),
     async addSavedPoint(projectId: string, pointId: number) {
       const session = await openSession(projects, projectId);
+      assert(session, `No project has the id ${projectId}`);
       addPoint(session, pointId);
       await releaseSession(session);
     },
