@@ -2,11 +2,12 @@
  * Finds where the slices meet, which under perspective is not the centre of the ellipse. Each edge
  * pixel inside the pie defines a line along its edge. The centre is the point closest to those
  * lines, by least squares that are reweighted to ignore lines that miss it, such as those of text.
+ * One pixel's direction is good to about a degree, so a last round fits a line to each boundary.
  */
 import { cropImage } from "@/detection/image/rectify";
+import { type EdgeLine, fitBoundaries, intersectLines } from "@/detection/pie/edgeLines";
 import { getMeanRadius } from "@/detection/pie/ellipseFit";
 import { computeGradient, type Gradient } from "@/detection/pie/gradient";
-import { solveLinearSystem } from "@/detection/pie/linearSystem";
 import type { RgbImage } from "@/detection/types";
 import { applyHomography, invertHomography } from "@/geometry/homography";
 import { createEllipseHomography } from "@/geometry/pieProjection";
@@ -18,24 +19,14 @@ const MIN_EDGE_MAGNITUDE = 12;
 /** Stronger edges weigh no more than this, so that black text does not outweigh pale slices. */
 const MAX_EDGE_WEIGHT = 50;
 const MAX_RADIUS_FRACTION = 0.94;
-const MAX_LINE_COUNT = 6000;
+const MAX_LINE_COUNT = 4000;
 /**
  * For each round, the distance beyond which a line is ignored, as a fraction of the radius. The
  * last is well over the width of a separator, so that both of its flanks count.
  */
 const CUTOFF_FRACTIONS = [0.4, 0.3, 0.2, 0.15, 0.12, 0.1, 0.1, 0.1];
-/** The pull towards the first guess. It decides only along a direction that no boundary fixes. */
-const PRIOR_WEIGHT_FRACTION = 0.002;
 /** The centre of a pie under any usable perspective is within this fraction of the radius. */
 const MAX_OFFSET_FRACTION = 0.35;
-
-/** The points whose dot product with the unit normal is `offset`. */
-interface EdgeLine {
-  readonly normalX: number;
-  readonly normalY: number;
-  readonly offset: number;
-  readonly weight: number;
-}
 
 function* collectEdgeLines(gradient: Gradient, origin: Pixel, outline: Ellipse): Task<EdgeLine[]> {
   const { magnitude, changesX, changesY, scale } = gradient;
@@ -50,38 +41,12 @@ function* collectEdgeLines(gradient: Gradient, origin: Pixel, outline: Ellipse):
       const length = Math.hypot(changesX[index], changesY[index]);
       const normalX = changesX[index] / length;
       const normalY = changesY[index] / length;
-      const offset = normalX * pixel.px + normalY * pixel.py;
-      lines.push({ normalX, normalY, offset, weight: Math.min(MAX_EDGE_WEIGHT, length) ** 2 });
+      lines.push({ pixel, normalX, normalY, weight: Math.min(MAX_EDGE_WEIGHT, length) ** 2 });
     }
     yield;
   }
   const stride = Math.ceil(lines.length / MAX_LINE_COUNT);
   return lines.filter((_, index) => index % stride === 0);
-}
-
-function intersectLines(
-  lines: readonly EdgeLine[],
-  estimate: Pixel,
-  cutoff: number,
-  prior: Pixel,
-): Pixel {
-  let [sumXX, sumXY, sumYY, sumX, sumY] = [0, 0, 0, 0, 0];
-  for (const { normalX, normalY, offset, weight } of lines) {
-    const miss = (normalX * estimate.px + normalY * estimate.py - offset) / cutoff;
-    if (miss >= 1 || miss <= -1) continue;
-    const tukeyWeight = weight * (1 - miss * miss) ** 2;
-    sumXX += tukeyWeight * normalX * normalX;
-    sumXY += tukeyWeight * normalX * normalY;
-    sumYY += tukeyWeight * normalY * normalY;
-    sumX += tukeyWeight * normalX * offset;
-    sumY += tukeyWeight * normalY * offset;
-  }
-  const priorWeight = PRIOR_WEIGHT_FRACTION * (sumXX + sumYY) + 1;
-  const [px, py] = solveLinearSystem([
-    [sumXX + priorWeight, sumXY, sumX + priorWeight * prior.px],
-    [sumXY, sumYY + priorWeight, sumY + priorWeight * prior.py],
-  ]);
-  return { px, py };
 }
 
 /** Returns where the slices within `outline` meet, or `guess` if their edges do not tell. */
@@ -105,6 +70,8 @@ export function* findPieCentre(image: RgbImage, outline: Ellipse, guess: Pixel):
     centre = intersectLines(lines, centre, fraction * radius, guess);
     yield;
   }
+  const cutoff = CUTOFF_FRACTIONS[CUTOFF_FRACTIONS.length - 1] * radius;
+  centre = intersectLines(fitBoundaries(lines, centre, cutoff, radius), centre, cutoff, centre);
   return Math.hypot(centre.px - px, centre.py - py) <= MAX_OFFSET_FRACTION * radius
     ? centre
     : guess;
