@@ -2,13 +2,14 @@
 import { computeForwardTable, getAlignmentStates } from "@/detection/glyphs/alignment";
 import { ALPHABET } from "@/detection/glyphs/alphabet";
 import { applyLayer, computeSoftmax, type Layer } from "@/detection/glyphs/network";
+import { runTaskSync } from "@/tasks/task";
 
 const CLASS_COUNT = ALPHABET.length;
 const MEAN_DECAY = 0.9;
 const VARIANCE_DECAY = 0.995;
 const WEIGHT_DECAY = 0.03;
 /** Smaller gradients are skipped. Most frames are soon classified well, so this saves most work. */
-const MIN_GRADIENT = 3e-3;
+const MIN_GRADIENT = 1e-3;
 
 /** An array of parameters with the optimizer's state for it. */
 export interface Parameters {
@@ -65,29 +66,23 @@ function propagateLayer(trained: TrainedLayer, input: Float32Array, outputGradie
   const { inputSize, outputSize, kernelSize, stride, weights } = trained.layer;
   const weightGradients = trained.weights.gradients;
   const inputGradients = new Float32Array(input.length);
-  const activeOutputs = new Int32Array(outputSize);
-  const activeGradients = new Float64Array(outputSize);
+  const activeOffsets = new Int32Array(kernelSize * inputSize);
   for (let frame = 0; frame * outputSize < outputGradients.length; frame++) {
+    const windowStart = frame * stride * inputSize;
     let activeCount = 0;
+    for (let offset = 0; offset < activeOffsets.length; offset++) {
+      if (input[windowStart + offset] > 0) activeOffsets[activeCount++] = offset;
+    }
     for (let output = 0; output < outputSize; output++) {
       const gradient = outputGradients[frame * outputSize + output];
       if (Math.abs(gradient) < MIN_GRADIENT) continue;
       trained.biases.gradients[output] += gradient;
-      activeOutputs[activeCount] = output;
-      activeGradients[activeCount++] = gradient;
-    }
-    const windowStart = frame * stride * inputSize;
-    for (let offset = 0; activeCount > 0 && offset < kernelSize * inputSize; offset++) {
-      const value = input[windowStart + offset];
-      if (value <= 0) continue;
-      const row = offset * outputSize;
-      let sum = 0;
       for (let active = 0; active < activeCount; active++) {
-        const weightIndex = row + activeOutputs[active];
-        weightGradients[weightIndex] += activeGradients[active] * value;
-        sum += activeGradients[active] * weights[weightIndex];
+        const offset = activeOffsets[active];
+        const weightIndex = offset * outputSize + output;
+        weightGradients[weightIndex] += gradient * input[windowStart + offset];
+        inputGradients[windowStart + offset] += gradient * weights[weightIndex];
       }
-      inputGradients[windowStart + offset] += sum;
     }
   }
   return inputGradients;
@@ -100,7 +95,7 @@ export function accumulateGradients(
 ): void {
   const activations = [input];
   for (const { layer } of network) {
-    activations.push(applyLayer(layer, activations[activations.length - 1]));
+    activations.push(runTaskSync(applyLayer(layer, activations[activations.length - 1])));
   }
   let gradients = computeScoreGradients(activations[network.length], text);
   for (let index = network.length - 1; gradients && index >= 0; index--) {

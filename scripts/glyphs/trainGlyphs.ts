@@ -8,13 +8,14 @@ import path from "node:path";
 import { decodeText } from "@/detection/glyphs/alignment";
 import { ALPHABET } from "@/detection/glyphs/alphabet";
 import {
-  applyLayer,
+  applyNetwork,
   dequantizeLayer,
   type Layer,
   type LayerShape,
   type QuantizedLayer,
 } from "@/detection/glyphs/network";
 import { INPUT_ROW_COUNT, normalizeText } from "@/detection/glyphs/normalizeText";
+import { runTaskSync } from "@/tasks/task";
 
 import {
   accumulateGradients,
@@ -102,7 +103,7 @@ function measureAccuracy(layers: readonly Layer[], fonts: readonly OutlineFont[]
   let correctCount = 0;
   for (let index = 0; index < EVALUATION_SAMPLE_COUNT; index++) {
     const { ink, text } = createSample(fonts, random);
-    const scores = layers.reduce((input, layer) => applyLayer(layer, input), normalizeText(ink));
+    const scores = runTaskSync(applyNetwork(layers, normalizeText(ink)));
     if (decodeText(scores) === text) correctCount++;
   }
   return `${((100 * correctCount) / EVALUATION_SAMPLE_COUNT).toFixed(1)}%`;

@@ -3,6 +3,9 @@
  * columns, the probability of every symbol. It needs no segmentation, so glyphs may touch. Zero
  * inputs are skipped, which is most of them after a rectifier.
  */
+import type { Task } from "@/tasks/task";
+
+const FRAMES_PER_CHUNK = 8;
 
 /** A one-dimensional convolution over frames of `inputSize` values. */
 export interface LayerShape {
@@ -31,63 +34,39 @@ export function dequantizeLayer(layer: QuantizedLayer): Layer {
   return { ...layer, weights, biases: new Float32Array(layer.biases) };
 }
 
-/**
- * Fills `offsets` with the indices of the positive values of `inputs`, and returns their count.
- * Using only these applies the rectifier of the previous layer.
- */
-function findActiveInputs(inputs: Float32Array, offsets: Int32Array): number {
-  let count = 0;
-  for (let offset = 0, end = offsets.length; offset < end; offset++) {
-    if (inputs[offset] > 0) offsets[count++] = offset;
-  }
-  return count;
-}
-
-function applyToWindow(
-  layer: Layer,
-  inputs: Float32Array,
-  offsets: Int32Array,
-  sums: Float32Array,
-) {
-  const { outputSize, weights } = layer;
-  const activeCount = findActiveInputs(inputs, offsets);
-  let active = 0;
-  // Four inputs a pass take half the time of four passes.
-  for (; active + 4 <= activeCount; active += 4) {
-    const value0 = inputs[offsets[active]];
-    const value1 = inputs[offsets[active + 1]];
-    const value2 = inputs[offsets[active + 2]];
-    const value3 = inputs[offsets[active + 3]];
-    const row0 = offsets[active] * outputSize;
-    const row1 = offsets[active + 1] * outputSize;
-    const row2 = offsets[active + 2] * outputSize;
-    const row3 = offsets[active + 3] * outputSize;
-    for (let output = 0; output < outputSize; output++) {
-      sums[output] +=
-        value0 * weights[row0 + output] +
-        value1 * weights[row1 + output] +
-        (value2 * weights[row2 + output] + value3 * weights[row3 + output]);
-    }
-  }
-  for (; active < activeCount; active++) {
-    const value = inputs[offsets[active]];
-    const row = offsets[active] * outputSize;
+function applyToWindow(layer: Layer, inputs: Float32Array, sums: Float32Array): void {
+  const { inputSize, outputSize, kernelSize, weights, biases } = layer;
+  sums.set(biases);
+  for (let offset = 0, windowSize = kernelSize * inputSize; offset < windowSize; offset++) {
+    const value = inputs[offset];
+    // Skipping negative inputs applies the rectifier of the previous layer.
+    if (value <= 0) continue;
+    const row = offset * outputSize;
     for (let output = 0; output < outputSize; output++)
       sums[output] += value * weights[row + output];
   }
 }
 
-export function applyLayer(layer: Layer, input: Float32Array): Float32Array {
-  const { inputSize, outputSize, kernelSize, stride, biases } = layer;
+export function* applyLayer(layer: Layer, input: Float32Array): Task<Float32Array> {
+  const { inputSize, outputSize, kernelSize, stride } = layer;
   const frameCount = Math.floor((input.length / inputSize - kernelSize) / stride) + 1;
   const output = new Float32Array(frameCount * outputSize);
-  const offsets = new Int32Array(kernelSize * inputSize);
   for (let frame = 0; frame < frameCount; frame++) {
-    const sums = output.subarray(frame * outputSize);
-    sums.set(biases);
-    applyToWindow(layer, input.subarray(frame * stride * inputSize), offsets, sums);
+    applyToWindow(
+      layer,
+      input.subarray(frame * stride * inputSize),
+      output.subarray(frame * outputSize),
+    );
+    if (frame % FRAMES_PER_CHUNK === 0) yield;
   }
   return output;
+}
+
+/** Returns the scores of the last layer. */
+export function* applyNetwork(layers: readonly Layer[], input: Float32Array): Task<Float32Array> {
+  let values = input;
+  for (const layer of layers) values = yield* applyLayer(layer, values);
+  return values;
 }
 
 /** Converts each frame of `classCount` scores to probabilities. */

@@ -2,7 +2,7 @@
 import { computeTextProbability, decodeText } from "@/detection/glyphs/alignment";
 import { ALPHABET } from "@/detection/glyphs/alphabet";
 import {
-  applyLayer,
+  applyNetwork,
   computeSoftmax,
   dequantizeLayer,
   type Layer,
@@ -27,12 +27,8 @@ export function createGlyphReader(): GlyphReader {
 
 /** `ink` is 0 on the background. `stretch` multiplies the text's width, for a second opinion. */
 export function* readText(reader: GlyphReader, ink: GrayImage, stretch = 1): Task<TextReading> {
-  let values = normalizeText(ink, stretch);
-  for (const layer of reader) {
-    yield;
-    values = applyLayer(layer, values);
-  }
-  const probabilities = computeSoftmax(values, ALPHABET.length);
+  const scores = yield* applyNetwork(reader, normalizeText(ink, stretch));
+  const probabilities = computeSoftmax(scores, ALPHABET.length);
   const text = decodeText(probabilities);
   return { text, confidence: computeTextProbability(probabilities, text) };
 }

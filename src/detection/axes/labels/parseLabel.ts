@@ -41,10 +41,8 @@ function parseDecimal(text: string, role: SeparatorRole): number | null {
 
 function parseMagnitude(text: string, role: SeparatorRole): number | null {
   const exponential = EXPONENTIAL.exec(text);
-  if (exponential) {
-    const mantissa = parseDecimal(exponential[1], "decimal");
-    return mantissa === null ? null : Number(`${mantissa}e${exponential[2]}`);
-  }
+  if (exponential)
+    return PLAIN_DECIMAL.test(exponential[1]) ? Number(text.replace(",", ".")) : null;
   const power = POWER.exec(text);
   if (!power) return parseDecimal(text.replace(/%$/, ""), role);
   const [, mantissaText = "1", base, sign, superscripts] = power;
