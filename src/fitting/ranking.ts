@@ -5,7 +5,7 @@ import type { FitResult, RankedFit, RankingMetric } from "@/fitting/types";
  * Fits within this AICc of the best are tied. The customary 2 is too strict for the best of 216,
  * which owes part of its lead to chance.
  */
-export const TIE_DELTA_AICC = 4;
+export const TIE_DELTA_AICC = 7;
 
 const CATALOG_INDEX_BY_ID: ReadonlyMap<string, number> = new Map(
   MODELS.map((model, index) => [model.id, index]),

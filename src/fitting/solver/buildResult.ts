@@ -109,6 +109,7 @@ export function* buildResult(
 ): Task<FitResult | null, never> {
   const { data, ssrFloor } = context;
   const { model, knots } = problem.compiled;
+  yield* problem.prepareFixedTerms();
   const solution = problem.solveLinear(trial);
   if (solution.ssr === Infinity) return null;
   yield;

@@ -22,6 +22,8 @@ export interface IterationOptions {
   maxIterations: number;
   /** The iteration has also converged below this SSR. */
   targetSsr: number;
+  /** The iteration is abandoned once it is too slow to get below this SSR. */
+  rivalSsr?: number;
 }
 
 export interface IteratedSolution extends Solution {
@@ -79,12 +81,13 @@ function applyOffsets(
 export function* iterate(
   problem: SeparableProblem,
   start: { parameters: number[]; iterationCount?: number },
-  { summary, tolerances, maxIterations, targetSsr }: IterationOptions,
+  { summary, tolerances, maxIterations, targetSsr, rivalSsr = Infinity }: IterationOptions,
 ): Task<IteratedSolution, never> {
   const { model, nonlinearIndices } = problem.compiled;
   let best = problem.solveLinear(start.parameters);
   let iterationCount = start.iterationCount ?? 0;
   if (best.ssr === Infinity) return { ...best, iterationCount, isConverged: false };
+  yield;
 
   const coordinates = nonlinearIndices.map((parameterIndex) => ({
     parameterIndex,
@@ -161,6 +164,7 @@ export function* iterate(
       jacobian = null;
     }
     isConverged = control.isConverged || best.ssr <= targetSsr;
+    if (control.predictSsr() > rivalSsr) break;
   }
   return { ...best, iterationCount, isConverged };
 }

@@ -2,6 +2,7 @@ import { Evaluator } from "@/fitting/formula/evaluator";
 import type { WeightedPoints } from "@/fitting/models/types";
 import { type CompiledModel, DERIVATIVE_STAGE, TERM_STAGE } from "@/fitting/solver/compileModel";
 import { computeDotProduct, copyWeighted, OrthogonalBasis } from "@/fitting/solver/leastSquares";
+import type { Task } from "@/tasks/task";
 
 /** Keeps the iteration from cancelling nearly equal terms against each other to fit rounding error. */
 const VARYING_TERM_RANK_TOLERANCE = 1e-9;
@@ -46,6 +47,16 @@ export class SeparableProblem {
     this.residuals = new Float64Array(points.x.length);
     this.weightedY = new Float64Array(points.x.length);
     copyWeighted(this.weightedY, points.y, points.weights);
+  }
+
+  /** Factors the terms that never change, pausing after each. Otherwise `solveLinear` does it. */
+  *prepareFixedTerms(): Task<void, never> {
+    const terms = this.evaluator.outputs[TERM_STAGE];
+    while (this.firstStaleTerm < this.compiled.fixedTermCount) {
+      yield;
+      if (!this.basis.setColumn(this.firstStaleTerm, terms[this.firstStaleTerm])) return;
+      this.firstStaleTerm++;
+    }
   }
 
   /** Returns the best solution that has the nonlinear values of `trial`. */

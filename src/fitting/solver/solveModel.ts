@@ -1,12 +1,12 @@
 /** Fits one model: the two stages, and the checks that turn a solution into a result. */
 import { normalizeValues } from "@/fitting/models/symmetries";
-import type { Model, WeightedPoints } from "@/fitting/models/types";
+import type { DataSummary, Model, WeightedPoints } from "@/fitting/models/types";
 import { buildResult, createFailedResult } from "@/fitting/solver/buildResult";
 import { compileModel, computeKnots, nameParameters } from "@/fitting/solver/compileModel";
 import { type FitContext, isPeriodic } from "@/fitting/solver/fitContext";
 import { type IteratedSolution, iterate } from "@/fitting/solver/iterate";
 import { findRejectionReason } from "@/fitting/solver/rejection";
-import { MAX_ITERATIONS, searchSolution } from "@/fitting/solver/search";
+import { MAX_ITERATIONS, SCREENING_LIMITS, searchSolution } from "@/fitting/solver/search";
 import { SeparableProblem } from "@/fitting/solver/separableProblem";
 import { createSpikeTest } from "@/fitting/solver/spikes";
 import type { FitResult } from "@/fitting/types";
@@ -15,6 +15,9 @@ import type { Task } from "@/tasks/task";
 const REFINING_TOLERANCES = { step: 1e-11, window: 1e-5 };
 /** An exact fit is iterated to this fraction of the SSR floor, which leaves only rounding error. */
 const TARGET_SSR_FRACTION = 1e-4;
+
+/** Averaging neighbouring points blurs an oscillation with more cycles than this. */
+const MAX_AVERAGED_CYCLE_COUNT = 12;
 
 const UNDEFINED_REASON = "The formula can't be computed for these values";
 const NOT_CONVERGED_REASON = `Didn't settle within ${MAX_ITERATIONS} iterations`;
@@ -56,22 +59,52 @@ function prepareModel(model: Model, context: FitContext) {
     );
   }
 
-  return { compiled, levels, summary, targetSsr, getProblem, hasSpike, finish };
+  return { compiled, view, levels, summary, targetSsr, getProblem, hasSpike, finish };
+}
+
+function isSlowOscillation(model: Model, parameters: number[], { span }: DataSummary): boolean {
+  return model.parameters.every(
+    ({ search }, index) =>
+      !search?.isFrequency ||
+      Math.abs(parameters[index]) * span <= 2 * Math.PI * MAX_AVERAGED_CYCLE_COUNT,
+  );
 }
 
 /** Searches for the best solution on a reduced set of points, and measures it on all of them. */
 export function* screenModel(model: Model, context: FitContext): Task<FitResult, never> {
   const reason = findRejectionReason(model, context);
   if (reason) return createFailedResult(model, context.data, reason);
-  const { compiled, levels, getProblem, finish, ...space } = prepareModel(model, context);
+  const { compiled, view, levels, getProblem, finish, ...space } = prepareModel(model, context);
   yield;
   if (compiled.nonlinearIndices.length === 0) {
-    const solution = getProblem(levels.full).solveLinear(model.parameters.map(() => 0));
+    const problem = getProblem(levels.full);
+    yield* problem.prepareFixedTerms();
+    const solution = problem.solveLinear(model.parameters.map(() => 0));
     return yield* finish({ ...solution, iterationCount: 0, isConverged: true }, true);
   }
-  const coarse = getProblem(levels.coarse);
-  const medium = getProblem(levels.medium);
-  return yield* finish(yield* searchSolution({ ...space, coarse, medium }), false);
+  const solution = yield* searchSolution({
+    ...space,
+    coarse: getProblem(levels.coarse),
+    medium: getProblem(levels.medium),
+    unweighted:
+      context.data.weighting === "relative"
+        ? getProblem({ ...levels.coarse, weights: null })
+        : undefined,
+  });
+  // Averages use every point, so a slow oscillation is estimated better on them than on a sample.
+  const isSampled = isPeriodic(model) && levels.medium !== levels.full;
+  if (
+    isSampled &&
+    solution?.isConverged &&
+    isSlowOscillation(model, solution.parameters, space.summary)
+  ) {
+    const averaged = yield* iterate(getProblem(view.averaged.medium), solution, {
+      ...space,
+      ...SCREENING_LIMITS,
+    });
+    return yield* finish(averaged, false);
+  }
+  return yield* finish(solution, false);
 }
 
 /** Iterates on all points to the final tolerance, from the parameters of a stored curve. */

@@ -6,6 +6,8 @@ const MIN_DAMPING = 1e-14;
 const MAX_DAMPING = 1e4;
 const MAX_STALLED_COUNT = 3;
 const WINDOW_LENGTH = 10;
+const TREND_LENGTH = 3;
+const PREDICTION_LENGTH = 6;
 
 /** Fractions of SSR. The iteration has converged when its gain falls below either. */
 export interface Tolerances {
@@ -28,6 +30,14 @@ export class StepControl {
     initialSsr: number,
   ) {
     this.history = [initialSsr];
+  }
+
+  /** Extrapolates the lowest SSR that a few more steps reach at the recent rate. */
+  predictSsr(): number {
+    const { history } = this;
+    const ssr = history[history.length - 1];
+    const earlierSsr = history[history.length - 1 - TREND_LENGTH];
+    return earlierSsr > ssr ? ssr * (ssr / earlierSsr) ** (PREDICTION_LENGTH / TREND_LENGTH) : 0;
   }
 
   /** `descent` is half the rate at which SSR falls along each coordinate of `step`. */
@@ -65,7 +75,7 @@ export class StepControl {
     history.push(bestSsr);
     const isStalled = Math.abs(gain) <= tolerances.step * ssr;
     this.stalledCount = isStalled ? this.stalledCount + 1 : 0;
-    const isUndamped = damping <= INITIAL_DAMPING / 10 && damping < 0.1 * dampedCurvature;
+    const isUndamped = damping <= Math.sqrt(tolerances.step) && damping < 0.1 * dampedCurvature;
     const windowGain = history[history.length - 1 - WINDOW_LENGTH] - bestSsr;
     this.isConverged =
       (isStalled && (isUndamped || this.stalledCount >= MAX_STALLED_COUNT)) ||

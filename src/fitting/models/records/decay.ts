@@ -169,6 +169,7 @@ export const DECAY_MODELS: ModelDefinition[] = [
       w: scale("Characteristic scale", 4),
       p: signedSteepness("Shape exponent", 2.5),
     },
+    searchEffort: 2,
     derived: { "Halfway point": "w*ln(2)^(1/p)" },
   },
   {

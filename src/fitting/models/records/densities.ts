@@ -29,7 +29,7 @@ export const DENSITY_MODELS: ModelDefinition[] = [
     parameters: {
       a: linear("Total", 1),
       m: midpoint("Mean", 5),
-      w: signedWidth("Standard deviation", 1.4),
+      w: signedWidth("Signed standard deviation", 1.4),
     },
   },
   {
@@ -59,7 +59,7 @@ export const DENSITY_MODELS: ModelDefinition[] = [
     parameters: {
       a: linear("Total", 1),
       w: scale("Median", 3.5),
-      s: signedLogWidth("Standard deviation of ln x", 0.45),
+      s: signedLogWidth("Signed standard deviation of ln x", 0.45),
     },
   },
   {
@@ -172,7 +172,11 @@ export const DENSITY_MODELS: ModelDefinition[] = [
     name: "Gumbel density",
     aliases: ["extreme value type I", "Gompertz peak"],
     formula: "a*exp(-(x - m)/w - exp(-(x - m)/w))",
-    parameters: { a: linear("Amplitude", 1), m: peak("Mode", 3.2), w: signedWidth("Scale", 1.1) },
+    parameters: {
+      a: linear("Amplitude", 1),
+      m: peak("Mode", 3.2),
+      w: signedWidth("Signed scale", 1.1),
+    },
     derived: { FWHM: "2.446386037030126*abs(w)" },
   },
   {
@@ -183,7 +187,7 @@ export const DENSITY_MODELS: ModelDefinition[] = [
     parameters: {
       a: linear("Amplitude", 1),
       m: peak("Most probable value", 2.8),
-      w: signedWidth("Scale", 0.7),
+      w: signedWidth("Signed scale", 0.7),
     },
     derived: { FWHM: "3.590806097775549*abs(w)" },
   },

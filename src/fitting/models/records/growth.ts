@@ -28,7 +28,7 @@ export const GROWTH_MODELS: ModelDefinition[] = [
     parameters: {
       a: linear("Plateau", 1),
       m: midpoint("Inflection point", 3.5),
-      w: signedWidth("Width", 1.2),
+      w: signedWidth("Signed width", 1.2),
     },
     derived: { "Maximum slope": "a/(exp(1)*w)", Lag: "m - positive(w)" },
   },
@@ -41,8 +41,9 @@ export const GROWTH_MODELS: ModelDefinition[] = [
       c: linear("Baseline", 0.3),
       a: linear("Step height", 1),
       m: midpoint("Inflection point", 4),
-      w: signedWidth("Width", 1.1),
+      w: signedWidth("Signed width", 1.1),
     },
+    searchEffort: 2,
     derived: { "Maximum slope": "a/(exp(1)*w)", Lag: "m - positive(w)" },
   },
   {
@@ -54,7 +55,7 @@ export const GROWTH_MODELS: ModelDefinition[] = [
     parameters: {
       a: linear("Plateau", 1),
       m: midpoint("Location", 6),
-      w: signedWidth("Width", 0.6),
+      w: signedWidth("Signed width", 0.6),
       p: shape("Asymmetry", 0.4),
     },
     derived: { "Inflection point": "m + w*ln(p)" },
@@ -109,7 +110,7 @@ export const GROWTH_MODELS: ModelDefinition[] = [
     parameters: {
       a: linear("Amplitude", 1),
       m: midpoint("Lag", 4.5),
-      w: signedWidth("Transition width", 0.9),
+      w: signedWidth("Signed transition width", 0.9),
     },
     derived: { "Slope of the linear phase": "a/w" },
   },
@@ -167,6 +168,7 @@ export const GROWTH_MODELS: ModelDefinition[] = [
     name: "Inverse-square saturation",
     aliases: ["uptake kinetics of order 1.5"],
     formula: "a*(1 - (1 + x/w)^(-2))",
+    stableFormula: "-a*expm1(-2*ln(1 + x/w))",
     parameters: { a: linear("Plateau", 1), w: negatedPole("Scale", 3.5) },
   },
   {

@@ -103,6 +103,7 @@ export const OPTICS_MODELS: ModelDefinition[] = [
       m: peak("Resonance position", 5),
       w: width("Half width", 0.6),
     },
+    searchEffort: 2,
     derived: { "Resonance width, Γ": "2*w" },
   },
   {
@@ -133,7 +134,7 @@ export const OPTICS_MODELS: ModelDefinition[] = [
     parameters: {
       a: linear("Intercept", 1),
       b: linear("Negative slope", 0.01),
-      w: signedWidth("Width", 2),
+      w: signedWidth("Signed width", 2),
       m: pole("Position", -1),
     },
   },

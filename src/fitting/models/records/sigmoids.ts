@@ -27,7 +27,7 @@ export const SIGMOID_MODELS: ModelDefinition[] = [
     parameters: {
       a: linear("Plateau", 1),
       m: midpoint("Midpoint", 5),
-      w: signedWidth("Width", 0.9),
+      w: signedWidth("Signed width", 0.9),
     },
     derived: { Rate: "1/w", "Slope at the midpoint": "a/(4*w)" },
   },
