@@ -1,6 +1,8 @@
 /** Usage: npm run simulate-sync -- SEED_COUNT [FIRST_SEED] */
 import { runSimulation, type SimulationCounts } from "../test/sync/simulation/runSimulation";
 
+const PROGRESS_INTERVAL = 500;
+
 async function simulateSeeds(seedCount: number, firstSeed: number): Promise<void> {
   const totals = { editCount: 0, conflictCopyCount: 0, deletedEditCount: 0, restartCount: 0 };
   let failureCount = 0;
@@ -14,6 +16,7 @@ async function simulateSeeds(seedCount: number, firstSeed: number): Promise<void
       failureCount++;
       console.error(`Seed ${seed} failed: ${error}`);
     }
+    if (seed % PROGRESS_INTERVAL === 0) console.log(`Seed ${seed}, ${failureCount} failures`);
   }
   console.log({ seedCount, failureCount, ...totals });
   process.exitCode = failureCount === 0 ? 0 : 1;

@@ -1,8 +1,8 @@
 import { runSimulation } from "./simulation/runSimulation";
 
-/** In these runs an edit outlives a deletion that trashed the last copy of its image. */
-const TRASHED_IMAGE_SEEDS = [982, 4257];
-const SEEDS = [...Array.from({ length: 38 }, (_, index) => index + 1), ...TRASHED_IMAGE_SEEDS];
+/** In these runs an edit outlives a deletion that removes its image. */
+const DELETED_IMAGE_SEEDS = [720, 982, 4257];
+const SEEDS = [...Array.from({ length: 37 }, (_, index) => index + 1), ...DELETED_IMAGE_SEEDS];
 
 it.each(SEEDS)(
   "converges on three faulty devices and loses no edit, with seed %i",

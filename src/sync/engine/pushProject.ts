@@ -23,7 +23,10 @@ async function encodeReadableFile(run: SyncRun, file: ProjectFile): Promise<Uint
 async function prepareUpload(run: SyncRun, record: SyncRecord): Promise<UploadContent> {
   const { projectId, version } = record;
   const project = await readRecordedProject(run.journal, record);
-  if (project?.image) await syncImage(run, project.image);
+  if (project?.image && !(await syncImage(run, project.image))) {
+    // Throws if the image is gone because the project was deleted meanwhile.
+    await readRecordedProject(run.journal, record);
+  }
   return {
     name: `${project?.name ?? "Deleted project"}.json`,
     mimeType: "application/json",
