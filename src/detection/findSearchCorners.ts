@@ -2,7 +2,7 @@
  * Chooses the area in which to detect data for a calibration. The user's references are usually
  * ticks somewhere inside the plot area, so they give its position but not its extent.
  */
-import { detectPlotFrame } from "@/detection/axes/detectPlotFrame";
+import { locatePlot } from "@/detection/axes/locatePlot";
 import type { RgbImage } from "@/detection/types";
 import {
   applyHomography,
@@ -18,9 +18,7 @@ import type { Task } from "@/tasks/task";
 const MAX_OVERHANG = 0.04;
 /** References that span less of a frame than this belong to one panel or an inset within it. */
 const MIN_FRAME_SHARE = 0.15;
-/** The fallback extends beyond a reference by this fraction of the references' extent. */
-const FALLBACK_MARGIN = 0.3;
-/** The fallback extends beyond an axis line by only this fraction, to leave out its labels. */
+/** The fallback ends this fraction of the references' extent past an axis, before its labels. */
 const AXIS_MARGIN = 0.005;
 
 type Interval = readonly [start: number, end: number];
@@ -53,37 +51,29 @@ function isFrameOf(frame: Corners, references: readonly Pixel[]): boolean {
   );
 }
 
-/** Widens `extent` within `limits`, but hardly on a side where `axisLine` bounds it. */
-function widenExtent(
-  [start, end]: Interval,
-  axisLine: Interval | null,
-  limits: Interval,
-): Interval {
+/** Returns `limits`, cut short on a side where `axisLine` bounds the references' `extent`. */
+function limitToAxis(limits: Interval, [start, end]: Interval, axisLine: Interval): Interval {
   const length = end - start;
-  const getMargin = (side: number) => {
-    const isAxisSide = axisLine?.every(
-      (position) => Math.abs(position - side) <= MAX_OVERHANG * length,
-    );
-    return (isAxisSide ? AXIS_MARGIN : FALLBACK_MARGIN) * length;
-  };
-  return [Math.max(limits[0], start - getMargin(start)), Math.min(limits[1], end + getMargin(end))];
+  const isAxisSide = (side: number) =>
+    axisLine.every((position) => Math.abs(position - side) <= MAX_OVERHANG * length);
+  return [
+    isAxisSide(start) ? start - AXIS_MARGIN * length : limits[0],
+    isAxisSide(end) ? end + AXIS_MARGIN * length : limits[1],
+  ];
 }
 
 function createFallbackCorners({ width, height }: RgbImage, calibration: AxesCalibration): Corners {
   const toPlot = createStraightening(calibration);
   const imageCorners = [0, width].flatMap((px) => [0, height].map((py) => ({ px, py })));
   const references = getReferences(calibration);
-  const getSpan = (coordinate: keyof Pixel, crossingAxis: readonly Pixel[] | null) =>
-    widenExtent(
-      getExtent(references, toPlot, coordinate),
-      crossingAxis && getExtent(crossingAxis, toPlot, coordinate),
-      getExtent(imageCorners, toPlot, coordinate),
-    );
-  // One value axis does not tell how far the categories reach.
-  const [xSpan, ySpan] =
-    calibration.kind === "cartesian"
-      ? [getSpan("px", calibration.yAxis.references), getSpan("py", calibration.xAxis.references)]
-      : [getExtent(imageCorners, toPlot, "px"), getSpan("py", null)];
+  const getSpan = (coordinate: keyof Pixel, crossingAxis: "xAxis" | "yAxis") => {
+    const limits = getExtent(imageCorners, toPlot, coordinate);
+    // One value axis does not tell on which side of it the categories are.
+    if (calibration.kind === "category") return limits;
+    const axisLine = getExtent(calibration[crossingAxis].references, toPlot, coordinate);
+    return limitToAxis(limits, getExtent(references, toPlot, coordinate), axisLine);
+  };
+  const [xSpan, ySpan] = [getSpan("px", "yAxis"), getSpan("py", "xAxis")];
   const toImage = invertHomography(toPlot);
   const corners = xSpan.flatMap((px) => ySpan.map((py) => applyHomography(toImage, { px, py })));
   // Straightening may turn the plot by a quarter, and the result is ordered as on the screen.
@@ -96,11 +86,12 @@ function createFallbackCorners({ width, height }: RgbImage, calibration: AxesCal
 
 /**
  * Returns the corners of `calibration` if it has them, else the plot frame that holds its
- * references, else a generous area around them. `calibration` is in the coordinates of `image`.
+ * references, else all of the image on the data's side of the axes, since data that is left out
+ * goes unnoticed. `calibration` is in the coordinates of `image`.
  */
 export function* findSearchCorners(image: RgbImage, calibration: AxesCalibration): Task<Corners> {
   if (calibration.corners) return calibration.corners;
-  const frame = yield* detectPlotFrame(image);
+  const frame = (yield* locatePlot(image))?.corners;
   return frame && isFrameOf(frame, getReferences(calibration))
     ? frame
     : createFallbackCorners(image, calibration);

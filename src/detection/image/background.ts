@@ -5,8 +5,6 @@
  * A filled area wider than about two cells counts as background.
  */
 import { type Color, getMedianColor } from "@/detection/image/color";
-import { createGrayImage, type GrayImage } from "@/detection/image/grayImage";
-import { processRows } from "@/detection/image/processRows";
 import { getPixelColor, sampleColor } from "@/detection/image/sampling";
 import type { RgbImage } from "@/detection/types";
 import type { Task } from "@/tasks/task";
@@ -14,8 +12,6 @@ import type { Task } from "@/tasks/task";
 const CELLS_ALONG_LONGER_SIDE = 32;
 const MIN_CELL_SIZE = 16;
 const SAMPLES_PER_CELL_SIDE = 5;
-/** The background is treated as constant over this many pixels of a row. */
-const SPAN_LENGTH = 8;
 
 export interface Background {
   /** One pixel per cell. */
@@ -74,53 +70,4 @@ export function* estimateBackground(
 
 export function getBackgroundColor({ cells, cellSize }: Background, px: number, py: number): Color {
   return sampleColor(cells, px / cellSize, py / cellSize);
-}
-
-/** Calls `processSpan` on short ranges of pixel indices, each with its background colour. */
-export function* processBackgroundSpans(
-  image: RgbImage,
-  background: Background,
-  processSpan: (startIndex: number, endIndex: number, color: Color) => void,
-): Task<void> {
-  const { width } = image;
-  const colors: Color[] = [];
-  yield* processRows(image, (startRow, endRow) => {
-    for (let row = startRow; row < endRow; row++) {
-      for (let column = 0, span = 0; column < width; column += SPAN_LENGTH, span++) {
-        if (row % SPAN_LENGTH === 0) {
-          const color = getBackgroundColor(
-            background,
-            column + SPAN_LENGTH / 2,
-            row + SPAN_LENGTH / 2,
-          );
-          colors[span] = [Math.round(color[0]), Math.round(color[1]), Math.round(color[2])];
-        }
-        const endColumn = column + SPAN_LENGTH < width ? column + SPAN_LENGTH : width;
-        processSpan(row * width + column, row * width + endColumn, colors[span]);
-      }
-    }
-  });
-}
-
-/** Returns each pixel's largest channel difference from the background, for dark or light ink. */
-export function* computeInkContrast(image: RgbImage, background: Background): Task<GrayImage> {
-  const contrast = createGrayImage(image.width, image.height);
-  yield* processBackgroundSpans(image, background, (startIndex, endIndex, color) => {
-    const source = image.data;
-    const target = contrast.data;
-    const backgroundRed = color[0];
-    const backgroundGreen = color[1];
-    const backgroundBlue = color[2];
-    for (let index = startIndex, offset = startIndex * 3; index < endIndex; index++) {
-      let red = source[offset++] - backgroundRed;
-      let green = source[offset++] - backgroundGreen;
-      let blue = source[offset++] - backgroundBlue;
-      if (red < 0) red = -red;
-      if (green < 0) green = -green;
-      if (blue < 0) blue = -blue;
-      if (green > red) red = green;
-      target[index] = red > blue ? red : blue;
-    }
-  });
-  return contrast;
 }

@@ -52,7 +52,7 @@ function findHalfCrossing(profile: readonly Color[], fromIndex: number, toIndex:
 }
 
 /** Measures the edge between the flat samples `start` and `end`. */
-export function measureEdge(profile: readonly Color[], start: number, end: number): ProfileEdge {
+function measureEdge(profile: readonly Color[], start: number, end: number): ProfileEdge {
   const stepContrast = getColorDistance(profile[start], profile[end]);
   let strokeContrast = 0;
   let peakIndex = start;
