@@ -1,5 +1,6 @@
 /** Divides a chart into its plot area and the margins that its tick labels and titles need. */
 import { createAxisTicks, type CoordinateTick } from "@/charts/axisTicks";
+import { estimateTextWidth, truncateText } from "@/charts/textWidth";
 import type { AxisLayout, ChartAxis, ChartLayout, ChartZoom, Size } from "@/charts/types";
 
 export const NO_ZOOM: ChartZoom = { scale: 1, left: 0, top: 0 };
@@ -7,26 +8,17 @@ export const NO_ZOOM: ChartZoom = { scale: 1, left: 0, top: 0 };
 export const LABEL_GAP = 9;
 export const EDGE_PADDING = 10;
 
-/** The width of a digit of Inter in em. SVG text cannot be measured before it is drawn. */
-const CHARACTER_WIDTH_EM = 0.62;
 const TITLE_HEIGHT_EM = 1.5;
 const VALUE_SPACING_EM = 2.4;
 const CATEGORY_SPACING_EM = 1.25;
 const MAX_VALUE_TICK_COUNT = 8;
 const MIN_TICK_COUNT = 2;
 /** The part of the chart's width that category labels can take. */
-const MAX_CATEGORY_LABEL_FRACTION = 0.36;
+const MAX_CATEGORY_LABEL_FRACTION = 0.38;
 const MIN_PLOT_SIDE = 20;
 
-export function truncateText(text: string, maxWidth: number, fontSize: number): string {
-  const characters = [...text];
-  const maxLength = Math.max(Math.floor(maxWidth / (CHARACTER_WIDTH_EM * fontSize)), 2);
-  return characters.length <= maxLength ? text : `${characters.slice(0, maxLength - 1).join("")}…`;
-}
-
 function measureLabels(ticks: readonly CoordinateTick[], fontSize: number): number {
-  const maxLength = ticks.reduce((length, tick) => Math.max(length, tick.label.length), 0);
-  return maxLength * CHARACTER_WIDTH_EM * fontSize;
+  return ticks.reduce((width, { label }) => Math.max(width, estimateTextWidth(label, fontSize)), 0);
 }
 
 function zoomAxis(axis: ChartAxis, startFraction: number, scale: number): ChartAxis {
@@ -86,13 +78,13 @@ interface ChartLayoutOptions {
   readonly size: Size;
   readonly fontSize: number;
   readonly zoom?: ChartZoom;
-  /** For a label that another plot under this one draws in the left margin. */
-  readonly minLabelLength?: number;
+  /** A label that another plot under this one draws in the left margin. */
+  readonly extraLabel?: string;
 }
 
 export function createChartLayout(
   axes: { readonly xAxis: ChartAxis; readonly yAxis: ChartAxis },
-  { size, fontSize, zoom = NO_ZOOM, minLabelLength = 0 }: ChartLayoutOptions,
+  { size, fontSize, zoom = NO_ZOOM, extraLabel = "" }: ChartLayoutOptions,
 ): ChartLayout {
   const xAxis = zoomAxis(axes.xAxis, zoom.left, zoom.scale);
   const yAxis = zoomAxis(axes.yAxis, 1 - zoom.top - 1 / zoom.scale, zoom.scale);
@@ -105,7 +97,7 @@ export function createChartLayout(
 
   const labelWidth = Math.max(
     measureLabels(yTicks, fontSize),
-    minLabelLength * CHARACTER_WIDTH_EM * fontSize,
+    estimateTextWidth(extraLabel, fontSize),
   );
   const left = EDGE_PADDING + getTitleHeight(yAxis) + labelWidth + LABEL_GAP;
   const availableWidth = size.width - left - EDGE_PADDING;

@@ -57,7 +57,7 @@ describe("Plot", () => {
   it("offers to reset the zoom after a pinch", async () => {
     await renderPlot(buildSampleProject());
 
-    await fireGesture("chart-pinch", { scale: 3, focalX: 190, focalY: 190 }, { scale: 1 });
+    await fireGesture("chart-pinch", { scale: 3 }, { scale: 1 });
 
     expect(screen.getByRole("button", { name: "Reset zoom" })).toBeOnTheScreen();
   });

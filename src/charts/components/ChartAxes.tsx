@@ -1,7 +1,8 @@
 import { G, Path, Text as SvgText } from "react-native-svg";
 
-import { EDGE_PADDING, LABEL_GAP, truncateText } from "@/charts/chartLayout";
+import { EDGE_PADDING, LABEL_GAP } from "@/charts/chartLayout";
 import { roundPosition } from "@/charts/paths";
+import { truncateText } from "@/charts/textWidth";
 import type { AxisLayout, ChartLayout } from "@/charts/types";
 import { FONT_FAMILIES, useTheme } from "@/ui/theme";
 

@@ -14,9 +14,9 @@ const MAX_MARKER_COUNT = 400;
 const MAX_LARGE_MARKER_COUNT = 80;
 const LARGE_MARKER_RADIUS = 4.2;
 const SMALL_MARKER_RADIUS = 2.8;
-const MIN_DOT_DIAMETER = 3;
+const MIN_DOT_DIAMETER = 3.6;
 /** Dots this many cells wide leave no holes in a dense region. */
-const DOT_DIAMETER_IN_CELLS = 1.5;
+const DOT_DIAMETER_IN_CELLS = 2.2;
 const BAND_OPACITY = 0.2;
 /** Keeps the stroke of a curve that runs along an edge of the plot area. */
 const CLIP_MARGIN = 2;

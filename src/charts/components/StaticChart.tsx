@@ -57,10 +57,9 @@ interface StaticChartProps {
 export function StaticChart({ label, data, curves, height, residuals }: StaticChartProps) {
   const { size, fontSize, onLayout } = useChartSize();
   const totalHeight = height + (residuals ? RESIDUAL_PLOT_HEIGHT : 0);
-  const minLabelLength = residuals ? RESIDUAL_LABEL.length - 1 : 0;
+  const extraLabel = residuals ? RESIDUAL_LABEL : "";
   const layout =
-    size &&
-    createChartLayout(data, { size: { width: size.width, height }, fontSize, minLabelLength });
+    size && createChartLayout(data, { size: { width: size.width, height }, fontSize, extraLabel });
   return (
     <View
       accessible

@@ -25,6 +25,7 @@ interface ChartZoomOptions {
  */
 export function useChartZoom({ plotArea, zoom, onZoomChange, onTap }: ChartZoomOptions) {
   const liveZoom = useSharedValue(zoom);
+  const focus = useSharedValue({ x: 0.5, y: 0.5 });
   const activeGestureCount = useSharedValue(0);
   useEffect(() => {
     if (activeGestureCount.get() === 0) liveZoom.set(zoom);
@@ -42,17 +43,24 @@ export function useChartZoom({ plotArea, zoom, onZoomChange, onTap }: ChartZoomO
   };
   const pinch = Gesture.Pinch()
     .withTestId("chart-pinch")
-    .onStart(startGesture)
-    .onChange(({ scaleChange, focalX, focalY }) => {
+    // Touches are relative to the view on every platform, which the event's focal point is not.
+    .onTouchesMove(({ allTouches: [first, second] }) => {
       "worklet";
-      liveZoom.set(
-        scaleZoom(liveZoom.get(), scaleChange, (focalX - x) / width, (focalY - y) / height),
-      );
+      if (!first || !second) return;
+      focus.set({
+        x: ((first.x + second.x) / 2 - x) / width,
+        y: ((first.y + second.y) / 2 - y) / height,
+      });
+    })
+    .onStart(startGesture)
+    .onChange(({ scaleChange }) => {
+      "worklet";
+      liveZoom.set(scaleZoom(liveZoom.get(), scaleChange, focus.get().x, focus.get().y));
     })
     .onEnd(endGesture);
   // Until the chart is zoomed in, one finger scrolls the screen around it.
   const pan = Gesture.Pan()
-    .minPointers(zoom.scale > 1 ? 1 : 2)
+    .enabled(zoom.scale > 1)
     .averageTouches(true)
     .onStart(startGesture)
     .onChange(({ changeX, changeY }) => {

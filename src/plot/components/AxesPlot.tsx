@@ -80,6 +80,7 @@ export function AxesPlot({ renderStaleNotice }: AxesPlotProps) {
         hiddenSeriesIds={hiddenSeriesIds}
         onToggleSeries={toggleSeries}
         curves={curves}
+        hasBands={!isOverImage}
         onToggleFit={toggleFit}
       />
       {!isOverImage && visibleSeries.some(hasOmittedPoints) && (

@@ -21,10 +21,18 @@ interface LegendProps {
   hiddenSeriesIds: readonly string[];
   onToggleSeries: (seriesId: string) => void;
   curves: readonly PlotCurve[];
+  /** False where the chart draws no confidence bands. */
+  hasBands: boolean;
   onToggleFit: (fit: SavedFit) => void;
 }
 
-export function Legend({ hiddenSeriesIds, onToggleSeries, curves, onToggleFit }: LegendProps) {
+export function Legend({
+  hiddenSeriesIds,
+  onToggleSeries,
+  curves,
+  hasBands,
+  onToggleFit,
+}: LegendProps) {
   const { content, fits } = useProject();
   const { dataKind } = content;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -54,7 +62,7 @@ export function Legend({ hiddenSeriesIds, onToggleSeries, curves, onToggleFit }:
           swatch={<CurveSwatch curve={curve} />}
           name={curve.name}
           caption={
-            curve.hasBand && curve.fit.standardErrors.some(Boolean)
+            hasBands && curve.hasBand && curve.fit.standardErrors.some(Boolean)
               ? "With 95% confidence band"
               : ""
           }
