@@ -30,6 +30,9 @@ const GROUP_SEPARATOR_PATTERNS: Record<DecimalSeparator, RegExp> = {
 
 /** The minus sign, and the hyphens and dashes that typesetting and autocorrection put in its place. */
 const MINUS_PATTERN = /[\u2212\u2010-\u2013]/g;
+/** The signs, separators and digits that Chinese and Japanese keyboards type. */
+const FULL_WIDTH_PATTERN = /[\uFF0B-\uFF19]/g;
+const FULL_WIDTH_OFFSET = 0xfee0;
 const SUPERSCRIPT_DIGITS = "⁰¹²³⁴⁵⁶⁷⁸⁹";
 const SUPERSCRIPT_EXPONENT_PATTERN = /[⁺⁻]?[⁰¹²³⁴⁵⁶⁷⁸⁹]+$/;
 /** Captures the sign, the optional mantissa and the exponent of "1.5×10^-3" or "10^(-3)". */
@@ -37,6 +40,10 @@ const POWER_OF_TEN_PATTERN = /^([+-]?)(?:([\d.,]+) ?[×xX*·⋅] ?)?10\^(?:([+-]
 
 /** No number is longer, and the bound keeps the cost of rejecting long text constant. */
 const MAX_TEXT_LENGTH = 400;
+
+function convertFullWidth(character: string): string {
+  return String.fromCharCode(character.charCodeAt(0) - FULL_WIDTH_OFFSET);
+}
 
 function convertSuperscript(superscript: string): string {
   const characters = [...superscript].map((character) => {
@@ -46,9 +53,10 @@ function convertSuperscript(superscript: string): string {
   return `^${characters.join("")}`;
 }
 
-/** Rewrites typeset minus signs and powers of ten in the notation that `Number` reads. */
+/** Rewrites typeset characters and powers of ten in the notation that `Number` reads. */
 function normalizeNotation(text: string): string {
   const asciiText = text
+    .replace(FULL_WIDTH_PATTERN, convertFullWidth)
     .replace(MINUS_PATTERN, "-")
     .replace(SUPERSCRIPT_EXPONENT_PATTERN, convertSuperscript);
   const match = POWER_OF_TEN_PATTERN.exec(asciiText);

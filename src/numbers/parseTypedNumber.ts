@@ -1,5 +1,7 @@
 import { parseDecimal, type DecimalSeparator } from "@/numbers/parseDecimal";
 
+export const INVALID_NUMBER_MESSAGE = "Enter a number, such as 2.5, −3 or 1e-6.";
+
 export interface TypedNumber {
   readonly value: number;
   /** True when the device's region decided between two readings, so the field must show `value`. */

@@ -1,7 +1,7 @@
 /** The text of the row editor, its rules, and the changes that it stands for. */
 import { formatEditableNumber } from "@/numbers/formatNumber";
 import type { DecimalSeparator } from "@/numbers/parseDecimal";
-import { parseTypedNumber } from "@/numbers/parseTypedNumber";
+import { INVALID_NUMBER_MESSAGE, parseTypedNumber } from "@/numbers/parseTypedNumber";
 import type { RowChanges } from "@/projects/edits/rowEdits";
 import type { DataPoint, ProjectContent } from "@/projects/types";
 import { getNumberColumns, type FieldName, type NumberColumn } from "@/table/numberColumns";
@@ -67,8 +67,7 @@ function parseDraft(content: ProjectContent, draft: RowDraft, separator: Decimal
     const value = parseTypedNumber(text, separator)?.value ?? null;
     numbers[field] = value;
     if (value !== null) errors[field] = findRangeError(content, field, value);
-    else if (text !== "" || input === "required")
-      errors[field] = "Enter a number, such as 2.5, −3 or 1e-6.";
+    else if (text !== "" || input === "required") errors[field] = INVALID_NUMBER_MESSAGE;
   }
   const { low, high } = numbers;
   if (typeof low === "number" && typeof high === "number" && low >= high) {

@@ -54,5 +54,6 @@ test("reading", async ({ page }) => {
 
 test("refusal", async ({ page }) => {
   await openFile(page, "PK\x03\x04", "Results.xlsx");
+  await page.getByText("Choose another file").waitFor();
   await captureState(page, "csv-refused");
 });

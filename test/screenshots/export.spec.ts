@@ -12,6 +12,7 @@ test("data", async ({ page }) => {
   const rows = [1, 2, 3, 4].flatMap((x) => [`${x},${x / 7},Wild type`, `${x},${x / 9},Mutant`]);
   const text = ["Time (h),Optical density,series", ...rows].join("\n");
   await openApp(page, { url, projects: [buildCsvProject(text, { name: "Yeast growth, fig. 2" })] });
+  await page.getByText("Export CSV").waitFor();
   await captureState(page, "export-data");
   await tap(page, "Tab", "tab");
   await captureState(page, "export-tabs");
@@ -21,6 +22,7 @@ test("stale curve", async ({ page }) => {
   const pairs = [1, 2, 3, 4, 5].map((x) => [x, 2 * x]);
   const projects = [removeLastPoint(addFits(buildProject(pairs), ["linear"]))];
   await openApp(page, { url: `${url}?seriesId=series-1&modelId=linear`, projects });
+  await page.getByText("Export CSV").waitFor();
   await captureState(page, "export-curve-stale");
   await page.getByLabel("Samples").fill("50");
   await captureState(page, "export-curve-invalid");
@@ -28,5 +30,6 @@ test("stale curve", async ({ page }) => {
 
 test("empty", async ({ page }) => {
   await openApp(page, { url, projects: [buildSampleProject(0)] });
+  await page.getByText("Export CSV").waitFor();
   await captureState(page, "export-empty");
 });

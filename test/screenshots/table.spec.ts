@@ -32,6 +32,7 @@ test("selection", async ({ page }) => {
 
 test("empty", async ({ page }) => {
   await openApp(page, { url, projects: [buildSampleProject(0)] });
+  await page.getByText("No rows yet").waitFor();
   await captureState(page, "table-empty");
   await tap(page, "Add row");
   await tap(page, "Add");
@@ -41,12 +42,14 @@ test("empty", async ({ page }) => {
 test("overlapping bars", async ({ page }) => {
   const text = "binLow,binHigh,height\n0,10,3\n10,22,8\n20,30,14\n30,40,6";
   await openApp(page, { url, projects: [buildCsvProject(text, { name: "Grain sizes" })] });
+  await page.getByLabel(/^Row 1,/).waitFor();
   await captureState(page, "table-bins");
 });
 
 test("slices", async ({ page }) => {
   const text = "Source,TWh\nNatural gas,450\nWind,250\nNuclear,200\nSolar,100";
   await openApp(page, { url, projects: [buildCsvProject(text, { name: "Energy mix" })] });
+  await page.getByLabel(/^Row 1,/).waitFor();
   await captureState(page, "table-slices");
 });
 
@@ -54,5 +57,6 @@ test("long values", async ({ page }) => {
   const text = `x,y,label,value\n1e-25,-123456.789,${LONG_NAME.replaceAll(",", "")},1\n2,3,,`;
   const projects = [buildCsvProject(text, { name: LONG_NAME })];
   await openApp(page, { url, projects, preferences: { decimals: 12 } });
+  await page.getByLabel(/^Row 1,/).waitFor();
   await captureState(page, "table-long-values");
 });

@@ -18,7 +18,7 @@ export function parseNumberCell(cell: string, decimalSeparator: DecimalSeparator
 
 export function classifyCell(cell: string): CellKind {
   if (MISSING_PATTERN.test(cell)) return "missing";
-  if (!/\d/.test(cell)) return "text";
+  if (!/[\d０-９]/.test(cell)) return "text";
   if ((parseNumberCell(cell, ".") ?? parseNumberCell(cell, ",")) !== null) return "number";
   return parseTimeCell(cell, "dayFirst") || parseTimeCell(cell, "monthFirst") ? "time" : "text";
 }
