@@ -1,12 +1,10 @@
 import { Platform, StyleSheet } from "react-native";
 
-import { parseTypedNumber } from "@/numbers/parseTypedNumber";
+import { INVALID_NUMBER_MESSAGE, parseTypedNumber } from "@/numbers/parseTypedNumber";
 import { useServices } from "@/services/useServices";
 import { TextField, type TextFieldProps } from "@/ui/TextField";
 import { FONT_FAMILIES } from "@/ui/theme";
 import { useDebouncedValue } from "@/ui/useDebouncedValue";
-
-export const INVALID_NUMBER_MESSAGE = "Enter a number, such as 2.5, −3 or 1e-6.";
 
 /** Text such as "-" or "1e" is invalid only on the way to a number, so the error waits. */
 const ERROR_DELAY_MS = 700;
