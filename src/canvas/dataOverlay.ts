@@ -17,8 +17,8 @@ const MAX_LABEL_COUNT = 60;
 const BAR_LABEL_OFFSET = -24;
 const MAX_SLICE_NAME_LENGTH = 9;
 /** Fractions of the radius. Thin slices alternate, so that neighbouring labels do not collide. */
-const SLICE_LABEL_RADII = [0.66, 0.9];
-const MAX_THIN_SHARE = 0.09;
+const SLICE_LABEL_RADII = [0.62, 0.92];
+const MAX_THIN_SHARE = 0.11;
 
 export interface DataOverlay {
   readonly layers: CanvasLayer[];

@@ -1,5 +1,6 @@
 /** The position and zoom of the image on the screen. Every function also runs on the UI thread. */
 import type { Size } from "@/canvas/types";
+import type { PixelRectangle } from "@/detection/types";
 import type { Pixel } from "@/geometry/types";
 
 /** Points per image pixel at which single pixels are easy to tell apart. */
@@ -44,14 +45,21 @@ export function getFrameCentre(frame: CanvasFrame): ScreenPoint {
   return { x: frame.left + frame.width / 2, y: frame.top + frame.height / 2 };
 }
 
-export function fitViewport(frame: CanvasFrame): Viewport {
+/** Returns the viewport that fills the frame with `area`, by default the whole image. */
+export function fitViewport(frame: CanvasFrame, area?: PixelRectangle): Viewport {
   "worklet";
-  const scale = Math.min(frame.width / frame.imageWidth, frame.height / frame.imageHeight);
+  const { left, top, right, bottom } = area ?? {
+    left: 0,
+    top: 0,
+    right: frame.imageWidth,
+    bottom: frame.imageHeight,
+  };
+  const scale = Math.min(frame.width / (right - left), frame.height / (bottom - top));
   const centre = getFrameCentre(frame);
   return {
     scale,
-    x: centre.x - (frame.imageWidth * scale) / 2,
-    y: centre.y - (frame.imageHeight * scale) / 2,
+    x: centre.x - ((left + right) * scale) / 2,
+    y: centre.y - ((top + bottom) * scale) / 2,
   };
 }
 

@@ -15,6 +15,12 @@ export function getBarOrientation(calibration: AxesCalibration): BarOrientation 
   return Math.abs(end.py - start.py) >= Math.abs(end.px - start.px) ? "vertical" : "horizontal";
 }
 
+export function createBarEndFinder({ calibration }: ProjectContent): FeatureFinder {
+  if (!calibration || calibration.kind === "pie") return () => null;
+  const orientation = getBarOrientation(calibration);
+  return (pixels, pixel, radius) => snapToBarEnd(pixels, pixel, radius, orientation);
+}
+
 /** Returns the snap for what the user marks in this kind of chart. */
 export function createFeatureFinder(content: ProjectContent, imageSize: Size): FeatureFinder {
   const { calibration, dataKind } = content;
@@ -22,9 +28,6 @@ export function createFeatureFinder(content: ProjectContent, imageSize: Size): F
     return (pixels, pixel, radius) =>
       snapToSliceBoundary(pixels, pixel, radius, scalePixel(calibration.centre, imageSize, pixels));
   }
-  if (calibration?.kind === "category") {
-    const orientation = getBarOrientation(calibration);
-    return (pixels, pixel, radius) => snapToBarEnd(pixels, pixel, radius, orientation);
-  }
+  if (dataKind === "categories") return createBarEndFinder(content);
   return dataKind === "bins" ? snapToBarCorner : snapToDataPoint;
 }

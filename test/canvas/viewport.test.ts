@@ -1,3 +1,4 @@
+import { getChartArea } from "@/canvas/chartArea";
 import { projectLines, projectMarks, packLines, packPixels } from "@/canvas/overlayPaths";
 import {
   convertToPixel,
@@ -8,7 +9,7 @@ import {
   zoomViewport,
 } from "@/canvas/viewport";
 
-import { createPixel } from "../geometry/support/calibrations";
+import { createPixel, PERSPECTIVE_CALIBRATION } from "../geometry/support/calibrations";
 
 const frame = { left: 0, top: 100, width: 400, height: 600, imageWidth: 800, imageHeight: 400 };
 const fitted = fitViewport(frame);
@@ -16,6 +17,14 @@ const fitted = fitViewport(frame);
 describe("viewport", () => {
   it("centres the whole image in the uncovered area", () => {
     expect(fitted).toEqual({ scale: 0.5, x: 0, y: 300 });
+  });
+
+  it("fills the uncovered area with the chart between its corners", () => {
+    const area = getChartArea(PERSPECTIVE_CALIBRATION, { width: 4000, height: 3000 });
+
+    const { scale } = fitViewport({ ...frame, imageWidth: 4000, imageHeight: 3000 }, area);
+
+    expect(scale).toBeCloseTo(400 / 780);
   });
 
   it("keeps the pixel under the fingers while zooming", () => {

@@ -166,6 +166,14 @@ describe("bars", () => {
     ]);
   });
 
+  it("keeps the bar's height when one corner is off it", async () => {
+    const { getPoints } = await openChart(histogram, { isSnapEnabled: true });
+
+    await tapValues([3, 80], [4.5, 83]);
+
+    expect(getPoints()).toMatchObject([{ y: expect.closeTo(80, 0) }]);
+  });
+
   it("warns about a real overlap", async () => {
     await openChart(histogram);
 

@@ -20,6 +20,7 @@ import type {
   Size,
 } from "@/canvas/types";
 import type { CanvasFrame } from "@/canvas/viewport";
+import type { PixelRectangle } from "@/detection/types";
 import { getImagePath } from "@/projects/storage/imageFiles";
 import type { ProjectImage } from "@/projects/types";
 import { useServices } from "@/services/useServices";
@@ -34,6 +35,8 @@ const NO_ITEMS: readonly never[] = [];
 interface ImageCanvasProps extends CanvasCallbacks {
   image: ProjectImage;
   insets?: Partial<CanvasInsets>;
+  /** The part of the image to show first. The default is all of it. */
+  initialArea?: PixelRectangle;
   layers?: readonly CanvasLayer[];
   labels?: readonly CanvasLabel[];
   handles?: readonly CanvasHandle[];
@@ -48,6 +51,7 @@ interface ImageCanvasProps extends CanvasCallbacks {
 export function ImageCanvas({
   image,
   insets,
+  initialArea,
   layers = NO_ITEMS,
   labels = NO_ITEMS,
   handles = NO_ITEMS,
@@ -65,7 +69,7 @@ export function ImageCanvas({
   const uri = !isUnreadable && files.hasFile(path) ? files.getUri(path) : null;
   const size = layoutSize ?? windowSize;
   const frame = useFrame(size, image, insets);
-  const { viewport, isFitted } = useViewport(frame, ref);
+  const { viewport, isFitted } = useViewport(frame, initialArea, ref);
   const cursorState = useCursor(callbacks);
   const canPlace = callbacks.onTap !== undefined;
   const handlePositions = packPixels(handles);

@@ -11,6 +11,7 @@ import {
   type Viewport,
   zoomViewport,
 } from "@/canvas/viewport";
+import type { PixelRectangle } from "@/detection/types";
 import type { Pixel } from "@/geometry/types";
 
 const TRANSITION = { duration: 200 };
@@ -21,8 +22,14 @@ export interface ViewportState {
   readonly isFitted: SharedValue<boolean>;
 }
 
-export function useViewport(frame: CanvasFrame, ref?: Ref<CanvasCommands>): ViewportState {
-  const viewport = useSharedValue(fitViewport(frame));
+/** Shows `initialArea`, if given, until the user asks for the whole image. */
+export function useViewport(
+  frame: CanvasFrame,
+  initialArea?: PixelRectangle,
+  ref?: Ref<CanvasCommands>,
+): ViewportState {
+  const viewport = useSharedValue(fitViewport(frame, initialArea));
+  const fittedAreaRef = useRef(initialArea);
   const isFitted = useSharedValue(true);
   const revealedPixelRef = useRef<Pixel | null>(null);
 
@@ -31,7 +38,7 @@ export function useViewport(frame: CanvasFrame, ref?: Ref<CanvasCommands>): View
   }
 
   useLayoutEffect(() => {
-    if (isFitted.get()) return viewport.set(fitViewport(frame));
+    if (isFitted.get()) return viewport.set(fitViewport(frame, fittedAreaRef.current));
     const target = panViewport(viewport.get(), frame, 0, 0);
     const pixel = revealedPixelRef.current;
     revealedPixelRef.current = null;
@@ -45,6 +52,7 @@ export function useViewport(frame: CanvasFrame, ref?: Ref<CanvasCommands>): View
     },
     fitImage() {
       isFitted.set(true);
+      fittedAreaRef.current = undefined;
       animateTo(fitViewport(frame));
     },
     revealPixel(pixel) {

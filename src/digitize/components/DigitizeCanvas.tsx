@@ -1,5 +1,6 @@
 import type { Ref } from "react";
 
+import { getChartArea } from "@/canvas/chartArea";
 import { ImageCanvas } from "@/canvas/components/ImageCanvas";
 import { createDataOverlay } from "@/canvas/dataOverlay";
 import { useImageSnap } from "@/canvas/hooks/useImageSnap";
@@ -41,6 +42,7 @@ export function DigitizeCanvas({ content, digitizer, ...canvasProps }: DigitizeC
     <ImageCanvas
       {...canvasProps}
       label={`Chart image, ${describePointCount(series.points.length, content.dataKind)} marked. Use the table to edit without gestures.`}
+      initialArea={getChartArea(content.calibration, canvasProps.image)}
       layers={[...layers, highlightLayer]}
       labels={labels}
       handles={digitizer.draggableHandles}

@@ -16,6 +16,7 @@ import { type PendingEdit, previewEdit, readPendingEdit } from "@/digitize/previ
 import { readHandle } from "@/digitize/readings";
 import { usePreferences } from "@/preferences/usePreferences";
 import { useActiveSeries, useProject } from "@/projects/hooks/useSession";
+import type { ProjectImage } from "@/projects/types";
 import { BUTTON_HEIGHT, MIN_TARGET_SIZE } from "@/ui/theme";
 import { SeriesPicker } from "@/workspace/components/SeriesPicker";
 
@@ -24,14 +25,18 @@ const BOTTOM_CONTROLS_HEIGHT = MIN_TARGET_SIZE + CONTROL_GAP + BUTTON_HEIGHT;
 
 /** The Image view of a calibrated project. */
 export function DigitizeView() {
-  const { image, content } = useProject();
+  const { image } = useProject();
+  return image && <ImageDigitizer image={image} />;
+}
+
+function ImageDigitizer({ image }: { image: ProjectImage }) {
+  const { content } = useProject();
   const series = useActiveSeries();
   const { decimals } = usePreferences();
-  const digitizer = useDigitizer();
+  const digitizer = useDigitizer(image);
   const canvasRef = useRef<CanvasCommands>(null);
   const [cursor, setCursor] = useState<CanvasCursor | null>(null);
   const { column, canvasInsets } = useControlsLayout(READOUT_HEIGHT, BOTTOM_CONTROLS_HEIGHT);
-  if (!image) return null;
 
   const { mode, selection, firstCorner } = digitizer;
   const pendingEdit: PendingEdit | null = cursor && {

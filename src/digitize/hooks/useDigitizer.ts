@@ -1,6 +1,8 @@
 import { useState } from "react";
 
 import { TOUCH_RADIUS } from "@/canvas/hooks/useCanvasGesture";
+import { useImageSnap } from "@/canvas/hooks/useImageSnap";
+import { createBarEndFinder } from "@/digitize/featureFinder";
 import {
   deleteHandle,
   findHandleAt,
@@ -16,18 +18,20 @@ import { EDGE_SNAP_DISTANCE, placeItem } from "@/digitize/placement";
 import type { Pixel } from "@/geometry/types";
 import { useActiveSeries, useProject, useSession } from "@/projects/hooks/useSession";
 import { editContent, getActiveSeries, selectSeries } from "@/projects/sessionActions";
+import type { ProjectImage } from "@/projects/types";
 import { useServices } from "@/services/useServices";
 import { useShowToast } from "@/ui/Toast";
 
 const NO_HANDLES: readonly PointHandle[] = [];
 
 /** The mode and selection of the Digitize view, and the edits that its gestures make. */
-export function useDigitizer() {
+export function useDigitizer(image: ProjectImage) {
   const session = useSession();
   const { haptics } = useServices();
   const showToast = useShowToast();
   const { content } = useProject();
   const series = useActiveSeries();
+  const snapToBarEnd = useImageSnap(image, createBarEndFinder(content));
   const [mode, setMode] = useState<DigitizeMode>("add");
   const [selectedKey, setSelectedKey] = useState<HandleKey | null>(null);
   const [tappedCorner, setTappedCorner] = useState<Pixel | null>(null);
@@ -48,7 +52,8 @@ export function useDigitizer() {
     // Two quick taps can both arrive before the next render.
     const current = session.state.project.content;
     const currentSeries = getActiveSeries(current, series.id);
-    const placement = placeItem(current, currentSeries, { pixel, pixelsPerPoint }, firstCorner);
+    const target = { pixel, pixelsPerPoint, snapToBarEnd };
+    const placement = placeItem(current, currentSeries, target, firstCorner);
     if ("refusal" in placement) return showToast(placement.refusal);
     editContent(session, () => placement.content);
     setTappedCorner(null);

@@ -1,3 +1,4 @@
+import { getChartArea } from "@/canvas/chartArea";
 import { ImageCanvas } from "@/canvas/components/ImageCanvas";
 import { createDataOverlay } from "@/canvas/dataOverlay";
 import type { CanvasInsets, CanvasLayer } from "@/canvas/types";
@@ -82,6 +83,7 @@ export function DetectCanvas(props: DetectCanvasProps) {
       image={image}
       insets={insets}
       label="Chart image with the proposed data"
+      initialArea={getChartArea(content.calibration, image)}
       layers={[...reviewLayers, ...layers]}
       labels={labels}
       handles={
