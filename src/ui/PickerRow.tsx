@@ -5,6 +5,7 @@ import { ListRow } from "@/ui/ListRow";
 import { OptionSheet } from "@/ui/OptionSheet";
 import type { Option } from "@/ui/SegmentedControl";
 import { Text } from "@/ui/Text";
+import { TOOLBAR_FONT_SCALE } from "@/ui/theme";
 
 interface PickerRowProps<Value> {
   title: string;
@@ -28,6 +29,7 @@ export function PickerRow<Value>(props: PickerRowProps<Value>) {
             <Text
               color="secondaryText"
               numberOfLines={2}
+              maxFontSizeMultiplier={TOOLBAR_FONT_SCALE}
               style={{ maxWidth: "50%", textAlign: "right" }}
             >
               {selectedLabel}

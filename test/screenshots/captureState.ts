@@ -51,6 +51,7 @@ export async function captureState(page: Page, name: string): Promise<void> {
     const { viewport, colorScheme, fontScale } = VARIANTS[variantName];
     await page.setViewportSize(viewport);
     await page.emulateMedia({ colorScheme });
+    await page.evaluate("document.fonts.ready");
     await page.waitForTimeout(SETTLE_DURATION_MS);
     if (fontScale) {
       await page.evaluate(applyFontScale, fontScale);
