@@ -11,6 +11,7 @@ import { getSeriesColor, imageTheme } from "@/ui/theme";
 
 const INACTIVE_OPACITY = 0.55;
 const SMALL_MARK_RADIUS = 4;
+const TRACED_MARK_SPACING = 12;
 const RIM_SEGMENT_COUNT = 120;
 /** Each label is a native view, so a long series shows only its first ones. */
 const MAX_LABEL_COUNT = 60;
@@ -97,12 +98,13 @@ function createSeriesOverlay(
   series: Series,
   style: SeriesStyle,
 ): DataOverlay {
-  const isDense = dataKind === "bins" || series.tracedLineWidth !== null;
+  const isTraced = series.tracedLineWidth !== null;
   const marks: CanvasLayer = {
     kind: "marks",
     pixels: listPixels(series.points),
     shape: series.markerShape,
-    radius: isDense ? SMALL_MARK_RADIUS : undefined,
+    radius: isTraced || dataKind === "bins" ? SMALL_MARK_RADIUS : undefined,
+    minSpacing: isTraced ? TRACED_MARK_SPACING : 0,
     ...style,
   };
   if (calibration?.kind === "pie") {

@@ -56,6 +56,7 @@ export function projectMarks(
   outline: string,
   { scale, x: originX, y: originY }: Viewport,
   { width, height }: Size,
+  minSpacing = 0,
 ): string {
   "worklet";
   const paddedWidth = width + 2 * CULLING_MARGIN;
@@ -65,11 +66,16 @@ export function projectMarks(
   const cellsPerRow = Math.ceil(paddedWidth / THINNING_CELL_SIZE) + 2;
   const usedCells = positions.length / 2 > MAX_UNTHINNED_MARK_COUNT ? new Set<number>() : null;
   const parts = [EMPTY_PATH];
+  let lastX = Infinity;
+  let lastY = Infinity;
   for (let offset = 0; offset < positions.length; offset += 2) {
     const px = positions[offset];
     const py = positions[offset + 1];
     const x = originX + px * scale;
     const y = originY + py * scale;
+    if (minSpacing > 0 && Math.hypot(x - lastX, y - lastY) < minSpacing) continue;
+    lastX = x;
+    lastY = y;
     const paddedX = x + CULLING_MARGIN;
     const paddedY = y + CULLING_MARGIN;
     if (!(paddedX >= 0 && paddedX <= paddedWidth && paddedY >= 0 && paddedY <= paddedHeight)) {

@@ -22,6 +22,8 @@ export interface MarkLayer {
   readonly shape?: MarkerShape;
   /** In points. */
   readonly radius?: number;
+  /** Skips a mark within this many points of the last one drawn, so a curve stays visible. */
+  readonly minSpacing?: number;
   readonly opacity?: number;
 }
 

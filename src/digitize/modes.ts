@@ -24,3 +24,5 @@ export const MODE_INSTRUCTIONS: Record<DataKind, Record<DigitizeMode, string>> =
     delete: "Tap a line to join its two slices.",
   },
 };
+
+export const SECOND_CORNER_INSTRUCTION = "Now tap the bar’s other corner.";

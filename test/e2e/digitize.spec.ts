@@ -11,7 +11,14 @@ import {
   PIE_BOUNDARIES,
 } from "../digitize/support/charts";
 import { readSharedFile, tap } from "./support/app";
-import { holdPixel, locatePixel, pinchAtPixel, swipeFromPixel, tapPixel } from "./support/canvas";
+import {
+  holdPixel,
+  locatePixel,
+  pinchAtPixel,
+  pressFingers,
+  swipeFromPixel,
+  tapPixel,
+} from "./support/canvas";
 import { openChart } from "./support/drawnChart";
 
 const marker = MARKER_VALUES[3];
@@ -83,6 +90,21 @@ test("pan and pinch move the image without a React render or an edit", async ({ 
   expect((await locatePixel(page, locateValues(0, 0))).x).toBeGreaterThan(zoomed.x + 50);
   expect(initialCommitCount).toBeGreaterThan(0);
   expect(await getCommitCount()).toBe(initialCommitCount);
+  await expect(page.getByRole("button", { name: "Undo" })).toBeDisabled();
+});
+
+test("two fingers that rest before they spread zoom, and add nothing", async ({ page }) => {
+  await openChart(page, drawScatterChart());
+  const origin = await locatePixel(page, locateValues(0, 0));
+  const { x, y } = await locatePixel(page, markerPixel);
+  const getFingers = (offset: number) => [-offset, offset].map((delta) => ({ x: x + delta, y }));
+
+  const fingers = await pressFingers(page, getFingers(30));
+  await page.waitForTimeout(600);
+  await fingers.slideTo(getFingers(100));
+  await fingers.lift();
+
+  expect((await locatePixel(page, locateValues(0, 0))).x).toBeLessThan(origin.x - 50);
   await expect(page.getByRole("button", { name: "Undo" })).toBeDisabled();
 });
 

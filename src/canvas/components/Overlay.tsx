@@ -37,10 +37,12 @@ function Stroke({ pathData, ...props }: StrokeProps) {
 }
 
 function Marks({ layer, viewport, size }: LayerProps<MarkLayer>) {
-  const { color, shape = "circle", radius = MARK_RADIUS, opacity = 1 } = layer;
+  const { color, shape = "circle", radius = MARK_RADIUS, minSpacing, opacity = 1 } = layer;
   const positions = packPixels(layer.pixels);
   const outline = getMarkerOutline(shape, radius);
-  const pathData = useDerivedValue(() => projectMarks(positions, outline, viewport.get(), size));
+  const pathData = useDerivedValue(() =>
+    projectMarks(positions, outline, viewport.get(), size, minSpacing),
+  );
   return (
     <>
       <Stroke

@@ -1,4 +1,8 @@
-import { Gesture } from "react-native-gesture-handler";
+import {
+  Gesture,
+  type GestureStateManager,
+  type GestureTouchEvent,
+} from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
@@ -33,12 +37,16 @@ interface CanvasGestureOptions extends ViewportState {
 interface SlideEvent extends ScreenPoint {
   readonly changeX: number;
   readonly changeY: number;
-  readonly numberOfPointers: number;
 }
 
 function isOnImage({ px, py }: Pixel, frame: CanvasFrame): boolean {
   "worklet";
   return px >= 0 && px <= frame.imageWidth && py >= 0 && py <= frame.imageHeight;
+}
+
+function failOnSecondFinger(event: GestureTouchEvent, stateManager: GestureStateManager): void {
+  "worklet";
+  if (event.numberOfTouches > 1) stateManager.fail();
 }
 
 /** Keeps the cursor on the image, without a jump for a handle that starts outside it. */
@@ -54,7 +62,7 @@ function moveTouch(start: Touch, finger: ScreenPoint, frame: CanvasFrame): Touch
   return { ...start, finger, pixel };
 }
 
-/** Tap, hold-and-slide, drag, pan and pinch. All of them run on the UI thread. */
+/** Tap, hold-and-slide, drag, pan and pinch. All run on the UI thread. A second finger cancels an edit. */
 export function useCanvasGesture(options: CanvasGestureOptions) {
   const { canvasId, viewport, isFitted, frame, handlePositions, canPlace } = options;
   const { touch, isReportPending, reportMove, reportEnd, reportTap } = options.cursorState;
@@ -100,53 +108,71 @@ export function useCanvasGesture(options: CanvasGestureOptions) {
     scheduleOnRN(reportEnd, isCommitted && !isUnmovedHandle ? end : null);
   };
 
-  /** Moves the cursor if there is one, and pans otherwise. A second finger cancels the cursor. */
-  const slide = (event: SlideEvent) => {
+  /** Moves the cursor if there is one, and pans otherwise. */
+  const slide = ({ x, y, changeX, changeY }: SlideEvent) => {
     "worklet";
-    if (event.numberOfPointers > 1) endCursor(false);
-    if (startTouch.get()) return moveCursor({ x: event.x, y: event.y });
+    if (startTouch.get()) return moveCursor({ x, y });
     isFitted.set(false);
-    viewport.set(panViewport(viewport.get(), frame, event.changeX, event.changeY));
+    viewport.set(panViewport(viewport.get(), frame, changeX, changeY));
+  };
+
+  const endSlide = (_: unknown, isSuccessful: boolean) => {
+    "worklet";
+    endCursor(isSuccessful);
   };
 
   const tap = Gesture.Tap()
     .withTestId(`${canvasId}-tap`)
     .maxDistance(MIN_DRAG_DISTANCE)
+    .onTouchesDown(failOnSecondFinger)
     .onEnd(({ x, y }, isSuccessful) => {
+      "worklet";
       const pixel = convertToPixel(viewport.get(), { x, y });
       if (!isSuccessful || !isOnImage(pixel, frame)) return;
       scheduleOnRN(reportTap, pixel, 1 / viewport.get().scale);
-    })
-    .onTouchesDown(({ numberOfTouches }, stateManager) => {
-      if (numberOfTouches > 1) stateManager.fail();
     });
 
   const hold = Gesture.Pan()
     .withTestId(`${canvasId}-hold`)
     .activateAfterLongPress(HOLD_DELAY_MS)
-    .maxPointers(1)
-    .onStart(({ x, y }) => startCursor({ x, y }, { x, y }, canPlace))
-    .onChange((event) => slide(event))
-    .onEnd((_, isSuccessful) => endCursor(isSuccessful));
+    .onTouchesDown((event, stateManager) => {
+      "worklet";
+      if (event.numberOfTouches > 1) endCursor(false);
+      failOnSecondFinger(event, stateManager);
+    })
+    .onStart(({ x, y, numberOfPointers }) => {
+      "worklet";
+      if (numberOfPointers === 1) startCursor({ x, y }, { x, y }, canPlace);
+    })
+    .onChange(slide)
+    .onEnd(endSlide);
 
   const drag = Gesture.Pan()
     .withTestId(`${canvasId}-drag`)
     .minDistance(MIN_DRAG_DISTANCE)
     .averageTouches(true)
-    .onBegin(({ x, y }) => touchDownPoint.set({ x, y }))
+    .onTouchesDown(({ numberOfTouches }) => {
+      "worklet";
+      if (numberOfTouches > 1) endCursor(false);
+    })
+    .onBegin(({ x, y }) => {
+      "worklet";
+      touchDownPoint.set({ x, y });
+    })
     .onStart(({ x, y, numberOfPointers }) => {
+      "worklet";
       if (numberOfPointers === 1) startCursor(touchDownPoint.get(), { x, y }, false);
     })
-    .onChange((event) => slide(event))
-    .onEnd((_, isSuccessful) => endCursor(isSuccessful));
+    .onChange(slide)
+    .onEnd(endSlide);
 
   const pinch = Gesture.Pinch()
     .withTestId(`${canvasId}-pinch`)
-    .onStart(() => endCursor(false))
     .onChange(({ scaleChange, focalX, focalY }) => {
+      "worklet";
       isFitted.set(false);
       viewport.set(zoomViewport(viewport.get(), frame, scaleChange, { x: focalX, y: focalY }));
     });
 
-  return Gesture.Race(hold, Gesture.Simultaneous(drag, pinch), tap);
+  return Gesture.Simultaneous(pinch, Gesture.Race(hold, drag, tap));
 }

@@ -11,22 +11,13 @@ function getWarning(dataKind: DataKind, { points }: Series): string | null {
   return overlapCount > 0 ? `${overlapCount} bars overlap. Move a corner or delete a bar.` : null;
 }
 
-interface DigitizeNoticeProps {
-  hasFirstCorner: boolean;
-  onCancelCorner: () => void;
-}
-
-/** Shows the most urgent one of the next step, a warning and the first-use hint. */
-export function DigitizeNotice({ hasFirstCorner, onCancelCorner }: DigitizeNoticeProps) {
+/** Shows a warning about the data, or else the first-use hint. */
+export function DigitizeNotice() {
   const preferencesStore = usePreferencesStore();
   const { hasDismissedHoldHint } = usePreferences();
   const warning = getWarning(useProject().content.dataKind, useActiveSeries());
   const dismissHint = () => updatePreferences(preferencesStore, { hasDismissedHoldHint: true });
 
-  if (hasFirstCorner) {
-    const action = { title: "Cancel", onPress: onCancelCorner };
-    return <Notice tone="info" icon="touch" message="Now tap its other corner." action={action} />;
-  }
   if (warning) return <Notice tone="warning" message={warning} />;
   if (hasDismissedHoldHint) return null;
   return (

@@ -11,12 +11,13 @@ import { READOUT_HEIGHT, ReadoutCard } from "@/digitize/components/ReadoutCard";
 import { SlicesButton } from "@/digitize/components/SlicesButton";
 import { useControlsLayout } from "@/digitize/hooks/useControlsLayout";
 import { useDigitizer } from "@/digitize/hooks/useDigitizer";
-import { MODE_INSTRUCTIONS } from "@/digitize/modes";
+import { MODE_INSTRUCTIONS, SECOND_CORNER_INSTRUCTION } from "@/digitize/modes";
 import { type PendingEdit, previewEdit, readPendingEdit } from "@/digitize/preview";
 import { readHandle } from "@/digitize/readings";
 import { usePreferences } from "@/preferences/usePreferences";
 import { useActiveSeries, useProject } from "@/projects/hooks/useSession";
 import type { ProjectImage } from "@/projects/types";
+import { Chip } from "@/ui/Chip";
 import { BUTTON_HEIGHT, MIN_TARGET_SIZE } from "@/ui/theme";
 import { SeriesPicker } from "@/workspace/components/SeriesPicker";
 
@@ -46,10 +47,14 @@ function ImageDigitizer({ image }: { image: ProjectImage }) {
     firstCorner,
   };
   const previewContent = pendingEdit ? previewEdit(content, series, pendingEdit) : content;
-  const selectionReadings = selection ? readHandle(content, selection, decimals) : [];
+  const selectionReadings =
+    selection && !firstCorner ? readHandle(content, selection, decimals) : [];
   const readings = pendingEdit
     ? readPendingEdit(previewContent, series, pendingEdit, decimals)
     : selectionReadings;
+  const instruction = firstCorner
+    ? SECOND_CORNER_INSTRUCTION
+    : MODE_INSTRUCTIONS[content.dataKind][mode];
 
   return (
     <View style={styles.view}>
@@ -62,15 +67,17 @@ function ImageDigitizer({ image }: { image: ProjectImage }) {
         onCursorChange={setCursor}
       />
       <View style={[styles.column, column]}>
-        <ReadoutCard readings={readings} instruction={MODE_INSTRUCTIONS[content.dataKind][mode]}>
+        <ReadoutCard readings={readings} instruction={instruction}>
           {content.dataKind === "categories" && selection && <BarLabelButton bar={selection} />}
-          {content.dataKind === "slices" ? <SlicesButton /> : <SeriesPicker isCompact />}
+          {content.dataKind === "slices" && <SlicesButton />}
+          {firstCorner ? (
+            <Chip title="Cancel" onPress={digitizer.cancelCorner} />
+          ) : (
+            <SeriesPicker isCompact />
+          )}
         </ReadoutCard>
         <View style={styles.bottomControls}>
-          <DigitizeNotice
-            hasFirstCorner={firstCorner !== null}
-            onCancelCorner={digitizer.cancelCorner}
-          />
+          <DigitizeNotice />
           {mode === "move" && selection ? (
             <NudgeTools onNudge={digitizer.nudgeSelection} onDone={digitizer.clearSelection} />
           ) : (

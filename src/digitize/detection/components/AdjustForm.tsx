@@ -30,7 +30,13 @@ interface ChoiceRowProps {
 function ChoiceRow(props: ChoiceRowProps) {
   return (
     <View style={styles.choice}>
-      <Text variant="callout" weight="semibold" aria-hidden style={styles.label}>
+      <Text
+        variant="callout"
+        weight="semibold"
+        maxFontSizeMultiplier={1.4}
+        aria-hidden
+        style={styles.label}
+      >
         {props.label}
       </Text>
       <SegmentedControl {...props} />

@@ -57,6 +57,7 @@ function DetectReview({ image, calibration }: { image: ProjectImage; calibration
   const includedCount = listProposals(reviews, "included").length;
   const includedText = describePointCount(includedCount, dataKind);
   const reviewTexts = groups ? describeReview(reviews, dataKind) : SEARCHING_TEXTS;
+  const { title, message } = hasFailed ? FAILED_TEXTS : reviewTexts;
   const close = () => returnToView(id, "image");
 
   function addAndClose() {
@@ -73,8 +74,8 @@ function DetectReview({ image, calibration }: { image: ProjectImage; calibration
   }
 
   function renderFooter() {
-    const renderMain = (title: string, onPress: () => void) => (
-      <Button title={title} onPress={onPress} style={styles.mainButton} />
+    const renderMain = (buttonTitle: string, onPress: () => void) => (
+      <Button title={buttonTitle} onPress={onPress} style={styles.mainButton} />
     );
     if (isRunning) {
       const cancel = groups ? detection.cancelRun : close;
@@ -109,7 +110,7 @@ function DetectReview({ image, calibration }: { image: ProjectImage; calibration
       )}
       footer={renderFooter()}
     >
-      <PanelTitle {...(hasFailed ? FAILED_TEXTS : reviewTexts)} />
+      <PanelTitle title={title} message={isAdjusting ? null : message} />
       <View style={styles.progress}>
         {isRunning && <SearchProgress fraction={detection.progress} isFirstRun={!groups} />}
       </View>
@@ -146,6 +147,6 @@ function DetectReview({ image, calibration }: { image: ProjectImage; calibration
 
 const styles = StyleSheet.create({
   /** Always takes its place, so the panel and the image do not move when a run starts. */
-  progress: { height: 6, marginVertical: -4, paddingHorizontal: 4 },
+  progress: { height: 6, marginTop: -4, paddingHorizontal: 4 },
   mainButton: { flex: 1 },
 });

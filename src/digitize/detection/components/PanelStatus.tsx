@@ -2,7 +2,6 @@ import { StyleSheet, View } from "react-native";
 import { useSnapshot } from "valtio";
 
 import { usePixelCache } from "@/canvas/hooks/usePixelCache";
-import type { PanelTexts } from "@/digitize/detection/describeReview";
 import { ProgressBar } from "@/ui/ProgressBar";
 import { Text } from "@/ui/Text";
 import { useAnnouncement } from "@/ui/useAnnouncement";
@@ -10,16 +9,18 @@ import { useAnnouncement } from "@/ui/useAnnouncement";
 /** The part of the first run's progress bar that stands for decoding the image. */
 const DECODING_FRACTION = 0.3;
 
-export function PanelTitle({ title, message }: PanelTexts) {
+export function PanelTitle({ title, message }: { title: string; message: string | null }) {
   useAnnouncement(title);
   return (
     <View style={styles.title}>
       <Text role="heading" variant="title" maxFontSizeMultiplier={1.4}>
         {title}
       </Text>
-      <Text variant="callout" color="secondaryText" maxFontSizeMultiplier={1.4}>
-        {message}
-      </Text>
+      {message !== null && (
+        <Text variant="callout" color="secondaryText" maxFontSizeMultiplier={1.4}>
+          {message}
+        </Text>
+      )}
     </View>
   );
 }
