@@ -103,7 +103,7 @@ export const MATERIALS_MODELS: ModelDefinition[] = [
       b: coefficient("Square root of the viscosity", 0.5),
     },
     guess: guessByRegression(Math.sqrt, Math.sqrt, { a: () => 1, b: Math.sqrt }),
-    normalize: ({ a, b }) => (a < 0 ? { a: -a, b: -b } : {}),
+    normalize: ({ a, b }) => ({ a: Math.abs(a), b: a < 0 ? -b : b }),
     derived: { "Yield stress": "a^2", "Plastic viscosity": "b^2" },
   },
   {
