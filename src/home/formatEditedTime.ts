@@ -1,8 +1,10 @@
+import { describeCount } from "@/numbers/describeCount";
+
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
 
 function formatElapsed(count: number, unit: string): string {
-  return `${count} ${unit}${count === 1 ? "" : "s"} ago`;
+  return `${describeCount(count, unit)} ago`;
 }
 
 /** Returns text such as "Just now", "2 hours ago", "Yesterday" or "6 Jan". */

@@ -1,3 +1,4 @@
+import { describeCount } from "@/numbers/describeCount";
 import { MAX_NAME_LENGTH, type DataKind } from "@/projects/types";
 
 const DATA_KIND_NAMES: Record<DataKind, { chartName: string; pointNoun: string }> = {
@@ -13,8 +14,7 @@ export function getChartName(dataKind: DataKind): string {
 
 /** Returns text such as "1 point" or "12 bars". */
 export function describePointCount(pointCount: number, dataKind: DataKind): string {
-  const { pointNoun } = DATA_KIND_NAMES[dataKind];
-  return `${pointCount.toLocaleString("en-US")} ${pointNoun}${pointCount === 1 ? "" : "s"}`;
+  return describeCount(pointCount, DATA_KIND_NAMES[dataKind].pointNoun);
 }
 
 /** Returns `name` followed by `suffix`, shortening `name` to keep within `MAX_NAME_LENGTH`. */
