@@ -18,6 +18,7 @@ const MIN_DOT_DIAMETER = 3.6;
 /** Dots this many cells wide leave no holes in a dense region. */
 const DOT_DIAMETER_IN_CELLS = 2.2;
 const BAND_OPACITY = 0.2;
+const HALO_WIDTH = 4.5;
 /** Keeps the stroke of a curve that runs along an edge of the plot area. */
 const CLIP_MARGIN = 2;
 
@@ -64,15 +65,25 @@ function BarMarks(props: { layer: BarLayer; layout: ChartLayout; opacity: number
   );
 }
 
-function CurveMarks({ curve, layout }: { curve: ChartCurve; layout: ChartLayout }) {
-  const stroke = getCurveStroke(useTheme(), curve);
+interface CurveMarksProps {
+  curve: ChartCurve;
+  layout: ChartLayout;
+  /** Keeps the curve visible over dense points or bars of its own colour. */
+  hasHalo: boolean;
+}
+
+function CurveMarks({ curve, layout, hasHalo }: CurveMarksProps) {
+  const theme = useTheme();
+  const stroke = getCurveStroke(theme, curve);
   const { fit, hasBand } = curve;
+  const path = createCurvePath(fit, layout);
   return (
     <G>
       {hasBand && (
         <Path d={createBandPath(fit, layout)} fill={stroke.stroke} fillOpacity={BAND_OPACITY} />
       )}
-      <Path d={createCurvePath(fit, layout)} {...stroke} />
+      {hasHalo && <Path d={path} {...stroke} stroke={theme.card} strokeWidth={HALO_WIDTH} />}
+      <Path d={path} {...stroke} />
     </G>
   );
 }
@@ -92,6 +103,7 @@ export function ChartMarks({ layout, layers, curves }: ChartMarksProps) {
   const renderPoints = (layer: PointLayer) => (
     <PointMarks key={layer.series.id} layer={layer} layout={layout} />
   );
+  const hasHalos = layers.some((layer) => layer.kind === "bars" || isDense(layer));
   const isCategoryChart = Boolean(layout.xAxis.categories ?? layout.yAxis.categories);
   const canBarsOverlap = !isCategoryChart && (layers.length > 1 || curves.length > 0);
   return (
@@ -115,7 +127,7 @@ export function ChartMarks({ layout, layers, curves }: ChartMarksProps) {
             ),
         )}
         {curves.map((curve) => (
-          <CurveMarks key={curve.key} curve={curve} layout={layout} />
+          <CurveMarks key={curve.key} curve={curve} layout={layout} hasHalo={hasHalos} />
         ))}
       </G>
       {pointLayers.filter((layer) => !isDense(layer)).map(renderPoints)}
