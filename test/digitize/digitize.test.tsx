@@ -3,6 +3,7 @@ import { State } from "react-native-gesture-handler";
 
 import { addPoints } from "@/projects/edits/pointEdits";
 
+import { createFakeDevice } from "../fakes/fakeDevice";
 import { createAxis, createPixel } from "../geometry/support/calibrations";
 import {
   dragPixel,
@@ -142,6 +143,15 @@ describe("points", () => {
     ]);
 
     expect((await getCanvasViewport()).scale).toBeCloseTo(2 * scale);
+  });
+
+  it("explains a missing image", async () => {
+    const device = createFakeDevice();
+    device.files.hasFile = () => false;
+
+    await renderApp({ url: "/project/project-1", projects: [emptyChart.project], device });
+
+    expect(await screen.findByText(/image can’t be opened/)).toBeOnTheScreen();
   });
 
   it("remembers that the hint was dismissed", async () => {

@@ -36,6 +36,28 @@ function Stroke({ pathData, ...props }: StrokeProps) {
   );
 }
 
+interface HaloedStrokeProps extends StrokeProps {
+  strokeWidth: number;
+  hasHalo?: boolean;
+}
+
+/** A white halo keeps the stroke visible on any colour. */
+function HaloedStroke({ hasHalo, ...props }: HaloedStrokeProps) {
+  return (
+    <>
+      {hasHalo && (
+        <Stroke
+          pathData={props.pathData}
+          stroke={imageTheme.card}
+          strokeWidth={props.strokeWidth + HALO_WIDTH}
+          strokeOpacity={props.strokeOpacity}
+        />
+      )}
+      <Stroke {...props} />
+    </>
+  );
+}
+
 function Marks({ layer, viewport, size }: LayerProps<MarkLayer>) {
   const { color, shape = "circle", radius = MARK_RADIUS, minSpacing, opacity = 1 } = layer;
   const positions = packPixels(layer.pixels);
@@ -44,20 +66,13 @@ function Marks({ layer, viewport, size }: LayerProps<MarkLayer>) {
     projectMarks(positions, outline, viewport.get(), size, minSpacing),
   );
   return (
-    <>
-      <Stroke
-        pathData={pathData}
-        stroke={imageTheme.card}
-        strokeWidth={STROKE_WIDTH + HALO_WIDTH}
-        strokeOpacity={opacity}
-      />
-      <Stroke
-        pathData={pathData}
-        stroke={color}
-        strokeWidth={STROKE_WIDTH}
-        strokeOpacity={opacity}
-      />
-    </>
+    <HaloedStroke
+      pathData={pathData}
+      hasHalo
+      stroke={color}
+      strokeWidth={STROKE_WIDTH}
+      strokeOpacity={opacity}
+    />
   );
 }
 
@@ -66,26 +81,17 @@ function Lines({ layer, viewport }: LayerProps<LineLayer>) {
   const positions = packLines(layer.lines);
   const pathData = useDerivedValue(() => projectLines(positions, viewport.get()));
   return (
-    <>
-      {hasHalo && (
-        <Stroke
-          pathData={pathData}
-          stroke={imageTheme.card}
-          strokeWidth={width + HALO_WIDTH}
-          strokeOpacity={opacity}
-        />
-      )}
-      <Stroke
-        pathData={pathData}
-        stroke={color}
-        strokeWidth={width}
-        strokeOpacity={opacity}
-        strokeDasharray={layer.dashPattern}
-        strokeLinecap="round"
-        fill={fillOpacity > 0 ? color : "none"}
-        fillOpacity={fillOpacity}
-      />
-    </>
+    <HaloedStroke
+      pathData={pathData}
+      hasHalo={hasHalo}
+      stroke={color}
+      strokeWidth={width}
+      strokeOpacity={opacity}
+      strokeDasharray={layer.dashPattern}
+      strokeLinecap="round"
+      fill={fillOpacity > 0 ? color : "none"}
+      fillOpacity={fillOpacity}
+    />
   );
 }
 
