@@ -4,8 +4,11 @@ import type { LocatedPlot } from "@/detection/axes/locatePlot";
 import { createPlotView, getAxisLength } from "@/detection/axes/plotView";
 import type { AxisReading } from "@/detection/axes/readAxis";
 import { estimateForeshorteningError, predictFraction } from "@/detection/axes/scale/fitScale";
+import { MAX_MISPLACED_RESIDUAL } from "@/detection/axes/scale/verifyScale";
 import type { Task } from "@/tasks/task";
 
+/** Two ticks fit any scale, so nothing checks their positions. */
+const MIN_TICK_COUNT = 3;
 /** Fractions of the axis. */
 const MAX_RMS_RESIDUAL = 0.002;
 const MIN_TICK_SPAN = 0.4;
@@ -15,7 +18,10 @@ const MIN_TICK_SPAN = 0.4;
  */
 const MIN_PERSPECTIVE_TICK_COUNT = 4;
 const MAX_FORESHORTENING_ERROR = 0.002;
-/** Without marks, the end labels must be this close to the sides, as a fraction of the axis. */
+/**
+ * Programs offset labels from their ticks by a few pixels, each in its own way. Without marks, an
+ * end label this close to a side, as a fraction of the axis, shows that the offset is negligible.
+ */
 const MAX_SIDE_DISTANCE = 0.003;
 /** In pixels. */
 const MIN_TEXT_HEIGHT = 7;
@@ -51,19 +57,29 @@ export function isGeometryCertain(plot: LocatedPlot, { row, ticks, chosen }: Axi
     0,
   );
   const ends = [fractions[0], fractions[fractions.length - 1]];
-  const isMarked = ticks.some((tick) => tick.isMarked);
-  const isAtSides = ends.every((end) => Math.abs(end - Math.round(end)) < MAX_SIDE_DISTANCE);
+  const hasMarks = ticks.some(({ isMarked }) => isMarked);
+  const isAnchored = ends.some((end) => Math.abs(end - Math.round(end)) < MAX_SIDE_DISTANCE);
   const inliers = fit.inlierIndices.map((index) => ticks[index]);
   const isPerspectiveCertain =
     plot.perspective[name] === "measured" ||
-    (plot.perspective[name] === "estimated" && inliers.length > 2 && fit.foreshortening === 0) ||
+    (plot.perspective[name] === "estimated" && fit.foreshortening === 0) ||
     (inliers.length >= MIN_PERSPECTIVE_TICK_COUNT &&
       estimateForeshorteningError(inliers) < MAX_FORESHORTENING_ERROR);
+  // A tick just off the scale shows a curled page, or that some of the marks are not ticks.
+  const hasMisplacedTick = ticks.some(({ fraction, tolerance, isMarked }, index) => {
+    const residual = Math.abs(predictFraction(fit, values[index] ?? NaN) - fraction);
+    return (
+      isMarked &&
+      !fit.inlierIndices.includes(index) &&
+      residual < MAX_MISPLACED_RESIDUAL * tolerance
+    );
+  });
   return (
+    inliers.length >= MIN_TICK_COUNT &&
+    !hasMisplacedTick &&
     Math.sqrt(squaredError / fractions.length) < MAX_RMS_RESIDUAL &&
     Math.abs(ends[1] - ends[0]) >= MIN_TICK_SPAN &&
-    // Programs centre an upright X label on its tick exactly, but other labels only roughly.
-    (isMarked || (name === "x" && row.isTextAlongAxis) || isAtSides) &&
+    (hasMarks || isAnchored) &&
     isPerspectiveCertain &&
     row.textHeight >= MIN_TEXT_HEIGHT &&
     getAxisLength(plot.view, name) >= MIN_AXIS_LENGTH

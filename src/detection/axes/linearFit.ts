@@ -5,8 +5,10 @@ export interface LinearFunction {
   readonly slope: number;
 }
 
+export type FitSample = readonly [input: number, output: number, weight?: number];
+
 export interface FitSums {
-  count: number;
+  weight: number;
   input: number;
   output: number;
   squaredInput: number;
@@ -14,27 +16,33 @@ export interface FitSums {
 }
 
 export function createFitSums(): FitSums {
-  return { count: 0, input: 0, output: 0, squaredInput: 0, product: 0 };
+  return { weight: 0, input: 0, output: 0, squaredInput: 0, product: 0 };
 }
 
-export function addFitSample(sums: FitSums, input: number, output: number): void {
-  sums.count++;
-  sums.input += input;
-  sums.output += output;
-  sums.squaredInput += input * input;
-  sums.product += input * output;
+export function addFitSample(sums: FitSums, input: number, output: number, weight = 1): void {
+  sums.weight += weight;
+  sums.input += weight * input;
+  sums.output += weight * output;
+  sums.squaredInput += weight * input * input;
+  sums.product += weight * input * output;
 }
 
 /** A single sample gives a constant function. */
-export function solveFit({ count, input, output, squaredInput, product }: FitSums): LinearFunction {
-  const variance = count * squaredInput - input * input;
-  const slope = variance > 0 ? (count * product - input * output) / variance : 0;
-  return { intercept: (output - slope * input) / count, slope };
+export function solveFit({
+  weight,
+  input,
+  output,
+  squaredInput,
+  product,
+}: FitSums): LinearFunction {
+  const variance = weight * squaredInput - input * input;
+  const slope = variance > 0 ? (weight * product - input * output) / variance : 0;
+  return { intercept: (output - slope * input) / weight, slope };
 }
 
-export function fitLinearFunction(samples: readonly (readonly [number, number])[]): LinearFunction {
+export function fitLinearFunction(samples: readonly FitSample[]): LinearFunction {
   const sums = createFitSums();
-  for (const [input, output] of samples) addFitSample(sums, input, output);
+  for (const [input, output, weight] of samples) addFitSample(sums, input, output, weight);
   return solveFit(sums);
 }
 

@@ -17,6 +17,7 @@ import type { Task } from "@/tasks/task";
 const MAX_CANDIDATE_COUNT = 6;
 /** With this many labels on both axes, no further candidate is examined. */
 const CONVINCING_LABEL_COUNT = 3;
+const MAX_FRAGMENT_AREA = 0.4;
 /** In pixels. */
 const MIN_PLOT_SIZE = 60;
 /** A corner may lie this far outside the image, relative to its size. */
@@ -47,6 +48,16 @@ function countLabels(row: LabelRow | null): number {
   return Math.min(CONVINCING_LABEL_COUNT, row?.labels.length ?? 0);
 }
 
+/** A plot whose other axis crosses it has labels on one side only, and a part of it may have two. */
+function isFragmentOf(view: PlotView, plot: LocatedPlot): boolean {
+  const isLabelled = Object.values(plot.labelRows).some(
+    (row) => countLabels(row) === CONVINCING_LABEL_COUNT,
+  );
+  return (
+    isLabelled && view.width * view.height < MAX_FRAGMENT_AREA * plot.view.width * plot.view.height
+  );
+}
+
 export function* locatePlot(image: RgbImage): Task<LocatedPlot | null> {
   const luminance = yield* computeLuminance(image);
   yield 0.15;
@@ -58,6 +69,7 @@ export function* locatePlot(image: RgbImage): Task<LocatedPlot | null> {
   for (const candidate of yield* findFrameCandidates(lines, image, MAX_CANDIDATE_COUNT)) {
     if (!isPlausible(candidate.corners, luminance)) continue;
     const view = createPlotView(luminance, candidate.corners);
+    if (best && isFragmentOf(view, best.plot)) continue;
     const x = yield* findLabels(view, { name: "x", offset: view.height });
     const y = yield* findLabels(view, { name: "y", offset: 0 });
     const labelCount = countLabels(x) + countLabels(y);

@@ -49,6 +49,10 @@ export function getAxisPoint({ name, offset }: AxisLine, position: number, dista
     : { px: offset - distance, py: position };
 }
 
+export function getAxisDirection({ name }: AxisLine): Pixel {
+  return name === "x" ? { px: 1, py: 0 } : { px: 0, py: 1 };
+}
+
 /** Fills `levels` with samples one plot pixel apart, from `start` in the unit `direction`. */
 export function samplePlotLine(
   { luminance, toImage }: PlotView,

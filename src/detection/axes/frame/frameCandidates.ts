@@ -1,41 +1,26 @@
 /**
- * Candidates for the plot area. Two lines that meet span a quadrilateral from end to end, whether
- * they are axes, sides of a box or a panel, or grid lines. Where a third line closes an end, it is
- * that side; an open side is drawn through the end towards the vanishing point. Pairs that span the
- * same quadrilateral add their votes. The page and the legend are candidates too: labels decide.
+ * Candidates for the plot area, as corners. A side that is not drawn runs through the end of an axis
+ * towards the vanishing point. The page and the legend are candidates too: labels decide.
  */
 import { createParallelLine, estimateConvergence } from "@/detection/axes/frame/convergence";
-import {
-  findCrossing,
-  getLineLength,
-  getOvershoot,
-  intersectLines,
-  type Line,
-  type LinesByOrientation,
-} from "@/detection/axes/frame/line";
+import { intersectLines, type Line, type LinesByOrientation } from "@/detection/axes/frame/line";
 import { findLineStack } from "@/detection/axes/frame/lineStack";
+import {
+  isUpright,
+  MAX_UPRIGHT_SLOPE,
+  type Proposal,
+  rankProposals,
+  type Span,
+} from "@/detection/axes/frame/proposals";
 import { evaluateLinear, type LinearFunction } from "@/detection/axes/linearFit";
 import type { AxisName } from "@/detection/axes/plotView";
+import { measureCorners } from "@/detection/image/rectify";
 import type { ImageSize } from "@/detection/image/workingSize";
 import type { Corners } from "@/geometry/types";
 import type { Task } from "@/tasks/task";
 
-/** Lines meet if they come this close, relative to the image's longer side. Ticks overhang less. */
-const JOINT_TOLERANCE = 0.014;
-const MIN_JOINT_TOLERANCE = 12;
-/** Two strokes form a corner if they cross within this fraction of their lengths from their ends. */
-const MAX_CORNER_GAP = 0.15;
-const CORNER_WEIGHT = 2;
-const CLOSED_SIDE_WEIGHT = 1.5;
-const DATA_WEIGHT = 0.02;
-/** A drawn stroke is likelier to belong to the plot than the boundary of an area. */
-const STROKE_WEIGHT = 2.5;
-/** A side is at least this fraction of the image's extent. */
-const MIN_SIDE_LENGTH = 0.15;
-/** A line closes an end only if it is at least this fraction of the opposite side. */
-const MIN_CLOSING_LENGTH = 0.5;
-/** A smaller slope is a rendering with no rotation and no perspective. */
-const MAX_UPRIGHT_SLOPE = 0.0015;
+/** Parallel lines outrank a candidate with less than this fraction of their area. */
+const STACK_AREA_RATIO = 0.92;
 
 /**
  * What is known of the perspective along an axis: `measured` from drawn sides or in an upright
@@ -48,95 +33,11 @@ export interface FrameCandidate {
   readonly perspective: Readonly<Record<AxisName, PerspectiveEvidence>>;
 }
 
-/** One of the two lines that span a candidate, with the lines that close its ends. */
-interface Span {
-  readonly line: Line;
-  readonly startSide: Line | undefined;
-  readonly endSide: Line | undefined;
-}
-
-interface Proposal {
-  readonly horizontal: Span;
-  readonly vertical: Span;
-  /** The along coordinates of the four sides, which identify equal proposals. */
-  readonly bounds: readonly number[];
-  readonly weight: number;
-}
-
-/** Returns the lines that meet `line` near each of its ends, outermost first. */
-function findClosingLines(line: Line, crossingLines: readonly Line[], tolerance: number) {
-  const crossings = crossingLines
-    .filter((other) => getOvershoot(other, findCrossing(other, line)) < tolerance)
-    .map((other) => ({ other, along: findCrossing(line, other) }))
-    .sort((first, second) => first.along - second.along);
-  const selectNear = (end: number) =>
-    crossings.filter(({ along }) => Math.abs(along - end) < tolerance).map(({ other }) => other);
-  return { line, atStart: selectNear(line.start), atEnd: selectNear(line.end).reverse() };
-}
-
-type ClosingLines = ReturnType<typeof findClosingLines>;
-
-/** `cornerEnd` is the end at which `partner` forms the corner of the axes, if it does. */
-function createSpan(closing: ClosingLines, partner: Line, cornerEnd: "start" | "end" | null): Span {
-  const isLong = (side: Line) => side.support > MIN_CLOSING_LENGTH * partner.support;
-  return {
-    line: closing.line,
-    startSide: closing.atStart.find(isLong) ?? (cornerEnd === "start" ? partner : undefined),
-    endSide: closing.atEnd.find(isLong) ?? (cornerEnd === "end" ? partner : undefined),
-  };
-}
-
-function getWeight(line: Line): number {
-  return line.support * (line.isStroke ? STROKE_WEIGHT : 1);
-}
-
-function createProposal(row: ClosingLines, column: ClosingLines, tolerance: number) {
-  const { px, py } = intersectLines(row.line, column.line);
-  const isJoined = Math.max(getOvershoot(row.line, px), getOvershoot(column.line, py)) < tolerance;
-  // Axes may stop short of their corner, or seem to run on into the stroke of a label.
-  const isCorner =
-    (row.line.isStroke || column.line.isStroke) &&
-    Math.abs(px - row.line.start) < MAX_CORNER_GAP * getLineLength(row.line) &&
-    Math.abs(py - column.line.end) < MAX_CORNER_GAP * getLineLength(column.line) &&
-    (px < row.line.start + tolerance || py > column.line.end - tolerance);
-  if (!isJoined && !isCorner) return null;
-  const horizontal = createSpan(row, column.line, isCorner ? "start" : null);
-  const vertical = createSpan(column, row.line, isCorner ? "end" : null);
-  const bounds = [horizontal, vertical].flatMap(({ line, startSide, endSide }) => [
-    startSide?.intercept ?? line.start,
-    endSide?.intercept ?? line.end,
-  ]);
-  const weight = getWeight(row.line) * getWeight(column.line) * (isCorner ? CORNER_WEIGHT : 1);
-  const closedSideCount = [horizontal, vertical]
-    .flatMap(({ startSide, endSide }) => [startSide, endSide])
-    .filter(Boolean).length;
-  return { horizontal, vertical, bounds, weight: weight * CLOSED_SIDE_WEIGHT ** closedSideCount };
-}
-
-/**
- * Returns whether an inner line, such as the edge of a bar, sets the top or the right side of
- * `proposal` although the axis beside it is drawn and is the better measure.
- */
-function isSpannedByData({ horizontal, vertical }: Proposal, tolerance: number): boolean {
-  const [left, bottom] = [horizontal.startSide, vertical.endSide];
-  const top = vertical.startSide;
-  const right = horizontal.endSide;
-  return Boolean(
-    (left &&
-      left !== vertical.line &&
-      (!top || findCrossing(left, top) > left.start + tolerance)) ||
-    (bottom &&
-      bottom !== horizontal.line &&
-      (!right || findCrossing(bottom, right) < bottom.end - tolerance)),
-  );
-}
-
 /** Returns the sides at the two ends of `span`. They are parallel to `partner` on the page. */
 function completeSides(span: Span, partner: Line, parallelLines: readonly Line[]) {
   const { line, startSide, endSide } = span;
-  const isUpright = Math.max(Math.abs(line.slope), Math.abs(partner.slope)) < MAX_UPRIGHT_SLOPE;
   const isPerpendicular = Math.abs(line.slope + partner.slope) < MAX_UPRIGHT_SLOPE;
-  const isMeasured = isUpright || (startSide !== undefined && endSide !== undefined);
+  const isMeasured = isUpright(line, partner) || (startSide !== undefined && endSide !== undefined);
   const convergence = isMeasured ? 0 : estimateConvergence(partner, parallelLines);
   const createSide = (end: number): LinearFunction =>
     createParallelLine(partner, convergence ?? 0, evaluateLinear(line, end), end);
@@ -162,42 +63,31 @@ function createCandidate({ horizontal, vertical }: Proposal, lines: LinesByOrien
   return { corners, perspective: { x: levelSides.evidence, y: uprightSides.evidence } };
 }
 
-/** Returns at most `maxCount` candidates with the most votes, then those of parallel lines alone. */
+function getArea(corners: Corners): number {
+  const { width, height } = measureCorners(corners);
+  return width * height;
+}
+
+/** Returns the `maxCount` candidates with the most votes, and those of parallel lines alone. */
 export function* findFrameCandidates(
   lines: LinesByOrientation,
-  { width, height }: ImageSize,
+  size: ImageSize,
   maxCount: number,
 ): Task<FrameCandidate[]> {
-  const tolerance = Math.max(MIN_JOINT_TOLERANCE, JOINT_TOLERANCE * Math.max(width, height));
-  const rows = lines.horizontal
-    .filter((line) => getLineLength(line) > MIN_SIDE_LENGTH * width)
-    .map((line) => findClosingLines(line, lines.vertical, tolerance));
-  yield;
-  const columns = lines.vertical
-    .filter((line) => getLineLength(line) > MIN_SIDE_LENGTH * height)
-    .map((line) => findClosingLines(line, lines.horizontal, tolerance));
-  const tallies = new Map<string, { proposal: Proposal; votes: number }>();
-  for (const row of rows) {
-    for (const column of columns) {
-      const proposal = createProposal(row, column, tolerance);
-      if (!proposal) continue;
-      const votes = proposal.weight * (isSpannedByData(proposal, tolerance) ? DATA_WEIGHT : 1);
-      const key = proposal.bounds.map((bound) => Math.round(bound / tolerance)).join();
-      const tally = tallies.get(key) ?? { proposal, votes: 0 };
-      tallies.set(key, { proposal: tally.proposal, votes: Math.hypot(tally.votes, votes) });
-    }
-    yield;
-  }
   const candidates: FrameCandidate[] = [];
-  const ranking = [...tallies.values()].sort((first, second) => second.votes - first.votes);
-  for (const { proposal } of ranking.slice(0, maxCount)) {
+  for (const proposal of (yield* rankProposals(lines, size)).slice(0, maxCount)) {
     candidates.push(createCandidate(proposal, lines));
     yield;
   }
   for (const orientation of ["horizontal", "vertical"] as const) {
     const corners = findLineStack(lines[orientation], orientation);
-    if (corners) candidates.push({ corners, perspective: { x: "measured", y: "measured" } });
     yield;
+    if (!corners) continue;
+    const rank = candidates.findIndex(
+      (other) => getArea(other.corners) < STACK_AREA_RATIO * getArea(corners),
+    );
+    const stack: FrameCandidate = { corners, perspective: { x: "measured", y: "measured" } };
+    candidates.splice(rank < 0 ? candidates.length : rank, 0, stack);
   }
   return candidates;
 }

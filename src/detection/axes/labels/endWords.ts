@@ -14,7 +14,6 @@ import {
   findGlyphs,
   getHeight,
   getPlotBounds,
-  getWidth,
   groupWords,
   type Word,
 } from "@/detection/axes/labels/words";
@@ -29,7 +28,7 @@ const MAX_END_DISTANCE = 4;
 const MAX_AXIS_DISTANCE = 2.5;
 const MAX_USUAL_OFFSET = 0.8;
 const MIN_RELATIVE_HEIGHT = 0.5;
-const MAX_RELATIVE_HEIGHT = 2.2;
+const MAX_RELATIVE_HEIGHT = 3;
 /** Half the width of an axis line with its blur. */
 const LINE_MARGIN = 0.15;
 /** Faint ink exceeds this many gray levels, and this multiple of the median deviation. */
@@ -113,9 +112,7 @@ function* findWords(
     (glyph) => getHeight(glyph) <= MAX_RELATIVE_HEIGHT * textHeight,
   );
   const minHeight = Math.max(MIN_TEXT_HEIGHT - 1, MIN_RELATIVE_HEIGHT * textHeight);
-  return (yield* groupWords(band, glyphs)).filter(
-    (word) => getHeight(word) >= minHeight && getWidth(word) > getHeight(word),
-  );
+  return (yield* groupWords(band, glyphs)).filter((word) => getHeight(word) >= minHeight);
 }
 
 /** `tickLabels` are the words that the two axes account for. */

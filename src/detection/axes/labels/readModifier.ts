@@ -29,13 +29,15 @@ const MIN_TITLE_LETTER_COUNT = 3;
 const MIN_MODIFIER_LENGTH = 1.5;
 const MAX_MODIFIER_LENGTH = 12;
 
-/** The shortest text that an inverted word must give to count as more than noise. */
-const MIN_INVERTED_SYMBOL_COUNT = 3;
+/** A title that is read less surely may be printed over other text. */
+const MIN_TITLE_CONFIDENCE = 0.5;
 /** Programs choose a multiplier that leaves the labels at most this large. */
 const MAX_MANTISSA = 10;
 /** A number that lies this near its position on the scale, in text heights, is a tick label. */
 const LABEL_TOLERANCE = 1;
 
+/** An inverted word without any of this is noise. */
+const MULTIPLIER_FRAGMENT = /1e|e-?\d|×1|10/;
 /** A tick label of another axis, perhaps with its tick mark read as a sign. */
 const PLAIN_NUMBER = /^[-×.]*[\d.,]+%?$/;
 /** A multiplier at either end of a title: the two are adjacent, and the title may not own it. */
@@ -101,10 +103,12 @@ export function* readModifier(
     if (isInverted && !(isAtUsualPosition && isModifierSized)) continue;
     const reading = yield* readText(reader, cropWord(word));
     const { text } = reading;
-    if (isInverted && (text.length < MIN_INVERTED_SYMBOL_COUNT || isTitle(text))) continue;
+    const isWide = getWidth(word) > axis.row.textHeight;
+    if (isInverted && !MULTIPLIER_FRAGMENT.test(text)) continue;
     if (isTitle(text)) {
-      isPositionCovered ||= isAtUsualPosition;
-    } else if (PLAIN_NUMBER.test(text) && !isAtUsualPosition) {
+      const isGarbled = /\d|^$/.test(text) || reading.confidence < MIN_TITLE_CONFIDENCE;
+      isPositionCovered ||= isAtUsualPosition && isGarbled && isWide;
+    } else if (!isWide || (PLAIN_NUMBER.test(text) && !isAtUsualPosition)) {
       if (isContinuation(view, axis, word, text)) return null;
     } else {
       if (modifier) return null;

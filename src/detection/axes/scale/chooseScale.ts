@@ -19,7 +19,7 @@ export interface ChosenScale {
   readonly values: readonly (number | null)[];
 }
 
-function isNarrowRange({ fit, values }: ChosenScale): boolean {
+export function isNarrowRange({ fit, values }: ChosenScale): boolean {
   const first = values[fit.inlierIndices[0]] ?? NaN;
   const last = values[fit.inlierIndices[fit.inlierIndices.length - 1]] ?? NaN;
   return Math.max(first / last, last / first) < MIN_DISTINCT_LOG_RATIO;

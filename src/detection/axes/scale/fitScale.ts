@@ -73,7 +73,11 @@ function fitObservations(
   // Centred, because labels such as 1000001 and 1000002 would lose their digits in the sums.
   const origin = inliers[0].coordinate;
   const { intercept, slope } = fitLinearFunction(
-    inliers.map(({ coordinate, fraction }) => [coordinate - origin, fraction]),
+    inliers.map(({ coordinate, fraction, tolerance }) => [
+      coordinate - origin,
+      fraction,
+      tolerance ** -2,
+    ]),
   );
   const mapping = { intercept: intercept - slope * origin, slope };
   const cost = inliers.reduce((sum, inlier) => sum + getResidual(mapping, inlier) ** 2, 0);
@@ -106,12 +110,15 @@ export function isBetterFit(fit: ScaleFit, other: ScaleFit | null): boolean {
  * `fraction * (1 - fraction)`, of which only the part that no straight line explains is evidence.
  */
 export function estimateForeshorteningError(ticks: readonly Omit<TickSample, "value">[]): number {
-  const bends = ticks.map(({ fraction }) => [fraction, fraction * (1 - fraction)] as const);
+  const bends = ticks.map(
+    ({ fraction, tolerance }) =>
+      [fraction, fraction * (1 - fraction), (RELATIVE_TICK_ERROR * tolerance) ** -2] as const,
+  );
   const line = fitLinearFunction(bends);
-  const information = bends.reduce((sum, [fraction, bend], index) => {
-    const tickError = RELATIVE_TICK_ERROR * ticks[index].tolerance;
-    return sum + ((bend - evaluateLinear(line, fraction)) / tickError) ** 2;
-  }, 0);
+  const information = bends.reduce(
+    (sum, [fraction, bend, weight]) => sum + weight * (bend - evaluateLinear(line, fraction)) ** 2,
+    0,
+  );
   return 1 / Math.sqrt(information);
 }
 

@@ -33,20 +33,26 @@ function measureCentroid(profile: Float32Array, peak: number, contrast: number, 
 }
 
 /**
- * Returns the most prominent ridge of half-width `radius`, with its centroid relative to the middle
- * of `profile`. Returns null if there is none, or if another is nearly as prominent.
+ * Returns the most prominent ridge of half-width `radius` within `searchRadius` of the middle of
+ * `profile`, with its centroid relative to the middle. Returns null if there is none, or if another
+ * ridge anywhere in `profile` is nearly as prominent.
  */
-export function findRidge(profile: Float32Array, radius: number): Ridge | null {
+export function findRidge(
+  profile: Float32Array,
+  radius: number,
+  searchRadius: number,
+): Ridge | null {
+  const middle = (profile.length - 1) / 2;
   const contrasts = profile.map((_, index) => measureContrast(profile, index, radius));
-  const peak = contrasts.reduce(
-    (best, contrast, index) => (Math.abs(contrast) > Math.abs(contrasts[best]) ? index : best),
-    0,
-  );
+  let peak = middle;
+  for (let index = middle - searchRadius; index <= middle + searchRadius; index++) {
+    if (Math.abs(contrasts[index]) > Math.abs(contrasts[peak])) peak = index;
+  }
   const contrast = contrasts[peak];
   const hasRival = contrasts.some(
     (other, index) => Math.abs(index - peak) > radius && other / contrast > RIVAL_CONTRAST_RATIO,
   );
   if (contrast === 0 || hasRival) return null;
   const centroid = measureCentroid(profile, peak, contrast, radius);
-  return { position: centroid - (profile.length - 1) / 2, contrast };
+  return { position: centroid - middle, contrast };
 }

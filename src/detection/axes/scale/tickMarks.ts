@@ -5,7 +5,13 @@
  * is the ridge's centroid. The kind found for most labels is used.
  */
 import type { LabelRow } from "@/detection/axes/labels/findLabels";
-import { getAxisPoint, type PlotView, samplePlotLine } from "@/detection/axes/plotView";
+import {
+  getAxisDirection,
+  getAxisLength,
+  getAxisPoint,
+  type PlotView,
+  samplePlotLine,
+} from "@/detection/axes/plotView";
 import { findRidge, type Ridge } from "@/detection/axes/scale/ridge";
 import { getMedian } from "@/detection/image/statistics";
 import type { Task } from "@/tasks/task";
@@ -13,6 +19,14 @@ import type { Task } from "@/tasks/task";
 /** In text heights: how far a mark may be from its label's centre, and from the usual offset. */
 const SEARCH_RADIUS = 0.5;
 const OFFSET_TOLERANCE = 0.35;
+/** Inside the plot, the edge of a bar passes for a mark, so its offset must match better. */
+const INNER_OFFSET_TOLERANCE = 0.17;
+/** A side of the plot passes for a tick that is close to it, so its offset must match better. */
+const SIDE_OFFSET_TOLERANCE = 0.1;
+/** In pixels. */
+const SIDE_TOLERANCE = 2;
+/** A mark with an equal ridge this near, in text heights, is one of many bars or minor lines. */
+const RIVAL_RADIUS = 0.85;
 /** Half the width of a ridge: in pixels, and in text heights. */
 const MIN_RIDGE_RADIUS = 3;
 const RIDGE_RADIUS = 0.18;
@@ -32,14 +46,34 @@ const MIN_GRID_SECTION_COUNT = 2;
 /** A kind of mark counts only if this share of the labels has it. */
 const MIN_MARKED_SHARE = 0.6;
 
+/** Returns whether a ridge on ground of `level` is a strip of background between two bars. */
+function isGapInInk(
+  view: PlotView,
+  row: LabelRow,
+  centre: number,
+  contrast: number,
+  level: number,
+) {
+  const { sign, threshold } = row.labels[0].word.band;
+  if (contrast * sign > 0) return false;
+  const background = new Float32Array(2 * row.textHeight);
+  const start = getAxisPoint(
+    row.axis,
+    centre - row.textHeight,
+    row.labels[0].farDistance + TICK_START_DEPTH,
+  );
+  samplePlotLine(view, start, getAxisDirection(row.axis), background);
+  return (level - getMedian(background)) * sign > threshold;
+}
+
 /** Searches between two distances from the axis line, which are positive towards the labels. */
 function findMark(view: PlotView, row: LabelRow, centre: number, from: number, to: number) {
   const ridgeRadius = Math.round(Math.max(MIN_RIDGE_RADIUS, RIDGE_RADIUS * row.textHeight));
   const searchRadius = Math.ceil(SEARCH_RADIUS * row.textHeight);
-  const radius = searchRadius + ridgeRadius;
+  const radius = Math.ceil(RIVAL_RADIUS * row.textHeight) + ridgeRadius;
   const levels = new Float32Array(2 * radius + 1);
   const profile = new Float32Array(levels.length);
-  const direction = row.axis.name === "x" ? { px: 1, py: 0 } : { px: 0, py: 1 };
+  const direction = getAxisDirection(row.axis);
   const depthCount = Math.max(1, Math.round(to - from));
   for (let depth = 0.5; depth < depthCount; depth++) {
     samplePlotLine(view, getAxisPoint(row.axis, centre - radius, from + depth), direction, levels);
@@ -47,8 +81,10 @@ function findMark(view: PlotView, row: LabelRow, centre: number, from: number, t
       profile[index] += levels[index] / depthCount;
     }
   }
-  const ridge = findRidge(profile, ridgeRadius);
-  return ridge && { position: centre + ridge.position, contrast: ridge.contrast };
+  const ridge = findRidge(profile, ridgeRadius, searchRadius);
+  return ridge && !isGapInInk(view, row, centre, ridge.contrast, getMedian(profile))
+    ? { position: centre + ridge.position, contrast: ridge.contrast }
+    : null;
 }
 
 function findGridLine(view: PlotView, row: LabelRow, centre: number): Ridge | null {
@@ -71,25 +107,34 @@ function findGridLine(view: PlotView, row: LabelRow, centre: number): Ridge | nu
   };
 }
 
+type MarkKind = "outerTick" | "innerTick" | "gridLine";
+
 /** Returns the positions of the marks that resemble the others in contrast and in offset. */
 function selectConsistentMarks(
+  view: PlotView,
   row: LabelRow,
+  kind: MarkKind,
   marks: readonly (Ridge | null)[],
-  minContrast: number,
 ) {
-  const getOffset = (mark: Ridge, index: number) => mark.position - row.labels[index].position;
-  const usualContrast = getMedian(marks.flatMap((mark) => (mark ? [mark.contrast] : [])));
-  const usualOffset = getMedian(
-    marks.flatMap((mark, index) => (mark ? [getOffset(mark, index)] : [])),
-  );
-  return marks.map((mark, index) =>
-    mark &&
-    Math.abs(mark.contrast) >= minContrast &&
-    mark.contrast / usualContrast >= MIN_RELATIVE_CONTRAST &&
-    Math.abs(getOffset(mark, index) - usualOffset) <= OFFSET_TOLERANCE * row.textHeight
-      ? mark.position
-      : null,
-  );
+  const { axis, labels, textHeight } = row;
+  const isSide = ({ position }: Ridge) =>
+    kind !== "outerTick" &&
+    Math.min(Math.abs(position), Math.abs(position - getAxisLength(view, axis.name))) <
+      SIDE_TOLERANCE;
+  const offsets = marks.map((mark, index) => (mark?.position ?? NaN) - labels[index].position);
+  const ordinaryIndices = marks.flatMap((mark, index) => (mark && !isSide(mark) ? [index] : []));
+  const usualContrast = getMedian(ordinaryIndices.map((index) => marks[index]?.contrast ?? NaN));
+  const usualOffset = getMedian(ordinaryIndices.map((index) => offsets[index]));
+  const offsetTolerance = kind === "outerTick" ? OFFSET_TOLERANCE : INNER_OFFSET_TOLERANCE;
+  return marks.map((mark, index) => {
+    if (!mark) return null;
+    const tolerance = (isSide(mark) ? SIDE_OFFSET_TOLERANCE : offsetTolerance) * textHeight;
+    const isConsistent =
+      Math.abs(mark.contrast) >= (kind === "gridLine" ? MIN_GRID_CONTRAST : MIN_TICK_CONTRAST) &&
+      mark.contrast / usualContrast >= MIN_RELATIVE_CONTRAST &&
+      Math.abs(offsets[index] - usualOffset) <= tolerance;
+    return isConsistent ? mark.position : null;
+  });
 }
 
 function countMarks(positions: readonly (number | null)[]): number {
@@ -101,20 +146,19 @@ export function* findTickMarks(view: PlotView, row: LabelRow): Task<(number | nu
   const endDepth = Math.max(TICK_START_DEPTH + 2, TICK_END_DEPTH * row.textHeight);
   const labelDistance = getMedian(row.labels.map(({ nearDistance }) => nearDistance));
   const outerDepth = Math.min(endDepth, labelDistance - TICK_START_DEPTH);
-  const searches = [
-    (centre: number) => findMark(view, row, centre, TICK_START_DEPTH, outerDepth),
-    (centre: number) => findMark(view, row, centre, -endDepth, -TICK_START_DEPTH),
-    (centre: number) => findGridLine(view, row, centre),
+  const searches: [MarkKind, (centre: number) => Ridge | null][] = [
+    ["outerTick", (centre) => findMark(view, row, centre, TICK_START_DEPTH, outerDepth)],
+    ["innerTick", (centre) => findMark(view, row, centre, -endDepth, -TICK_START_DEPTH)],
+    ["gridLine", (centre) => findGridLine(view, row, centre)],
   ];
-  const minContrasts = [MIN_TICK_CONTRAST, MIN_TICK_CONTRAST, MIN_GRID_CONTRAST];
   let best: (number | null)[] = row.labels.map(() => null);
-  for (const [kind, search] of searches.entries()) {
+  for (const [kind, search] of searches) {
     const marks: (Ridge | null)[] = [];
     for (const { position } of row.labels) {
       marks.push(search(position));
       yield;
     }
-    const positions = selectConsistentMarks(row, marks, minContrasts[kind]);
+    const positions = selectConsistentMarks(view, row, kind, marks);
     const count = countMarks(positions);
     if (count >= MIN_MARKED_SHARE * marks.length && count > countMarks(best)) best = positions;
     if (countMarks(best) === marks.length) break;

@@ -6,6 +6,7 @@
 import { parseLabel } from "@/detection/axes/labels/parseLabel";
 import {
   type ChosenScale,
+  isNarrowRange,
   isPowerOfTen,
   type LabelSample,
 } from "@/detection/axes/scale/chooseScale";
@@ -14,12 +15,14 @@ import { OTHER_SYMBOL } from "@/detection/glyphs/alphabet";
 import { getMedian } from "@/detection/image/statistics";
 
 const MIN_INLIER_COUNT = 3;
+/** Over a narrow range, a log scale differs little from a linear one with a misplaced tick. */
+const MIN_NARROW_LOG_COUNT = 5;
 const MIN_INLIER_SHARE = 0.6;
 const MIN_MEDIAN_CONFIDENCE = 0.8;
 /** A label that is read this surely is not dismissed as a misreading. */
 const SURE_CONFIDENCE = 0.9;
-/** Within this multiple of its tolerance, an outlier is a right label paired with a wrong mark. */
-const MAX_MISPLACED_RESIDUAL = 4;
+/** Within this multiple of its tolerance, an outlier is read correctly but is out of position. */
+export const MAX_MISPLACED_RESIDUAL = 4;
 
 export interface LabelEvidence extends LabelSample {
   readonly confidence: number;
@@ -62,11 +65,12 @@ function isBroken(labels: readonly LabelEvidence[], { fit, values }: ChosenScale
   const last = fit.inlierIndices[fit.inlierIndices.length - 1];
   const contradictingIndices = labels.flatMap((label, index) => {
     const value = values[index];
-    if (value === null || !label.isAtTick || label.confidence < SURE_CONFIDENCE) return [];
+    if (value === null || label.isClipped || label.confidence < SURE_CONFIDENCE) return [];
     const residual = Math.abs(predictFraction(fit, value) - label.fraction);
     return residual < MAX_MISPLACED_RESIDUAL * label.tolerance ? [] : [index];
   });
-  if (contradictingIndices.length > 1) return true;
+  const toleratedCount = fit.inlierIndices.length > MIN_INLIER_COUNT ? 1 : 0;
+  if (contradictingIndices.length > toleratedCount) return true;
   // A single label beyond the inliers that continues their order may follow a break.
   const direction = Math.sign((values[last] ?? NaN) - (values[first] ?? NaN));
   return contradictingIndices.some((index) => {
@@ -88,6 +92,8 @@ export function findDoubt(labels: readonly LabelEvidence[], chosen: ChosenScale)
     outliers.some(({ text }) => pattern.test(text) && parseLabel(text) !== null) &&
     !inliers.some(({ text }) => pattern.test(text));
   if (!hasEnoughLabels(inliers, outliers)) return "tooFewLabels";
+  if (scale === "log" && isNarrowRange(chosen) && inliers.length < MIN_NARROW_LOG_COUNT)
+    return "tooFewLabels";
   if (getMedian(inliers.map(({ confidence }) => confidence)) < MIN_MEDIAN_CONFIDENCE) {
     return "unclearText";
   }
