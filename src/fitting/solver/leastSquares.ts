@@ -19,6 +19,20 @@ export function subtractMultiple(target: Float64Array, source: Float64Array, fac
   for (let index = target.length - 1; index >= 0; index--) target[index] -= factor * source[index];
 }
 
+/** `subtractMultiple`, then the dot product of `target` and `next`, in one pass. */
+function subtractAndMultiply(
+  target: Float64Array,
+  source: Float64Array,
+  factor: number,
+  next: Float64Array,
+): number {
+  let sum = 0;
+  for (let index = target.length - 1; index >= 0; index--) {
+    sum += (target[index] -= factor * source[index]) * next[index];
+  }
+  return sum;
+}
+
 export function copyWeighted(
   target: Float64Array,
   source: Float64Array,
@@ -65,17 +79,21 @@ export class OrthogonalBasis {
     return true;
   }
 
-  /** Subtracts from the weighted `vector` its components along the columns, and returns them. */
-  removeComponents(vector: Float64Array, columnCount = this.columns.length): number[] {
+  /**
+   * Subtracts from the weighted `vector` its components along the first `columnCount` columns.
+   * Returns them, and the squared norm of what remains.
+   */
+  removeComponents(vector: Float64Array, columnCount = this.columns.length) {
+    const { columns, squaredNorms } = this;
     const components: number[] = [];
+    let product = computeDotProduct(vector, columnCount > 0 ? columns[0] : vector);
     for (let index = 0; index < columnCount; index++) {
-      const squaredNorm = this.squaredNorms[index];
-      const column = this.columns[index];
-      const component = squaredNorm > 0 ? computeDotProduct(column, vector) / squaredNorm : 0;
-      if (component !== 0) subtractMultiple(vector, column, component);
+      const component = squaredNorms[index] > 0 ? product / squaredNorms[index] : 0;
+      const next = index + 1 < columnCount ? columns[index + 1] : vector;
+      product = subtractAndMultiply(vector, columns[index], component, next);
       components.push(component);
     }
-    return components;
+    return { components, remainder: product };
   }
 
   /** Converts `components` along the orthogonal columns to coefficients of the original ones. */
@@ -101,8 +119,7 @@ export class OrthogonalBasis {
   /** Returns the squared norm that the column had before. */
   private orthogonalize(columnIndex: number): number {
     const column = this.columns[columnIndex];
-    const components = this.removeComponents(column, columnIndex);
-    const remainder = computeDotProduct(column, column);
+    const { components, remainder } = this.removeComponents(column, columnIndex);
     let squaredNorm = remainder;
     for (let index = 0; index < columnIndex; index++) {
       squaredNorm += components[index] * components[index] * this.squaredNorms[index];
@@ -126,5 +143,5 @@ export function solveLeastSquares(
   }
   const residuals = new Float64Array(target.length);
   copyWeighted(residuals, target, weights);
-  return basis.computeCoefficients(basis.removeComponents(residuals));
+  return basis.computeCoefficients(basis.removeComponents(residuals).components);
 }

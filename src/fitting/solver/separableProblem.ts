@@ -1,7 +1,7 @@
 import { Evaluator } from "@/fitting/formula/evaluator";
 import type { WeightedPoints } from "@/fitting/models/types";
 import { type CompiledModel, DERIVATIVE_STAGE, TERM_STAGE } from "@/fitting/solver/compileModel";
-import { computeDotProduct, copyWeighted, OrthogonalBasis } from "@/fitting/solver/leastSquares";
+import { copyWeighted, OrthogonalBasis } from "@/fitting/solver/leastSquares";
 import type { Task } from "@/tasks/task";
 
 /** Keeps the iteration from cancelling nearly equal terms against each other to fit rounding error. */
@@ -78,13 +78,14 @@ export class SeparableProblem {
     } else {
       residuals.set(this.weightedY);
     }
-    const coefficients = basis.computeCoefficients(basis.removeComponents(residuals));
+    const { components, remainder: ssr } = basis.removeComponents(residuals);
+    const coefficients = basis.computeCoefficients(components);
     let isFinite = true;
     for (let index = 0; index < coefficients.length; index++) {
       parameters[linearIndices[index]] = coefficients[index];
       isFinite &&= Number.isFinite(coefficients[index]);
     }
-    const ssr = computeDotProduct(residuals, residuals);
+
     return { parameters, ssr: isFinite && ssr >= 0 ? ssr : Infinity };
   }
 

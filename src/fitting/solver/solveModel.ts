@@ -12,7 +12,7 @@ import { createSpikeTest } from "@/fitting/solver/spikes";
 import type { FitResult } from "@/fitting/types";
 import type { Task } from "@/tasks/task";
 
-const REFINING_TOLERANCES = { step: 1e-11, window: 1e-5 };
+const REFINING_TOLERANCES = { step: 1e-11, window: 1e-4 };
 /** An exact fit is iterated to this fraction of the SSR floor, which leaves only rounding error. */
 const TARGET_SSR_FRACTION = 1e-4;
 

@@ -5,8 +5,9 @@ import type { SeparableProblem, Solution } from "@/fitting/solver/separableProbl
 import { findExtremes } from "@/fitting/statistics";
 import type { Task } from "@/tasks/task";
 
-const TRIAL_COUNTS = [0, 24, 56, 100];
+const TRIAL_COUNTS = [0, 24, 48, 84];
 const REDRAW_COUNT = 16;
+const TRIALS_PER_STEP = 8;
 /** Irrational steps, one per dimension, whose multiples fill the unit cube evenly. */
 const SEQUENCE_STEPS = [5, 2, 3, 7, 11, 13, 17, 19].map((prime) => (1 + Math.sqrt(prime)) / 2);
 /** Two trials are distinct starts if one of their fractions differs by this much. */
@@ -79,7 +80,7 @@ export function* findStarts(
   const trialCount = getSearchCount(TRIAL_COUNTS, problem.compiled);
   const zeros = model.parameters.map(() => 0);
   for (let trialIndex = 0; canGuessAll && trialIndex < trialCount; trialIndex++) {
-    yield;
+    if (trialIndex % TRIALS_PER_STEP === 0) yield;
     const fractions = getFractions(trialIndex, nonlinearIndices.length);
     const guess = guessParameters(problem, summary, zeros, nonlinearIndices, fractions);
     const { parameters, ssr } = problem.solveLinear(guess);
@@ -111,7 +112,7 @@ export function* redrawParameters(
   const isLocated = problem.compiled.model.parameters[indices[0]].search?.isLocation;
   let best: Solution = { parameters: base, ssr: Infinity };
   for (let trialIndex = 0; trialIndex < REDRAW_COUNT; trialIndex++) {
-    yield;
+    if (trialIndex % TRIALS_PER_STEP === 0) yield;
     const fractions = getFractions(round * REDRAW_COUNT + trialIndex, indices.length);
     const guess = guessParameters(problem, summary, base, indices, fractions);
     if (isLocated && indices.length > 1 && trialIndex % 2 === 0) {
