@@ -52,10 +52,12 @@ export function mayBeDots({ template, markers }: MarkerSeries, diagonal: number)
 }
 
 function* isPartOfCurves(series: MarkerSeries, curves: readonly Curve[]): Task<boolean> {
-  const { size } = series.template;
+  const { size, peak } = series.template;
   const wideCurves = curves.filter(
     (curve) =>
       size <= curve.strokeWidth * MAX_DOT_SIZE + 1 &&
+      curve.strokeWidth <= size * MAX_DOT_SIZE &&
+      curve.strength >= peak / 2 &&
       curve.blankCount <= curve.points.length * (1 - 1 / MAX_DOT_SPACING) &&
       isSmooth(curve),
   );

@@ -7,6 +7,7 @@ import { getPixelColor, sampleGray } from "@/detection/image/sampling";
 import { chooseStyles, mayBeDots } from "@/detection/series/chooseStyle";
 import { type Curve, traceCurves } from "@/detection/series/curves/traceCurves";
 import { extractInk, type PlotInk } from "@/detection/series/ink/extractInk";
+import { smoothHairlines } from "@/detection/series/ink/hairlines";
 import { getPlotSize, type InkMap } from "@/detection/series/ink/inkMap";
 import { listComponentPixels } from "@/detection/series/ink/inkMask";
 import { createPlotView, type PlotView } from "@/detection/series/ink/plotView";
@@ -117,7 +118,11 @@ export function* detectSeries(
   yield 0.45;
 
   const { ink } = plot;
-  const { seriesList, textRows } = yield* detectMarkers(plot, seeds, sensitivity);
+  const { seriesList, textRows } = yield* detectMarkers(
+    yield* smoothHairlines(plot),
+    seeds,
+    sensitivity,
+  );
   if (style === "markers") return seriesList.map((series) => describeMarkers(view, ink, series));
   yield 0.8;
 

@@ -3,6 +3,7 @@
  * linked. A result is kept if it has the shape of a curve, or if a seed is on it.
  */
 import { splitColorLayers } from "@/detection/series/curves/colorLayers";
+import { findColumnStrokes } from "@/detection/series/curves/columnStrokes";
 import { hasCurveShape, removeFringes } from "@/detection/series/curves/curveFilters";
 import { linkStrokes } from "@/detection/series/curves/linkStrokes";
 import { findStrokes, type Stroke } from "@/detection/series/curves/strokes";
@@ -39,7 +40,8 @@ export function* traceCurves(
 
   const candidates: Curve[] = [];
   for (const layer of yield* splitColorLayers(ink, pixels)) {
-    const initial = yield* findStrokes(ink, layer);
+    const { strokes, remainingPixels } = yield* findColumnStrokes(ink, layer);
+    const initial = strokes.concat(yield* findStrokes(ink, { ...layer, pixels: remainingPixels }));
     const linked = yield* linkStrokes(mask, initial);
     for (const stroke of linked) {
       const { points } = stroke;

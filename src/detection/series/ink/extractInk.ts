@@ -3,6 +3,8 @@ import { createInkMask, type InkMask } from "@/detection/series/ink/inkMask";
 import { computeInkMap, type InkMap, listPixels } from "@/detection/series/ink/inkMap";
 import type { PlotView } from "@/detection/series/ink/plotView";
 import { removeRulings } from "@/detection/series/ink/rulings";
+import { findTextRows, type TextRow } from "@/detection/series/ink/textRows";
+import { isTextured } from "@/detection/series/ink/texture";
 import { removeTicks } from "@/detection/series/ink/ticks";
 import { processItems } from "@/detection/series/processItems";
 import type { DetectionOptions, PixelRectangle } from "@/detection/types";
@@ -14,6 +16,8 @@ import type { Task } from "@/tasks/task";
 const MIN_STRENGTH = { insensitive: 80, sensitive: 20 };
 /** A plot with a larger share of ink is noise or a picture. */
 const MAX_INK_SHARE = 0.3;
+/** A plot with a larger share of text is a page or a table. */
+const MAX_TEXT_SHARE = 0.18;
 /** A seed lowers the least strength to this share of the strongest ink beside it. */
 const SEED_STRENGTH_RATIO = 0.6;
 const SEED_RADIUS = 6;
@@ -23,6 +27,8 @@ const SURROUND_INSET = 4;
 export interface PlotInk {
   readonly ink: InkMap;
   readonly mask: InkMask;
+  /** What looks like text before markers are known. */
+  readonly possibleTextRows: TextRow[];
 }
 
 export function containsPixel(rectangle: PixelRectangle, { px, py }: Pixel, margin = 0): boolean {
@@ -91,6 +97,7 @@ export function* extractInk(
   view: PlotView,
   { sensitivity, seeds, ignoredArea }: Required<DetectionOptions>,
 ): Task<PlotInk | null> {
+  if (yield* isTextured(view.image)) return null;
   const ink = yield* computeInkMap(view);
   const { width, data } = ink;
   yield* eraseSurround(ink, MIN_STRENGTH.insensitive / 2);
@@ -109,5 +116,11 @@ export function* extractInk(
     });
   }
   const mask = yield* createInkMask(ink, pixels, getMinStrength(ink, sensitivity, seeds));
-  return { ink, mask: removeTicks(ink, mask) };
+  const possibleTextRows = yield* findTextRows(ink, mask.components);
+  const textArea = possibleTextRows.reduce(
+    (sum, row) => sum + (row.right - row.left) * (row.bottom - row.top),
+    0,
+  );
+  if (textArea > data.length * MAX_TEXT_SHARE) return null;
+  return { ink, mask: removeTicks(ink, mask), possibleTextRows };
 }

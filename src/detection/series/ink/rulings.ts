@@ -22,10 +22,13 @@ const MIN_RIDGE_STRENGTH = 4;
 const MAX_MISSING_SEGMENTS = { faint: 6, strong: 1 };
 const MAX_FAINT_STRENGTH = 100;
 const MAX_SATURATION = 0.3;
-/** A pixel of a strong ruling with more chroma is coloured data that covers it. */
+/** A pixel of a ruling with more chroma is coloured data that covers it. */
 const MAX_NEUTRAL_CHROMA = 70;
 /** High enough to measure the dots of a dotted line, and low enough to ignore crossing data. */
 const PROFILE_QUANTILE = 0.8;
+/** A segment is data if it exceeds this quantile of all segments by more than the ratio. */
+const FAINT_SEGMENT_QUANTILE = 0.35;
+const MAX_LEVEL_RATIO = 1.6;
 /** Ink up to this multiple of the cross-section, plus the noise allowance, is the ruling's own. */
 const PROFILE_TOLERANCE = 1.3;
 const NOISE_ALLOWANCE = 14;
@@ -102,12 +105,32 @@ function listCentrePixels({ position, drift }: Ruling, orientation: Orientation)
 
 /** Returns the strength of the line at each offset from -BAND_RADIUS to BAND_RADIUS. */
 function measureProfile({ data }: InkMap, centres: number[], acrossStride: number): number[] {
-  const isolated = centres.filter(
-    (index, along) =>
-      along % 3 === 0 &&
-      !(data[index - BAND_RADIUS * acrossStride] > NOISE_ALLOWANCE * 2) &&
-      !(data[index + BAND_RADIUS * acrossStride] > NOISE_ALLOWANCE * 2),
-  );
+  const isBlank = (index: number) => !(data[index] > NOISE_ALLOWANCE * 2);
+  const band = BAND_RADIUS * acrossStride;
+  const segmentLength = Math.ceil(centres.length / SEGMENT_COUNT);
+  const segments = Array.from({ length: SEGMENT_COUNT }, (_, segment) => {
+    const pixels = centres
+      .slice(segment * segmentLength, (segment + 1) * segmentLength)
+      .filter((index, along) => along % 2 === 0 && isBlank(index - band) && isBlank(index + band));
+    return {
+      pixels,
+      level: getQuantile(
+        pixels.map((index) => data[index] ?? 0),
+        PROFILE_QUANTILE,
+      ),
+    };
+  }).filter(({ level }) => level > 0);
+  // A curve may run along the line, so only the fainter segments are measured.
+  const maxLevel =
+    getQuantile(
+      segments.map(({ level }) => level),
+      FAINT_SEGMENT_QUANTILE,
+    ) *
+      MAX_LEVEL_RATIO +
+    NOISE_ALLOWANCE;
+  const isolated = segments
+    .filter(({ level }) => level <= maxLevel)
+    .flatMap(({ pixels }) => pixels);
   return Array.from({ length: 2 * BAND_RADIUS + 1 }, (_, step) => {
     const offset = (step - BAND_RADIUS) * acrossStride;
     const strengths = isolated.map((index) => data[index + offset] ?? 0);
@@ -153,7 +176,7 @@ function eraseRuling(
       const strength = data[index];
       if (!(strength > crossing)) continue;
       const chroma = Math.abs(redGreen[index]) + Math.abs(yellowBlue[index]);
-      if (peak > MAX_FAINT_STRENGTH && chroma > MAX_NEUTRAL_CHROMA) continue;
+      if (chroma > MAX_NEUTRAL_CHROMA) continue;
       const isOwn = strength <= limits[step] && (levels[step] > 0 || strength <= peak / 2);
       const remainder = peak <= MAX_FAINT_STRENGTH ? strength - levels[step] : 0;
       if (isOwn)

@@ -47,14 +47,13 @@ function* selectEvidence(
   return evidence;
 }
 
-/** Returns the rows of text. `possibleRows` were found without regard to `markers`. */
+/** Returns the rows of text that `markers` do not explain. */
 export function* confirmText(
-  { ink, mask }: PlotInk,
-  possibleRows: readonly TextRow[],
+  { ink, mask, possibleTextRows }: PlotInk,
   markers: readonly MarkerMatch[],
 ): Task<TextRow[]> {
   const coverage = new Uint8Array(ink.data.length);
-  const evidence = yield* selectEvidence(markers, possibleRows);
+  const evidence = yield* selectEvidence(markers, possibleTextRows);
   yield* processItems(evidence, 32, (marker) => addCoverage(coverage, ink, marker, 1));
   const coveredAreas = new Map<Component, number>();
   yield* processItems(mask.components, 4, (component) => {

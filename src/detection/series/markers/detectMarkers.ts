@@ -4,7 +4,7 @@
  * its ink is offered to the others.
  */
 import { containsPixel, type PlotInk } from "@/detection/series/ink/extractInk";
-import { findTextRows, type TextRow } from "@/detection/series/ink/textRows";
+import type { TextRow } from "@/detection/series/ink/textRows";
 import { confirmText, isLetter } from "@/detection/series/markers/confirmText";
 import { groupBySeries } from "@/detection/series/markers/groupSeries";
 import { findMarkerMatches } from "@/detection/series/markers/learnTemplates";
@@ -43,12 +43,11 @@ export function* detectMarkers(
     markers.filter(({ score }) => score >= CLEAR_SCORE).length >=
       Math.max(MIN_CLEAR_COUNT, markers.length * MIN_CLEAR_SHARE);
 
-  const possibleRows = yield* findTextRows(ink, plot.mask.components);
-  const matches = (yield* findMarkerMatches(plot, possibleRows, seeds, sensitivity)).filter(
-    (match) => containsPixel(ink.area, match, AREA_TOLERANCE),
+  const matches = (yield* findMarkerMatches(plot, seeds, sensitivity)).filter((match) =>
+    containsPixel(ink.area, match, AREA_TOLERANCE),
   );
   const provisional = yield* selectMarkers(ink, matches);
-  const textRows = yield* confirmText(plot, possibleRows, provisional);
+  const textRows = yield* confirmText(plot, provisional);
   const isData = (marker: MarkerMatch) => isSeeded(marker) || !isLetter(marker, textRows);
   const supported = (yield* groupBySeries(ink, provisional.filter(isData))).filter(isSeries);
   const templates = new Set(supported.flat().map(({ template }) => template));

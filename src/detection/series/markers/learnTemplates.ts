@@ -4,7 +4,6 @@
  * its own, which is kept if it fits the site closely and is matched across the plot at once.
  */
 import { containsPixel, type PlotInk } from "@/detection/series/ink/extractInk";
-import type { TextRow } from "@/detection/series/ink/textRows";
 import { fitMarkerModel } from "@/detection/series/markers/fitMarkerModel";
 import {
   findMarkerSites,
@@ -22,7 +21,11 @@ import type { Task } from "@/tasks/task";
 /** Letters repeat too, but a run of markers with error bars can be taken for text. */
 const MIN_REPEAT_COUNT = { outsideText: 2, inText: 7 };
 const MAX_CLEAR_CLUTTER = 0.06;
+/** Bounds on the work, beyond which only seeds are visited. */
 const MAX_FIT_COUNT = 14;
+const MAX_COMPARED_PIXEL_COUNT = 1_000_000;
+/** A site whose model has fewer matches counts as a failure of its group. */
+const MIN_MATCH_COUNT = 3;
 const MAX_FAILURES_PER_GROUP = 2;
 /** Limits on how a model may differ from the site that it was fitted to. */
 const EXAMPLE_LIMITS = { missing: 0.04, excess: 0.3, filledMismatch: 0.08, strokedMismatch: 0.14 };
@@ -66,7 +69,7 @@ function* matchExample(plot: PlotInk, site: MarkerSite): Task<MarkerMatch[]> {
 /** Returns the plausible matches of all templates. Several may claim the same marker. */
 export function* findMarkerMatches(
   plot: PlotInk,
-  textRows: readonly TextRow[],
+
   seeds: readonly Pixel[],
   sensitivity: number,
 ): Task<MarkerMatch[]> {
@@ -77,7 +80,8 @@ export function* findMarkerMatches(
       .filter((site) => getDistance(site, seed) <= site.radius + SEED_REACH)
       .sort((first, second) => second.radius - first.radius),
   );
-  const isOutsideText = (site: MarkerSite) => !textRows.some((row) => containsPixel(row, site));
+  const isOutsideText = (site: MarkerSite) =>
+    !plot.possibleTextRows.some((row) => containsPixel(row, site));
   const groups = yield* groupSites(sites);
   const isRepeated = (group: MarkerSite[]) =>
     group.length >= MIN_REPEAT_COUNT.inText ||
@@ -93,18 +97,22 @@ export function* findMarkerMatches(
 
   let matches: MarkerMatch[] = [];
   let fitCount = 0;
+  let comparedPixelCount = 0;
   for (const group of [...repeatedGroups, ...seedGroups]) {
     const isSeeded = seedGroups.includes(group);
-    let attemptCount = 0;
+    let failureCount = 0;
     for (const site of group) {
-      if (attemptCount >= MAX_FAILURES_PER_GROUP || (fitCount >= MAX_FIT_COUNT && !isSeeded)) break;
+      const isOverBudget =
+        fitCount >= MAX_FIT_COUNT || comparedPixelCount >= MAX_COMPARED_PIXEL_COUNT;
+      if (failureCount >= MAX_FAILURES_PER_GROUP || (isOverBudget && !isSeeded)) break;
       yield;
       if (matches.some((match) => explainsSite(match, site))) continue;
       fitCount++;
-      const found = (yield* matchExample(plot, site)).filter((match) =>
-        isPlausible(match, sensitivity),
-      );
-      if (found.length < 3) attemptCount++;
+      const candidates = yield* matchExample(plot, site);
+      for (const { template } of candidates) comparedPixelCount += template.body.length;
+      if (candidates.length > 0) comparedPixelCount += plot.mask.pixels.length;
+      const found = candidates.filter((match) => isPlausible(match, sensitivity));
+      if (found.length < MIN_MATCH_COUNT) failureCount++;
       matches = matches.concat(found);
     }
   }

@@ -15,9 +15,10 @@ const MAX_EXCESS = 0.25;
 const SCORE_PENALTY = 2;
 
 export function* matchOverlappedMarkers(
-  { ink, mask }: PlotInk,
+  plot: PlotInk,
   markers: readonly MarkerMatch[],
 ): Task<MarkerMatch[]> {
+  const { ink } = plot;
   const filled = markers.filter(({ template }) => template.isFilled);
   if (!filled.some(({ excess }) => excess > MAX_EXCESS)) return [];
 
@@ -28,7 +29,7 @@ export function* matchOverlappedMarkers(
   });
   const matches: MarkerMatch[] = [];
   for (const template of new Set(filled.map((marker) => marker.template))) {
-    for (const match of yield* matchTemplate({ ink: { ...ink, data }, mask }, template)) {
+    for (const match of yield* matchTemplate({ ...plot, ink: { ...ink, data } }, template)) {
       if (match.missing > MAX_MISSING || match.excess > MAX_EXCESS) continue;
       matches.push({ ...match, score: match.score - SCORE_PENALTY });
     }
