@@ -2,7 +2,7 @@ import type { DecimalSeparator } from "@/numbers/parseDecimal";
 
 /** A space stands for any run of spaces. */
 export type Delimiter = "," | ";" | "\t" | " ";
-export type DateOrder = "dayFirst" | "monthFirst";
+export type DateOrder = "dayFirst" | "monthFirst" | "yearFirst";
 export type DatasetKind = "points" | "bins" | "categories" | "slices";
 
 export type ColumnRole =

@@ -1,11 +1,13 @@
 import { ROWS_PER_STEP } from "@/csv/read/columnValues";
+import { findFurtherTables } from "@/csv/read/furtherTables";
 import { getColumnName, type MappedColumn } from "@/csv/read/mappedColumns";
+import { findMode, SAMPLE_ROW_COUNT } from "@/csv/read/sample";
 import { unescapeFormula } from "@/csv/textCells";
 import type { ColumnRole, CsvMapping, CsvTable, DatasetPoint, Row } from "@/csv/types";
 import type { Task } from "@/tasks/task";
 
 /** A role stands for "the cell with this role is not a number". */
-export type SkipReason = ColumnRole | "extraCells" | "summary" | "binOrder";
+export type SkipReason = ColumnRole | "extraCells" | "missingCells" | "summary" | "binOrder";
 
 export interface SkippedRows {
   count: number;
@@ -19,6 +21,8 @@ export interface CollectedPoints {
   /** Invalid cells of imported rows: one of several Y cells, or an optional Value. */
   readonly skippedCellCount: number;
   readonly hasSummaryRows: boolean;
+  /** The series of the tables that follow the first one in the file. */
+  readonly furtherTableNames: readonly string[];
 }
 
 const SUMMARY_PATTERN =
@@ -27,6 +31,12 @@ const SUMMARY_PATTERN =
 function hasExtraCells(row: Row, columnCount: number): boolean {
   for (let index = columnCount; index < row.length; index++) if (row[index] !== "") return true;
   return false;
+}
+
+/** Between spaces an empty cell leaves no trace, so the values of a short row may have shifted. */
+function getMinCellCount({ delimiter, rows }: CsvTable): number {
+  if (delimiter !== " ") return 0;
+  return findMode(rows.slice(0, SAMPLE_ROW_COUNT).map((row) => row.length)) ?? 0;
 }
 
 /** Two Y columns can share a name, and must still give two series. */
@@ -54,15 +64,19 @@ export function* collectPoints(
   const valueIndex = roles.indexOf("Value");
   const seriesIndex = kind === "slices" ? -1 : roles.indexOf("Series");
   const summaryIndex = Math.max(labelIndex, 0);
+  const minCellCount = getMinCellCount(table);
+  const tableNames = findFurtherTables(table, seriesIndex === -1 ? columns : []);
 
   const pointsByName = new Map<string, DatasetPoint[]>();
   if (seriesIndex === -1) yNames.forEach((name) => pointsByName.set(name, []));
   const skippedRows = new Map<SkipReason, SkippedRows>();
   let skippedCellCount = 0;
   let hasSummaryRows = false;
+  let tableName = "";
 
   function findSkipReason(row: Row, rowIndex: number): SkipReason | null {
     if (hasExtraCells(row, table.columns.length)) return "extraCells";
+    if (row.length < minCellCount) return "missingCells";
     if (xValues && Number.isNaN(xValues[rowIndex])) return "X";
     if (lows && highs) {
       if (Number.isNaN(lows[rowIndex])) return "Bin low";
@@ -77,7 +91,7 @@ export function* collectPoints(
 
   function addPoints(row: Row, rowIndex: number): void {
     const label = labelIndex === -1 ? "" : unescapeFormula(row[labelIndex] ?? "");
-    const groupName = seriesIndex === -1 ? "" : unescapeFormula(row[seriesIndex] ?? "");
+    const groupName = seriesIndex === -1 ? tableName : unescapeFormula(row[seriesIndex] ?? "");
     const bin = lows && highs ? { low: lows[rowIndex], high: highs[rowIndex] } : null;
     let x = 0;
     if (bin) x = bin.low / 2 + bin.high / 2;
@@ -102,11 +116,13 @@ export function* collectPoints(
 
   for (let rowIndex = 0; rowIndex < table.rows.length; rowIndex++) {
     const reason = findSkipReason(table.rows[rowIndex], rowIndex);
+    if (reason) tableName = tableNames.get(rowIndex) ?? tableName;
     const skipped = reason && skippedRows.get(reason);
     if (skipped) skipped.count++;
     else if (reason) skippedRows.set(reason, { count: 1, firstRowIndex: rowIndex });
     else addPoints(table.rows[rowIndex], rowIndex);
     if (rowIndex % ROWS_PER_STEP === ROWS_PER_STEP - 1) yield rowIndex / table.rows.length;
   }
-  return { pointsByName, skippedRows, skippedCellCount, hasSummaryRows };
+  const furtherTableNames = [...new Set(tableNames.values())].filter(Boolean);
+  return { pointsByName, skippedRows, skippedCellCount, hasSummaryRows, furtherTableNames };
 }

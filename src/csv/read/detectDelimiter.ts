@@ -2,8 +2,9 @@
  * Chooses the delimiter under which the most digits lie in cells that are wholly a number or a
  * time. Counting cells, as Papa Parse does, splits "1,5;2,5" at its decimal commas.
  */
-import { classifyCell, isValueKind } from "@/csv/read/cells";
+import { isValueKind, type CellKind } from "@/csv/read/cells";
 import { classifyRow, SAMPLE_ROW_COUNT } from "@/csv/read/sample";
+import { isSplitSingleColumn } from "@/csv/read/singleColumn";
 import { splitRows } from "@/csv/read/splitRows";
 import type { Delimiter, Row } from "@/csv/types";
 import { runTaskSync, type Task } from "@/tasks/task";
@@ -23,10 +24,17 @@ interface Candidate {
   readonly score: number;
 }
 
+/** Text and timestamps contain spaces, so only numbers, after an optional row name, count. */
+function isSpacedRow(kinds: readonly CellKind[]): boolean {
+  const valueKinds = kinds[0] === "text" ? kinds.slice(1) : kinds;
+  return (
+    valueKinds.length > 1 && valueKinds.every((kind) => kind === "number" || kind === "missing")
+  );
+}
+
 function scoreRow(row: Row, delimiter: Delimiter): number {
   const kinds = classifyRow(row);
-  // Text and timestamps contain spaces, so only rows of numbers count for that delimiter.
-  if (delimiter === " " && kinds.some((kind) => kind === "text" || kind === "time")) return 0;
+  if (delimiter === " " && !isSpacedRow(kinds)) return 0;
   let digitCount = 0;
   let factor = 1;
   for (let index = 0; index < kinds.length; index++) {
@@ -43,20 +51,6 @@ function hasMatchingHeader(rows: readonly Row[]): boolean {
   return classifyRow(rows[0]).every((kind) => kind === "text");
 }
 
-/** True if the rows are one column of numbers, split at their decimal commas or digit groups. */
-function isSplitSingleColumn({ delimiter, rows }: Candidate): boolean {
-  const lines = rows.map((row) => row.join(delimiter));
-  const firstNumberIndex = lines.findIndex((line) => classifyCell(line) === "number");
-  const dataRows = rows.slice(firstNumberIndex);
-  const hasOtherRows = lines
-    .slice(firstNumberIndex)
-    .some((line) => line.includes(delimiter) && classifyCell(line) !== "number");
-  if (firstNumberIndex === -1 || hasOtherRows) return false;
-  if (dataRows.every((row) => row.length === 1)) return false;
-  if (firstNumberIndex > 0) return rows[firstNumberIndex - 1].length === 1;
-  return dataRows.some((row) => row.length === 1 || /^0\d/.test(row[1]));
-}
-
 export function* detectDelimiter(text: string): Task<Delimiter> {
   let best: Candidate = { delimiter: ",", rows: [], score: 0 };
   for (const delimiter of DELIMITERS) {
@@ -70,5 +64,5 @@ export function* detectDelimiter(text: string): Task<Delimiter> {
     if (score > best.score) best = { delimiter, rows, score };
   }
   const isPartOfNumbers = best.delimiter === "," || best.delimiter === " ";
-  return isPartOfNumbers && isSplitSingleColumn(best) ? ";" : best.delimiter;
+  return isPartOfNumbers && isSplitSingleColumn(best.rows, best.delimiter) ? ";" : best.delimiter;
 }

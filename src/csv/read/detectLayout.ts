@@ -3,6 +3,7 @@
  * most common pattern of value columns; the header is the row of names nearest above it.
  */
 import { isValueKind, type CellKind } from "@/csv/read/cells";
+import { isNumericHeader, isUnitRow } from "@/csv/read/headerNames";
 import { classifyRow, findMode } from "@/csv/read/sample";
 import type { Row } from "@/csv/types";
 import type { Task } from "@/tasks/task";
@@ -19,11 +20,9 @@ interface SampleRow {
   readonly kinds: readonly CellKind[];
 }
 
-const UNIT =
-  "(?:[pnµμumcdkMG]?(?:m|s|g|l|L|A|V|W|J|N|K|F|M|Pa|Hz|Ω|ohm|mol|eV|bar)|°[CF]?|[%$€£¥]|sec|min|h|days?|deg[CF]?|rad|dB|ppm|rpm|counts?|a\\.u\\.|[Uu]nits?|Volts?|Seconds?|1)(?:\\^?-?\\d|[²³])?";
-const UNIT_PATTERN = new RegExp(`^(?:|-|[[(].*[\\])]|${UNIT}(?:[/·* ]${UNIT})*)$`);
 const QUALIFIED_NUMBER_PATTERN = /^(?:[<>≤≥~≈]|approx\.?|about|ca\.) ?-?[\d.,]+$/i;
-const YEAR_PATTERN = /^(?:19|20)\d\d$/;
+/** Up to this many rows of numbers above the header are settings, such as the size of the table. */
+const MAX_NUMERIC_PREAMBLE_ROW_COUNT = 2;
 
 function getValueIndexes({ kinds }: SampleRow): number[] {
   return kinds.flatMap((kind, index) => (isValueKind(kind) ? [index] : []));
@@ -43,19 +42,6 @@ function isNameRow({ cells, kinds }: SampleRow, bodyWidth: number): boolean {
   return bodyWidth === 1 || cells.slice(1).some(Boolean);
 }
 
-/** True for the headers "Country,2020,2021" and, as pandas writes it, ",0,1". */
-function isNumericHeader({ cells, kinds }: SampleRow, body: readonly SampleRow[]): boolean {
-  const [firstName, ...names] = cells;
-  if (names.length === 0 || body.length === 0 || isValueKind(kinds[0])) return false;
-  if (firstName === "" && names.every((name, index) => name === String(index))) return true;
-  const hasYears = (row: Row) => row.slice(1).some((cell) => YEAR_PATTERN.test(cell));
-  return (
-    names.length > 1 &&
-    names.every((name) => YEAR_PATTERN.test(name)) &&
-    !body.some((row) => hasYears(row.cells))
-  );
-}
-
 /** Returns the indexes of the rows of column names, and of the first row of the body. */
 function locateRows(sample: readonly SampleRow[], valueIndexes: readonly number[]) {
   const isBodyRow = ({ kinds }: SampleRow) =>
@@ -72,7 +58,11 @@ function locateRows(sample: readonly SampleRow[], valueIndexes: readonly number[
 
   let bodyIndex = sample.findIndex(isBodyRow);
   // Above the header of a table of labels and values, "Gain,2" has the pattern of a data row.
-  if (valueIndexes.length === 1 && bodyWidth > 1 && nameIndexes[0] > bodyIndex) {
+  const canBeSettings =
+    valueIndexes.length === 1 ||
+    (nameIndexes[0] - bodyIndex <= MAX_NUMERIC_PREAMBLE_ROW_COUNT &&
+      new Set(sample[nameIndexes[0]].cells).size >= bodyWidth);
+  if (canBeSettings && bodyWidth > 1 && nameIndexes[0] > bodyIndex) {
     const laterIndex = sample.findIndex((row, index) => index > nameIndexes[0] && isBodyRow(row));
     const isLongerBelow = sample.length - laterIndex >= nameIndexes[0] - bodyIndex;
     if (laterIndex !== -1 && isLongerBelow) bodyIndex = laterIndex;
@@ -84,6 +74,16 @@ function locateRows(sample: readonly SampleRow[], valueIndexes: readonly number[
   return { bodyWidth, bodyIndex, nameIndexes: nameIndexes.filter((index) => index < bodyIndex) };
 }
 
+function isUnitRowBelowNames(
+  sample: readonly SampleRow[],
+  index: number,
+  nameIndexes: readonly number[],
+): boolean {
+  return (
+    nameIndexes.includes(index) && nameIndexes.includes(index - 1) && isUnitRow(sample[index].cells)
+  );
+}
+
 function findHeader(sample: readonly SampleRow[], valueIndexes: readonly number[]): Layout {
   const { bodyWidth, bodyIndex, nameIndexes } = locateRows(sample, valueIndexes);
   const rowAbove = bodyIndex > 0 ? sample[bodyIndex - 1] : null;
@@ -92,17 +92,19 @@ function findHeader(sample: readonly SampleRow[], valueIndexes: readonly number[
   const isBelowMarker = bodyWidth > 1 && rowAbove?.cells.length === 1 && lastNameIndex !== 0;
 
   if (lastNameIndex !== undefined && !isBelowMarker) {
-    const isUnitRow =
-      nameIndexes.includes(lastNameIndex - 1) &&
-      sample[lastNameIndex].cells.every((cell) => UNIT_PATTERN.test(cell));
-    const headerIndex = isUnitRow ? lastNameIndex - 1 : lastNameIndex;
+    // Origin and data loggers write names, then units, and sometimes a row of comments.
+    const unitIndex = [lastNameIndex, lastNameIndex - 1].find((index) =>
+      isUnitRowBelowNames(sample, index, nameIndexes),
+    );
+    const headerIndex = unitIndex === undefined ? lastNameIndex : unitIndex - 1;
     return { headerIndex, firstDataIndex: lastNameIndex + 1, bodyWidth };
   }
   // Names mixed with numbers, such as "time,10,20".
   if (rowAbove?.cells.length === bodyWidth && rowAbove.kinds.some(isValueKind)) {
     return { headerIndex: bodyIndex - 1, firstDataIndex: bodyIndex, bodyWidth };
   }
-  return isNumericHeader(sample[bodyIndex], sample.slice(bodyIndex + 1))
+  const [firstRow, ...otherRows] = sample.slice(bodyIndex).map(({ cells }) => cells);
+  return isNumericHeader(firstRow, otherRows)
     ? { headerIndex: bodyIndex, firstDataIndex: bodyIndex + 1, bodyWidth }
     : { headerIndex: null, firstDataIndex: bodyIndex, bodyWidth };
 }

@@ -1,24 +1,43 @@
 import { parseExportedName, type ExportedName } from "@/csv/exportedNames";
-import type { ColumnRole, CsvMapping, CsvTable, DatasetKind } from "@/csv/types";
+import { parseAnyNumberCell } from "@/csv/read/cells";
+import { SAMPLE_COLUMN_COUNT, SAMPLE_ROW_COUNT } from "@/csv/read/sample";
+import type { ColumnRole, CsvColumn, CsvMapping, CsvTable, DatasetKind } from "@/csv/types";
 
 /** Beyond this count, labels and values start as bars, because the slices could not be read. */
 const MAX_DEFAULT_SLICE_COUNT = 50;
-const COUNTER_SAMPLE_SIZE = 20;
+const MIN_FILLED_FRACTION = 0.2;
+/** Filtering can remove the first rows, and their indexes with them. */
+const MAX_FIRST_ROW_INDEX = 10;
 
 function findNamedIndex({ columns }: CsvTable, name: ExportedName): number {
   return columns.findIndex((column) => parseExportedName(column.name)?.name === name);
 }
 
-function findIndexes({ columns }: CsvTable, kind: string): number[] {
+function findIndexes({ columns }: CsvTable, kind: CsvColumn["kind"]): number[] {
   return columns.flatMap((column, index) => (column.kind === kind ? [index] : []));
 }
 
-/** True if the first column is the unnamed row counter that pandas and R write. */
-function hasRowCounter({ hasHeader, columns, rows }: CsvTable): boolean {
-  if (!hasHeader || columns[0].name !== "") return false;
-  const firstNumber = rows[0]?.[0] === "0" ? 0 : 1;
-  const sample = rows.slice(0, COUNTER_SAMPLE_SIZE);
-  return sample.every((row, index) => row[0] === String(firstNumber + index));
+/** True if the first column is the unnamed row index of pandas or R, which sorting shuffles. */
+function hasRowIndex({ hasHeader, columns, rows }: CsvTable): boolean {
+  if (columns[0].name === "Unnamed: 0") return true;
+  const cells = rows.slice(0, SAMPLE_ROW_COUNT).map((row) => row[0]);
+  if (!hasHeader || columns[0].name !== "" || !cells.every((cell) => /^\d+$/.test(cell)))
+    return false;
+  const steps = cells.slice(1).map((cell, index) => Number(cell) - Number(cells[index]));
+  const isCounting =
+    Number(cells[0]) <= MAX_FIRST_ROW_INDEX &&
+    steps.filter((step) => step === 1).length >= steps.length / 2;
+  const isShuffled = steps.some((step) => step > 0) && steps.some((step) => step < 0);
+  return isCounting || (isShuffled && new Set(cells).size === cells.length);
+}
+
+/** Leaves out the nearly empty columns in which oscilloscopes list settings beside the data. */
+function dropSparseColumns({ rows }: CsvTable, indexes: number[]): number[] {
+  const sample = rows.slice(0, SAMPLE_ROW_COUNT);
+  const isDense = (index: number) =>
+    sample.filter((row) => row[index]).length >= MIN_FILLED_FRACTION * sample.length;
+  const denseIndexes = indexes.slice(0, SAMPLE_COLUMN_COUNT).filter(isDense);
+  return denseIndexes.length >= 2 ? denseIndexes : indexes;
 }
 
 /** The columns that can hold coordinates and values, from left to right. */
@@ -29,8 +48,8 @@ function findNumberIndexes(table: CsvTable): number[] {
   const indexes = allIndexes.filter((index) => !namedIndexes.includes(index));
   if (indexes.length === 0) return allIndexes;
   const hasTextBesideOneNumber = indexes.length === 2 && findIndexes(table, "text").length > 0;
-  const isCounterRedundant = indexes.length > 2 || hasTextBesideOneNumber;
-  return isCounterRedundant && hasRowCounter(table) ? indexes.slice(1) : indexes;
+  const isRowIndexRedundant = indexes.length > 2 || hasTextBesideOneNumber;
+  return isRowIndexRedundant && hasRowIndex(table) ? indexes.slice(1) : indexes;
 }
 
 function findLabelIndex(table: CsvTable): number | undefined {
@@ -41,15 +60,20 @@ function findLabelIndex(table: CsvTable): number | undefined {
 }
 
 function findCoordinateIndexes(table: CsvTable): [x: number | undefined, y: number | undefined] {
-  const indexes = findNumberIndexes(table);
+  const numberIndexes = findNumberIndexes(table);
   const findByName = (name: string) =>
-    indexes.find((index) => table.columns[index].name.toLowerCase() === name);
+    numberIndexes.find((index) => table.columns[index].name.toLowerCase() === name);
   const [xIndex, yIndex] = [findByName("x"), findByName("y")];
   if (xIndex !== undefined && yIndex !== undefined) return [xIndex, yIndex];
+  const indexes = dropSparseColumns(table, numberIndexes);
   const [timeIndex] = findIndexes(table, "time");
   // With one column of numbers and no time, X is the row number.
   if (indexes.length < 2 || timeIndex < indexes[0]) return [timeIndex, indexes[0]];
   return [indexes[0], indexes[1]];
+}
+
+function isNegative(cell: string): boolean {
+  return (parseAnyNumberCell(cell) ?? 0) < 0;
 }
 
 function detectKind(table: CsvTable): DatasetKind {
@@ -62,7 +86,7 @@ function detectKind(table: CsvTable): DatasetKind {
   if (findLabelIndex(table) === undefined) return "points";
   const isPie =
     table.rows.length <= MAX_DEFAULT_SLICE_COUNT &&
-    !table.rows.some((row) => /^[-−].*[1-9]/.test(row[valueIndex] ?? ""));
+    !table.rows.some((row) => isNegative(row[valueIndex] ?? ""));
   return isPie ? "slices" : "categories";
 }
 

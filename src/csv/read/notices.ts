@@ -1,9 +1,12 @@
 import type { CollectedPoints, SkipReason } from "@/csv/read/collectPoints";
+import { createLayoutWarnings } from "@/csv/read/layoutWarnings";
 import { getColumnName, type MappedColumn } from "@/csv/read/mappedColumns";
 import type { CsvMapping, CsvTable } from "@/csv/types";
 import { describeCount } from "@/numbers/describeCount";
 
 export const PREVIEW_ROW_COUNT = 20;
+
+const FIRST_DATE_PARTS = { dayFirst: "day", monthFirst: "month", yearFirst: "year" };
 
 /** Something that the user should know before importing, in their words. */
 export interface ImportNotice {
@@ -14,6 +17,7 @@ export interface ImportNotice {
 function describeReason(reason: SkipReason, table: CsvTable, isXTime: boolean): string {
   if (reason === "summary") return "totals and averages aren’t data points";
   if (reason === "binOrder") return "Bin low isn’t below Bin high";
+  if (reason === "missingCells") return "a value is missing, and spaces don’t show which one";
   if (reason === "extraCells") {
     const reference = table.hasHeader ? "the header" : "the other rows";
     return `there are more cells than in ${reference}. Look for a delimiter inside a number or a label`;
@@ -31,7 +35,7 @@ function describeColumn(table: CsvTable, { index, numberGuess, time }: MappedCol
     });
   }
   if (time?.guess) {
-    const firstPart = time.guess.dateOrder === "dayFirst" ? "day" : "month";
+    const firstPart = FIRST_DATE_PARTS[time.guess.dateOrder];
     const reading = `${time.guess.cell} is read with the ${firstPart} first.`;
     notices.push({ tone: "warning", text: `${reading} If that’s wrong, change the date order.` });
   }
@@ -45,9 +49,12 @@ export function createNotices(
   table: CsvTable,
   mapping: CsvMapping,
   columns: readonly MappedColumn[],
-  { skippedRows, skippedCellCount }: CollectedPoints,
+  { skippedRows, skippedCellCount, furtherTableNames }: CollectedPoints,
 ): ImportNotice[] {
-  const notices: ImportNotice[] = [];
+  const notices = createLayoutWarnings(table).map((text): ImportNotice => ({
+    tone: "warning",
+    text,
+  }));
   const isXTime = columns.some((column) => column.time);
   for (const [reason, { count, firstRowIndex }] of skippedRows) {
     const summary = `${describeCount(count, "row")} will be skipped: ${describeReason(reason, table, isXTime)}.`;
@@ -59,6 +66,11 @@ export function createNotices(
   }
   if (skippedCellCount > 0) {
     const text = `${describeCount(skippedCellCount, "cell")} without a number will be left out.`;
+    notices.push({ tone: "warning", text });
+  }
+  if (furtherTableNames.length > 0) {
+    const names = furtherTableNames.map((name) => `“${name}”`).join(", ");
+    const text = `Rows below another header become a series of their own: ${names}.`;
     notices.push({ tone: "warning", text });
   }
   notices.push(...columns.flatMap((column) => describeColumn(table, column)));

@@ -5,6 +5,9 @@ import type { CsvMapping, CsvTable, Row } from "@/csv/types";
 import type { DecimalSeparator } from "@/numbers/parseDecimal";
 import type { Task } from "@/tasks/task";
 
+/** The ratio between the two readings of a cell such as "1,500". */
+const GROUP_FACTOR = 1000;
+
 export interface NumberColumn {
   /** One per row; NaN where the cell is not a number. */
   readonly values: Float64Array;
@@ -16,7 +19,22 @@ function voteOnSeparator(rows: readonly Row[], columnIndex: number) {
   return voteOnNotation<DecimalSeparator>(rows, columnIndex, [".", ","], parseNumberCell, /[.,]/);
 }
 
-/** Decides for a column whose own cells do not: by the other columns, then by the delimiter. */
+/**
+ * Compares `ambiguousCell` with the column's plain integers: "1.200" is 1200 beside "980", and 1.2
+ * beside "2". Returns null when there is no integer but 0.
+ */
+function hasDigitGroups(ambiguousCell: string, cells: readonly string[]): boolean | null {
+  const largestInteger = cells
+    .filter((cell) => /^-?\d+$/.test(cell))
+    .reduce((largest, cell) => Math.max(largest, Math.abs(Number(cell))), 0);
+  if (largestInteger === 0) return null;
+  // A column with digit groups would have grouped this integer too.
+  if (largestInteger >= GROUP_FACTOR) return false;
+  const decimalValue = Number(ambiguousCell.replace(/\D/g, "")) / GROUP_FACTOR;
+  return largestInteger > decimalValue * Math.sqrt(GROUP_FACTOR);
+}
+
+/** Decides for a column whose cells all fit both: by the other columns, its integers, the delimiter. */
 function* guessSeparator(
   table: CsvTable,
   { roles }: CsvMapping,
@@ -31,11 +49,15 @@ function* guessSeparator(
     if (winner) return winner;
     yield;
   }
-  const hasCommas = cell.includes(",") || sample.some((row) => row[columnIndex]?.includes(","));
-  if (!hasCommas || table.delimiter === ",") return ".";
-  if (table.delimiter === ";") return ",";
-  // Three fixed decimals put a comma in every cell; digit groups leave small numbers without one.
-  return sample.some((row) => /^-?\d+$/.test(row[columnIndex] ?? "")) ? "." : ",";
+  const cells = sample.map((row) => row[columnIndex] ?? "");
+  const isGrouped = hasDigitGroups(cell, cells);
+  const hasCommas = cell.includes(",") || cells.some((text) => text.includes(","));
+  if (hasCommas) return (isGrouped ?? table.delimiter === ",") ? "." : ",";
+  // Only a semicolon or a final zero, which the integers lack, makes a point doubtful.
+  const isPointDoubtful =
+    table.delimiter === ";" ||
+    (table.delimiter === "\t" && cells.some((text) => /\.\d\d0$/.test(text)));
+  return isPointDoubtful && isGrouped ? "," : ".";
 }
 
 /** Reads a column with the mapping's separator, or else with the separator that its cells prove. */

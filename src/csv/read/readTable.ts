@@ -4,6 +4,7 @@ import { detectLayout } from "@/csv/read/detectLayout";
 import { CsvRefusalError, MAX_ROW_COUNT } from "@/csv/read/refusal";
 import { SAMPLE_ROW_COUNT } from "@/csv/read/sample";
 import { splitRows } from "@/csv/read/splitRows";
+import { isCompactDate } from "@/csv/read/timeCells";
 import { unescapeFormula } from "@/csv/textCells";
 import type { CsvColumn, CsvTable, Delimiter, Row, TableOptions } from "@/csv/types";
 import type { Task } from "@/tasks/task";
@@ -26,7 +27,9 @@ function detectColumnKind(rows: readonly Row[], columnIndex: number): CsvColumn[
     sampleSize++;
   }
   if (sampleSize === 0) return "empty";
-  if (cells.number.length >= sampleSize / 2) return "number";
+  if (cells.number.length >= sampleSize / 2) {
+    return columnIndex === 0 && cells.number.every(isCompactDate) ? "time" : "number";
+  }
   if (cells.time.length >= sampleSize / 2) return "time";
   // A column of measurements can be mostly one marker, such as "ND" or "<LOD".
   return new Set(cells.number).size > new Set(cells.text).size ? "number" : "text";
@@ -46,8 +49,8 @@ function getColumnNames(header: Row, firstRow: Row | undefined, delimiter: Delim
   names[0] = names[0].replace(/^# (?!of\b)/, "");
   // R writes no name above its row names. With commas, the extra cell may be a split decimal.
   const hasRowNames =
-    delimiter !== "," &&
     firstRow?.length === names.length + 1 &&
+    (delimiter !== "," || firstRow.some((cell) => /\d\.\d+$/.test(cell))) &&
     firstRow.every(Boolean) &&
     classifyCell(firstRow[names.length]) === "number";
   return hasRowNames ? ["", ...names] : names;

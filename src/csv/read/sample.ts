@@ -3,7 +3,7 @@ import type { Row } from "@/csv/types";
 
 /** The delimiter and the header are detected in this many leading rows and columns. */
 export const SAMPLE_ROW_COUNT = 300;
-const SAMPLE_COLUMN_COUNT = 24;
+export const SAMPLE_COLUMN_COUNT = 24;
 
 export function classifyRow(row: Row): CellKind[] {
   return row.slice(0, SAMPLE_COLUMN_COUNT).map(classifyCell);

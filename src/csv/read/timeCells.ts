@@ -1,6 +1,7 @@
 /** Reads dates and clock times without `Date.parse`, whose formats vary by engine and time zone. */
 import type { DateOrder } from "@/csv/types";
 
+export const SECONDS_PER_HOUR = 3600;
 export const SECONDS_PER_DAY = 86_400;
 
 /** The two parts are kept apart, so that fractions of a second survive a subtraction. */
@@ -20,9 +21,10 @@ const MONTH_NAMES =
 const CENTURY_PIVOT_YEAR = 69;
 
 const CLOCK_PATTERN =
-  /(?:^|T|,?\s+)(\d{1,3}):([0-5]\d)(?::([0-5]\d))?(?:[.,](\d+))?\s?([ap]m)?\s?(?:Z|UTC|([+-])(\d\d):?(\d\d)?)?$/i;
+  /(?:^|T|,?\s+)(\d{1,3}):([0-5]\d)(?::([0-5]\d))?(?:(?:[.,]|:(?=\d{3}))(\d+))?\s?(?:([ap])\.?m\.?)?\s?(?:Z|UTC|GMT|([+-])(\d\d):?(\d\d)?)?$/i;
 const YEAR_FIRST_PATTERN = /^(\d{4})(?:([-/.])(\d\d?)\2(\d\d?)|-(\d\d))$/;
-const YEAR_LAST_PATTERN = /^(\d\d?)([-/.])(\d\d?)\2(\d{4}|\d\d)$/;
+const COMPACT_DATE_PATTERN = /^((?:19|20)\d\d)(\d\d)(\d\d)$/;
+const UNORDERED_DATE_PATTERN = /^(\d\d?)([-/.])(\d\d?)\2(\d{4}|\d\d)$/;
 const DAY_AND_MONTH_NAME_PATTERN = /^(\d\d?)\.?[- ]([a-z]{3,9})\.?,?[- ](\d{4}|\d\d)$/i;
 const MONTH_NAME_FIRST_PATTERN = /^([a-z]{3,9})\.?[- ](?:(\d\d?),? )?(\d{4})$/i;
 
@@ -41,18 +43,31 @@ function computeDay(yearText: string, month: number, dayOfMonth: number): number
 function parseDate(text: string, dateOrder: DateOrder): number | null {
   let match = YEAR_FIRST_PATTERN.exec(text);
   if (match) return computeDay(match[1], Number(match[3] ?? match[5]), Number(match[4] ?? 1));
-  match = YEAR_LAST_PATTERN.exec(text);
+  match = COMPACT_DATE_PATTERN.exec(text);
+  if (match) return computeDay(match[1], Number(match[2]), Number(match[3]));
+  match = UNORDERED_DATE_PATTERN.exec(text);
   if (match) {
-    const [, first, separator, second, year] = match;
+    const [, first, separator, second, third] = match;
+    if (dateOrder === "yearFirst") return computeDay(first, Number(second), Number(third));
     // No region writes the month first with points.
     return dateOrder === "dayFirst" || separator === "."
-      ? computeDay(year, Number(second), Number(first))
-      : computeDay(year, Number(first), Number(second));
+      ? computeDay(third, Number(second), Number(first))
+      : computeDay(third, Number(first), Number(second));
   }
   match = DAY_AND_MONTH_NAME_PATTERN.exec(text);
   if (match) return computeDay(match[3], getMonthNumber(match[2]), Number(match[1]));
   match = MONTH_NAME_FIRST_PATTERN.exec(text);
   return match && computeDay(match[3], getMonthNumber(match[1]), Number(match[2] ?? 1));
+}
+
+/** True for ISO 8601's "20240301", which is also a number. */
+export function isCompactDate(cell: string): boolean {
+  return COMPACT_DATE_PATTERN.test(cell) && parseDate(cell, "dayFirst") !== null;
+}
+
+/** The seconds after which a clock starts again: a day, or an hour for Excel's "59:58.0". */
+export function getClockPeriod(cell: string): number {
+  return /^\d+:\d\d[.,]/.test(cell) ? SECONDS_PER_HOUR : SECONDS_PER_DAY;
 }
 
 function computeSeconds(match: RegExpExecArray): number {
@@ -62,7 +77,7 @@ function computeSeconds(match: RegExpExecArray): number {
   // A stopwatch writes "01:30.5" for minutes and seconds.
   if (fractionDigits && !third) return Number(first) * 60 + Number(second) + fraction;
   let hours = Number(first);
-  if (meridiem) hours = (hours % 12) + (meridiem.toLowerCase() === "pm" ? 12 : 0);
+  if (meridiem) hours = (hours % 12) + (meridiem.toLowerCase() === "p" ? 12 : 0);
   const offset = offsetSign ? Number(offsetHours) * 60 + Number(offsetMinutes ?? 0) : 0;
   const minutes = hours * 60 + Number(second) + (offsetSign === "-" ? offset : -offset);
   return minutes * 60 + Number(third ?? 0) + fraction;

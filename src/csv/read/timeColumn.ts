@@ -1,5 +1,12 @@
-import { mapRowsToValues, voteOnNotation } from "@/csv/read/columnValues";
-import { parseTimeCell, SECONDS_PER_DAY } from "@/csv/read/timeCells";
+import { mapRowsToValues } from "@/csv/read/columnValues";
+import { detectDateOrder } from "@/csv/read/dateOrder";
+import {
+  getClockPeriod,
+  parseTimeCell,
+  SECONDS_PER_DAY,
+  SECONDS_PER_HOUR,
+} from "@/csv/read/timeCells";
+import { unwrapClock } from "@/csv/read/unwrapClock";
 import type { CsvTable, DateOrder, Row } from "@/csv/types";
 import type { Task } from "@/tasks/task";
 
@@ -15,7 +22,7 @@ export interface TimeColumn {
 
 const UNITS = [
   { name: "days", seconds: SECONDS_PER_DAY },
-  { name: "hours", seconds: 3600 },
+  { name: "hours", seconds: SECONDS_PER_HOUR },
   { name: "minutes", seconds: 60 },
 ];
 const SECONDS_UNIT = { name: "seconds", seconds: 1 };
@@ -38,42 +45,37 @@ export function* readTimeColumn(
   columnIndex: number,
   chosenOrder: DateOrder | undefined,
 ): Task<TimeColumn> {
-  const { winner, ambiguousCell } = yield* voteOnNotation<DateOrder>(
-    table.rows,
-    columnIndex,
-    ["dayFirst", "monthFirst"],
-    (cell, order) => parseTimeCell(cell, order)?.day ?? null,
-    /^\d\d?[-/]/,
-  );
-  const dateOrder = winner ?? chosenOrder ?? (table.delimiter === "," ? "monthFirst" : "dayFirst");
+  const { dateOrder: detectedOrder, ambiguousCell } = yield* detectDateOrder(table, columnIndex);
+  const dateOrder = ambiguousCell && chosenOrder ? chosenOrder : detectedOrder;
   const readText = createTextReader(table, columnIndex);
 
+  // Counting from the first day keeps the numbers small enough for fractions of a second.
   let origin: { text: string; day: number | null; seconds: number } | undefined;
-  let previousElapsed = 0;
-  let midnightCount = 0;
-  const elapsedSeconds = yield* mapRowsToValues(table.rows, (row) => {
+  const seconds = yield* mapRowsToValues(table.rows, (row) => {
     const text = readText(row);
     const time = parseTimeCell(text, dateOrder);
     if (!time) return null;
     origin ??= { text, day: time.day, seconds: time.seconds ?? 0 };
     if ((time.day === null) !== (origin.day === null)) return null;
-    const clockChange =
-      Math.round(((time.seconds ?? 0) - origin.seconds) * TICKS_PER_SECOND) / TICKS_PER_SECOND;
-    if (time.day !== null) return (time.day - (origin.day ?? 0)) * SECONDS_PER_DAY + clockChange;
-    // A clock without a date that steps back by over 12 hours has passed midnight.
-    if (clockChange - previousElapsed < -SECONDS_PER_DAY / 2) midnightCount++;
-    previousElapsed = clockChange;
-    return midnightCount * SECONDS_PER_DAY + clockChange;
+    return ((time.day ?? 0) - (origin.day ?? 0)) * SECONDS_PER_DAY + (time.seconds ?? 0);
   });
+  if (origin?.day === null) unwrapClock(seconds, getClockPeriod(origin.text));
+  yield;
+  const originSeconds = origin?.seconds ?? 0;
+  const elapsedSeconds = seconds.map(
+    (value) => Math.round((value - originSeconds) * TICKS_PER_SECOND) / TICKS_PER_SECOND,
+  );
+  yield;
 
   // The largest unit in which every time is a whole number.
   const unit =
-    UNITS.find(({ seconds }) => !elapsedSeconds.some((value) => Math.abs(value % seconds) > 0)) ??
-    SECONDS_UNIT;
+    UNITS.find(
+      (candidate) => !elapsedSeconds.some((value) => Math.abs(value % candidate.seconds) > 0),
+    ) ?? SECONDS_UNIT;
   return {
     values: elapsedSeconds.map((value) => value / unit.seconds),
     unit: unit.name,
     origin: origin?.text ?? "",
-    guess: winner === null && ambiguousCell ? { cell: ambiguousCell, dateOrder } : null,
+    guess: ambiguousCell ? { cell: ambiguousCell, dateOrder } : null,
   };
 }

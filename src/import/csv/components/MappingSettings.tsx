@@ -29,6 +29,7 @@ const DECIMAL_SEPARATOR_OPTIONS: Option<DecimalSeparator | undefined>[] = [
 const DATE_ORDER_OPTIONS: Option<DateOrder>[] = [
   { value: "dayFirst", label: "Day first" },
   { value: "monthFirst", label: "Month first" },
+  { value: "yearFirst", label: "Year first" },
 ];
 
 const KIND_OPTIONS = (["points", "bins", "categories", "slices"] as const).map(
