@@ -11,6 +11,7 @@ import {
 import { Text } from "@/ui/Text";
 import { FONT_FAMILIES, useTheme, type ColorToken } from "@/ui/theme";
 import { useAnnouncement } from "@/ui/useAnnouncement";
+import { useInputFocus } from "@/ui/useInputFocus";
 
 export interface TextFieldProps extends Omit<TextInputProps, "style"> {
   /** Shown inside the field, before the text. */
@@ -36,10 +37,17 @@ export function TextField({
   inputStyle,
   onFocus,
   onBlur,
+  autoFocus,
+  selectTextOnFocus,
+  ref,
   ...props
 }: TextFieldProps) {
   const theme = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const { inputRef, nativeProps, handleFocus } = useInputFocus(
+    { autoFocus, selectTextOnFocus, value: props.value },
+    ref,
+  );
   useAnnouncement(error);
   const isActive = isFocused || isHighlighted;
   const activeBorderColor = isActive ? theme[labelColor ?? "accent"] : "transparent";
@@ -73,8 +81,11 @@ export function TextField({
           maxFontSizeMultiplier={1.5}
           disableFullscreenUI
           {...props}
+          {...nativeProps}
+          ref={inputRef}
           onFocus={(event) => {
             setIsFocused(true);
+            handleFocus();
             onFocus?.(event);
           }}
           onBlur={(event) => {
