@@ -12,8 +12,9 @@ interface ScreenProps {
 /** The root of a full screen. Its children apply the safe-area insets. */
 export function Screen({ backgroundColor = "background", children }: ScreenProps) {
   const theme = useTheme();
+  // iOS stretches a scroll view that is a direct native child of a form sheet over its header.
   return (
-    <View style={{ flex: 1, backgroundColor: theme[backgroundColor] }}>
+    <View collapsable={false} style={{ flex: 1, backgroundColor: theme[backgroundColor] }}>
       {children}
       <Toast />
     </View>

@@ -30,13 +30,15 @@ export function Text({
   ...props
 }: TextProps) {
   const theme = useTheme();
-  const { weight: defaultWeight, ...metrics } = VARIANTS[variant];
+  const { weight: defaultWeight, lineHeight, ...metrics } = VARIANTS[variant];
   return (
     <NativeText
       maxFontSizeMultiplier={variant === "largeTitle" ? 1.4 : 2}
       {...props}
       style={[
         metrics,
+        // No font size fits a frame that rounds to less than a fixed line height, so iOS draws 4 pt.
+        !props.adjustsFontSizeToFit && { lineHeight },
         { fontFamily: FONT_FAMILIES[weight ?? defaultWeight], color: theme[color] },
         isTabular && { fontVariant: ["tabular-nums"] },
         isCentered && { textAlign: "center" },
