@@ -52,7 +52,12 @@ const config: ExpoConfig = {
       monochromeImage: "./assets/images/monochrome-icon.png",
       backgroundColor: BRAND_COLOR,
     },
-    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
+    // The template adds the first, and the biometric library of expo-secure-store the others.
+    blockedPermissions: [
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.USE_BIOMETRIC",
+      "android.permission.USE_FINGERPRINT",
+    ],
   },
   plugins: [
     "expo-router",
@@ -60,6 +65,8 @@ const config: ExpoConfig = {
     "expo-image",
     "expo-sqlite",
     "expo-web-browser",
+    // A mirrored layout would move the chart image away from the coordinates of its touches.
+    ["expo-localization", { supportsRTL: false }],
     [
       "expo-image-picker",
       {
