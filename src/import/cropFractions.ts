@@ -41,3 +41,8 @@ export function moveCropCorner(
 export function rotateCrop({ left, top, right, bottom }: CropFractions): CropFractions {
   return { left: 1 - bottom, top: left, right: 1 - top, bottom: right };
 }
+
+/** Returns the area that `crop` covered before the image turned clockwise by `rotation` degrees. */
+export function unrotateCrop(crop: CropFractions, rotation: number): CropFractions {
+  return rotation % 360 === 0 ? crop : unrotateCrop(rotateCrop(crop), rotation + 90);
+}

@@ -4,6 +4,7 @@ import {
   type ImageManipulatorContext,
   type ImageRef,
 } from "expo-image-manipulator";
+import { Platform } from "react-native";
 
 import type { FileStorage } from "@/services/fileStorage";
 
@@ -21,7 +22,7 @@ export interface CropFractions {
 }
 
 export interface RenderOptions {
-  /** Clockwise, in degrees. It is applied before `crop`. */
+  /** Clockwise, in degrees. It is applied after `crop`. */
   readonly rotation?: number;
   readonly crop?: CropFractions;
   /** A larger image is scaled down to this longest side; a smaller one is never enlarged. */
@@ -81,34 +82,61 @@ function getCropRectangle({ width, height }: ImageSize, crop: CropFractions) {
   };
 }
 
-async function renderImage(uri: string, options: RenderOptions): Promise<RenderedImage> {
-  const sourceContext = ImageManipulator.manipulate(uri);
-  if (options.rotation) sourceContext.rotate(options.rotation);
-  const uprightImage = await renderContext(sourceContext);
+/** Android's resize reads 2 × 2 source pixels for each result, so a larger step drops thin lines. */
+function resizeContext(context: ImageManipulatorContext, from: ImageSize, to: ImageSize): void {
+  let { width, height } = from;
+  while (Platform.OS === "android" && width > 2 * to.width && height > 2 * to.height) {
+    width = Math.ceil(width / 2);
+    height = Math.ceil(height / 2);
+    context.resize({ width, height });
+  }
+  if (width !== to.width || height !== to.height) {
+    context.resize({ width: to.width, height: to.height });
+  }
+}
+
+function limitSize({ width, height }: ImageSize, maxSide: number): ImageSize {
+  const scale = Math.min(maxSide / Math.max(width, height), 1);
+  return {
+    width: Math.max(Math.round(width * scale), 1),
+    height: Math.max(Math.round(height * scale), 1),
+  };
+}
+
+/** Decodes the image at `uri`, and releases its bitmap once `operation` has settled. */
+async function runWithImage<Result>(
+  uri: string,
+  operation: (context: ImageManipulatorContext, size: ImageSize) => Promise<Result>,
+): Promise<Result> {
+  const image = await renderContext(ImageManipulator.manipulate(uri));
   try {
-    const context = ImageManipulator.manipulate(uprightImage);
-    const cropRectangle = options.crop && getCropRectangle(uprightImage, options.crop);
+    return await operation(ImageManipulator.manipulate(image), image);
+  } finally {
+    image.release();
+  }
+}
+
+function renderImage(uri: string, options: RenderOptions): Promise<RenderedImage> {
+  return runWithImage(uri, async (context, sourceSize) => {
+    const cropRectangle = options.crop && getCropRectangle(sourceSize, options.crop);
     if (cropRectangle) context.crop(cropRectangle);
-    const { width, height } = cropRectangle ?? uprightImage;
-    const scale = options.maxSide / Math.max(width, height);
-    if (scale < 1) {
-      context.resize({
-        width: Math.max(Math.round(width * scale), 1),
-        height: Math.max(Math.round(height * scale), 1),
-      });
-    }
+    const size = cropRectangle ?? sourceSize;
+    resizeContext(context, size, limitSize(size, options.maxSide));
+    // Rotation copies the bitmap, which for a 48 MP photo is 192 MB until it is resized.
+    if (options.rotation) context.rotate(options.rotation);
     const saved = await saveContext(context, options.format);
     return { uri: saved.uri, width: saved.width, height: saved.height };
-  } finally {
-    uprightImage.release();
-  }
+  });
 }
 
 export function createImageProcessor(files: FileStorage): ImageProcessor {
   return {
     renderImage,
     async openStripReader(uri, { width, height }) {
-      const image = await renderContext(ImageManipulator.manipulate(uri).resize({ width, height }));
+      const image = await runWithImage(uri, (context, sourceSize) => {
+        resizeContext(context, sourceSize, { width, height });
+        return renderContext(context);
+      });
       return {
         async readStrip(top, rowCount) {
           const rectangle = { originX: 0, originY: top, width, height: rowCount };

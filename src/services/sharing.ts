@@ -19,6 +19,9 @@ export interface Sharing {
 
 const SHARE_DIRECTORY = "shared";
 
+/** Characters that `Paths.join` leaves in a URI, and that `java.net.URI` rejects on Android. */
+const UNESCAPED_PATTERN = /[[\]^|]/g;
+
 const TYPE_IDENTIFIERS = {
   "text/csv": "public.comma-separated-values-text",
   "text/plain": "public.plain-text",
@@ -28,7 +31,9 @@ export const deviceSharing: Sharing = {
   async shareTextFile({ fileName, mimeType, text }) {
     const directory = new Directory(Paths.cache, SHARE_DIRECTORY, randomUUID());
     directory.create({ intermediates: true });
-    const file = new File(directory, fileName);
+    const file = new File(
+      Paths.join(directory, fileName).replace(UNESCAPED_PATTERN, encodeURIComponent),
+    );
     file.create();
     file.write(text);
     const { width, height } = Dimensions.get("window");

@@ -1,4 +1,4 @@
-import { FULL_CROP, moveCropCorner, rotateCrop } from "@/import/cropFractions";
+import { FULL_CROP, moveCropCorner, rotateCrop, unrotateCrop } from "@/import/cropFractions";
 import { chooseImageFormat, suggestProjectName } from "@/import/imageImport";
 
 it.each([
@@ -32,4 +32,10 @@ it("turns a crop of the top-left quarter into the top-right quarter", () => {
   const crop = rotateCrop({ left: 0, top: 0, right: 0.5, bottom: 0.5 });
 
   expect(crop).toEqual({ left: 0.5, top: 0, right: 1, bottom: 0.5 });
+});
+
+it("finds the top-right quarter of an image turned by 90° at the top left of its source", () => {
+  const crop = unrotateCrop({ left: 0.5, top: 0, right: 1, bottom: 0.5 }, 90);
+
+  expect(crop).toEqual({ left: 0, top: 0, right: 0.5, bottom: 0.5 });
 });

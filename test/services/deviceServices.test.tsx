@@ -3,7 +3,7 @@ import { File, Paths } from "expo-file-system";
 import { ImageManipulator } from "expo-image-manipulator";
 import * as ExpoImagePicker from "expo-image-picker";
 import { shareAsync } from "expo-sharing";
-import { AppState } from "react-native";
+import { AppState, Platform } from "react-native";
 
 import { createDeviceServices } from "@/services/deviceServices";
 
@@ -25,6 +25,8 @@ jest.mock("expo-image-manipulator", () => ({
 }));
 
 const services = createDeviceServices();
+
+afterEach(() => services.sharing.deleteSharedFiles());
 
 function createCacheFile(fileName, text) {
   const file = new File(Paths.cache, fileName);
@@ -82,6 +84,14 @@ it("shares a written file with its name and both type identifiers", async () => 
   });
 });
 
+it("escapes the characters of a shared file's name that Android rejects in a URI", async () => {
+  const fileName = "Yield-[g]-10^3.csv";
+
+  await services.sharing.shareTextFile({ fileName, mimeType: "text/csv", text: "x,y" });
+
+  expect(shareAsync.mock.lastCall[0]).toMatch(/\/Yield-%5Bg%5D-10%5E3\.csv$/);
+});
+
 describe("imagePicker", () => {
   const { imagePicker } = services;
 
@@ -108,7 +118,7 @@ describe("imagePicker", () => {
 describe("images", () => {
   /** Tracks the size through each operation, and counts the native objects that are still held. */
   function mockManipulator(sourceSize) {
-    const native = { heldCount: 0 };
+    const native = { heldCount: 0, resizedWidths: [] };
     const hold = (object) => {
       native.heldCount++;
       return { ...object, release: () => native.heldCount-- };
@@ -120,7 +130,7 @@ describe("images", () => {
       return hold({
         rotate: () => setSize({ width: height, height: width }),
         crop: setSize,
-        resize: setSize,
+        resize: (size) => native.resizedWidths.push(setSize(size).width),
         renderAsync: async () => hold({ width, height, saveAsync }),
       });
     });
@@ -136,12 +146,22 @@ describe("images", () => {
     [
       { width: 800, height: 600 },
       { rotation: 90, crop: { left: 0.5, top: 0, right: 1, bottom: 0.25 } },
-      { width: 300, height: 200 },
+      { width: 150, height: 400 },
     ],
   ])("renders %j with %j at %j", async (sourceSize, options, expectedSize) => {
     mockManipulator(sourceSize);
 
     expect(await renderImage(options)).toMatchObject(expectedSize);
+  });
+
+  it("scales down by halves on Android, which keeps thin lines", async () => {
+    const native = mockManipulator({ width: 4000, height: 3000 });
+
+    await renderImage({ maxSide: 600 });
+
+    expect(native.resizedWidths).toEqual(
+      Platform.select({ ios: [600], android: [2000, 1000, 600] }),
+    );
   });
 
   it("releases every native bitmap", async () => {

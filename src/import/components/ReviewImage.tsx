@@ -9,7 +9,9 @@ import { imageTheme } from "@/ui/theme";
 
 interface ReviewImageProps {
   preview: RenderedImage;
-  /** Null hides the crop frame. */
+  /** Clockwise, in degrees: a multiple of 90. */
+  rotation: number;
+  /** In fractions of the rotated image. Null hides the crop frame. */
   crop: SharedValue<CropFractions> | null;
 }
 
@@ -22,20 +24,30 @@ function fitSize(image: ImageSize, area: ImageSize): ImageSize {
   return { width: image.width * scale, height: image.height * scale };
 }
 
-export function ReviewImage({ preview, crop }: ReviewImageProps) {
+function rotateSize({ width, height }: ImageSize, rotation: number): ImageSize {
+  return rotation % 180 === 0 ? { width, height } : { width: height, height: width };
+}
+
+export function ReviewImage({ preview, rotation, crop }: ReviewImageProps) {
   const [area, setArea] = useState<ImageSize | null>(null);
-  const size = area && fitSize(preview, area);
+  const size = area && fitSize(rotateSize(preview, rotation), area);
   return (
     <View style={styles.area} onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)}>
       {size && (
         <View style={styles.frame}>
-          <Image
-            accessible
-            accessibilityLabel="Your picture"
-            source={{ uri: preview.uri }}
-            contentFit="fill"
-            style={[size, styles.image]}
-          />
+          <View style={[size, styles.imageBox]}>
+            <Image
+              accessible
+              accessibilityLabel="Your picture"
+              source={{ uri: preview.uri }}
+              contentFit="fill"
+              style={[
+                rotateSize(size, rotation),
+                styles.image,
+                { transform: [{ rotate: `${rotation}deg` }] },
+              ]}
+            />
+          </View>
           {crop && <CropFrame crop={crop} size={size} />}
         </View>
       )}
@@ -46,5 +58,6 @@ export function ReviewImage({ preview, crop }: ReviewImageProps) {
 const styles = StyleSheet.create({
   area: { flex: 1, alignItems: "center", justifyContent: "center" },
   frame: { padding: CROP_FRAME_PADDING },
+  imageBox: { alignItems: "center", justifyContent: "center" },
   image: { backgroundColor: imageTheme.card },
 });

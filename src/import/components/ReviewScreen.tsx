@@ -6,7 +6,7 @@ import { useSnapshot } from "valtio";
 
 import { ReviewImage } from "@/import/components/ReviewImage";
 import { SelectionProblemNotice } from "@/import/components/SelectionProblemNotice";
-import { FULL_CROP, rotateCrop } from "@/import/cropFractions";
+import { FULL_CROP, rotateCrop, unrotateCrop } from "@/import/cropFractions";
 import { useImagePreview } from "@/import/hooks/useImagePreview";
 import { useImageSelection } from "@/import/hooks/useImageSelection";
 import { useImportStore } from "@/import/hooks/useImportStore";
@@ -43,7 +43,7 @@ function SelectionReview({ selection }: { selection: ImageSelection }) {
   const [isCropping, setIsCropping] = useState(false);
   const [saveStatus, setSaveStatus] = useState<"idle" | "saving" | "failed">("idle");
   const crop = useSharedValue(FULL_CROP);
-  const preview = useImagePreview(selection, rotation);
+  const preview = useImagePreview(selection);
   const isCamera = selection.source === "camera";
   const selectAgain = () => selectImage(selection.source);
 
@@ -57,7 +57,10 @@ function SelectionReview({ selection }: { selection: ImageSelection }) {
 
   function storeImage() {
     setSaveStatus("saving");
-    const adjustments = { rotation, crop: isCropping ? crop.get() : undefined };
+    const adjustments = {
+      rotation,
+      crop: isCropping ? unrotateCrop(crop.get(), rotation) : undefined,
+    };
     return storeSelectedImage(services, selection, adjustments).then(
       (draft) => {
         setDraft(store, draft);
@@ -85,7 +88,7 @@ function SelectionReview({ selection }: { selection: ImageSelection }) {
       {preview === "loading" ? (
         <LoadingState message="Preparing the picture…" />
       ) : (
-        <ReviewImage preview={preview} crop={isCropping ? crop : null} />
+        <ReviewImage preview={preview} rotation={rotation} crop={isCropping ? crop : null} />
       )}
       <View style={[styles.footer, padding, { paddingBottom }]}>
         {problem && <SelectionProblemNotice problem={problem} />}

@@ -7,31 +7,22 @@ import { useServices } from "@/services/useServices";
 
 const PREVIEW_SIDE = 1600;
 
-interface PreviewResult {
-  readonly rotation: number;
-  readonly preview: RenderedImage | "unreadable";
-}
+type Preview = RenderedImage | "loading" | "unreadable";
 
-/** Renders the selected image as it will be stored, at a size that suits the screen. */
-export function useImagePreview(
-  selection: ImageSelection,
-  rotation: number,
-): RenderedImage | "loading" | "unreadable" {
+/** Renders the selected image upright, at a size that suits the screen. */
+export function useImagePreview(selection: ImageSelection): Preview {
   const { images, files } = useServices();
-  const [result, setResult] = useState<PreviewResult | null>(null);
+  const [preview, setPreview] = useState<Preview>("loading");
   useEffect(() => {
-    let isCurrent = true;
-    const format = chooseImageFormat(selection);
     const rendering = images
-      .renderImage(selection.uri, { rotation, maxSide: PREVIEW_SIDE, format })
+      .renderImage(selection.uri, { maxSide: PREVIEW_SIDE, format: chooseImageFormat(selection) })
       .catch(() => "unreadable" as const);
-    void rendering.then((preview) => isCurrent && setResult({ rotation, preview }));
+    void rendering.then(setPreview);
     return () => {
-      isCurrent = false;
       void rendering.then(
-        (preview) => preview !== "unreadable" && files.deleteTemporaryFile(preview.uri),
+        (result) => result !== "unreadable" && files.deleteTemporaryFile(result.uri),
       );
     };
-  }, [images, files, selection, rotation]);
-  return result?.rotation === rotation ? result.preview : "loading";
+  }, [images, files, selection]);
+  return preview;
 }
