@@ -103,12 +103,21 @@ function hasValues({ references }: AxisDraft): boolean {
   return references.some(({ text }) => text !== "");
 }
 
-/** When only the X axis has values, the bars are horizontal and it becomes the value axis. */
+function isHorizontal({ references: [{ pixel: start }, { pixel: end }] }: AxisDraft): boolean {
+  return !!start && !!end && Math.abs(end.px - start.px) > Math.abs(end.py - start.py);
+}
+
+/**
+ * When only the X axis has values, the bars are horizontal and it becomes the value axis.
+ * Switching back makes it the X axis again.
+ */
 export function setHasCategories(draft: AxesDraft, hasCategories: boolean): AxesDraft {
-  const isHorizontal = hasCategories && hasValues(draft.x) && !hasValues(draft.y);
-  return isHorizontal
-    ? { ...draft, hasCategories, x: EMPTY_AXIS, y: draft.x }
-    : { ...draft, hasCategories };
+  if (hasCategories === draft.hasCategories) return draft;
+  const { x, y } = draft;
+  const isSwapped = hasCategories
+    ? hasValues(x) && !hasValues(y)
+    : !hasValues(x) && isHorizontal(y);
+  return isSwapped ? { ...draft, hasCategories, x: y, y: x } : { ...draft, hasCategories };
 }
 
 /** Returns a rectangle for the user to drag onto the corners of the chart. */

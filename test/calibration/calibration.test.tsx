@@ -4,7 +4,7 @@ import { DeviceEventEmitter, Platform } from "react-native";
 import { createFakeDevice } from "../fakes/fakeDevice";
 import { createBlankPng } from "../fakes/fakeImageProcessor";
 import { dragPixel, tapPixel } from "../support/canvasGestures";
-import { buildSampleProject } from "../support/projects";
+import { buildSampleProject, SAMPLE_CALIBRATION } from "../support/projects";
 import { advanceTime, killApp, press, renderApp, typeText } from "../support/renderApp";
 
 const url = "/project/project-1/calibrate";
@@ -124,6 +124,15 @@ describe("axes", () => {
     expect(await screen.findByRole("button", { name: "Use corners" })).toBeOnTheScreen();
   });
 
+  it("returns to the references on Back from the corner step that they opened", async () => {
+    await renderNewProject();
+    await press("Correct perspective");
+
+    await press("Back");
+
+    expect(screen.getByLabelText("X1")).toBeOnTheScreen();
+  });
+
   it("calibrates only the value axis of categories", async () => {
     const app = await renderNewProject({ dataKind: "bins" });
     await press("Categories", "tab");
@@ -142,6 +151,59 @@ describe("axes", () => {
     await renderApp({ url, device });
 
     expect(await screen.findByDisplayValue("100")).toBeOnTheScreen();
+    expect(getDoneButton()).toBeEnabled();
+  });
+});
+
+describe("automatic filling", () => {
+  const detectAxis = ({ scale, references }) => ({
+    tickPositions: references,
+    reading: { scale, ticks: references },
+  });
+  const detectedAxes = {
+    plotCorners: [
+      { px: 160, py: 820 },
+      { px: 1140, py: 820 },
+      { px: 1140, py: 100 },
+      { px: 160, py: 100 },
+    ],
+    xAxis: detectAxis(SAMPLE_CALIBRATION.xAxis),
+    yAxis: detectAxis(SAMPLE_CALIBRATION.yAxis),
+  };
+
+  /** Opens Calibration, and returns the function that ends the analysis of its image. */
+  async function renderWithPendingAnalysis() {
+    const project = buildSampleProject(0, { name: "Figure" }, { calibration: null });
+    const { stores } = await renderApp({ projects: [project] });
+    let resolveAnalysis;
+    const promise = new Promise((resolve) => (resolveAnalysis = resolve));
+    stores.analysisCache.latest = { imageId: project.image.id, promise };
+    await press(/^Figure/);
+    await screen.findByLabelText("X1");
+    return async (isConfident) => {
+      resolveAnalysis({ axes: { ...detectedAxes, isConfident } });
+      await advanceTime(0);
+    };
+  }
+
+  it("leaves a field empty that the user is about to type in", async () => {
+    const finishAnalysis = await renderWithPendingAnalysis();
+    fireEvent(screen.getByLabelText("X1"), "focus");
+
+    await finishAnalysis(true);
+
+    expect(screen.getByLabelText("X1")).toHaveDisplayValue("");
+  });
+
+  it("does not confirm doubtful values with a double tap on Use corners", async () => {
+    const finishAnalysis = await renderWithPendingAnalysis();
+    await finishAnalysis(false);
+    await advanceTime(1000);
+
+    await press("Use corners");
+
+    expect(getDoneButton()).toBeDisabled();
+    await advanceTime(1000);
     expect(getDoneButton()).toBeEnabled();
   });
 });

@@ -77,6 +77,12 @@ it("makes a read X axis the value axis of horizontal category bars", () => {
   expect(calibration.valueAxis).toEqual(SAMPLE_CALIBRATION.xAxis);
 });
 
+it("makes that value axis the X axis again for numeric bins", () => {
+  const draft = mergeDetectedAxes(createEmptyDraft(), halfReadAxes, String);
+
+  expect(setHasCategories(setHasCategories(draft, true), false)).toEqual(draft);
+});
+
 describe("pie", () => {
   const centre = { px: 300, py: 200 };
   const outline = { centre, radiusX: 200, radiusY: 110, rotation: 0.3 };

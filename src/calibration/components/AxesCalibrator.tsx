@@ -1,3 +1,5 @@
+import { useState } from "react";
+
 import { axesDraftSchema } from "@/calibration/axesDraft";
 import { CornerStep } from "@/calibration/components/CornerStep";
 import { DiscardGuard } from "@/calibration/components/DiscardGuard";
@@ -5,6 +7,7 @@ import { ReferenceStep } from "@/calibration/components/ReferenceStep";
 import { hasDetectedValues } from "@/calibration/guidance";
 import { useAutomaticCalibration } from "@/calibration/hooks/useAutomaticCalibration";
 import { useConfirmCalibration } from "@/calibration/hooks/useConfirmCalibration";
+import { useCornerStep } from "@/calibration/hooks/useCornerStep";
 import { useDraft } from "@/calibration/hooks/useDraft";
 import { createAxesDraft, mergeDetectedAxes } from "@/calibration/initialAxesDraft";
 import type { AxesCalibration } from "@/geometry/types";
@@ -13,6 +16,10 @@ import { applyCalibration } from "@/projects/edits/applyCalibration";
 import { useProject } from "@/projects/hooks/useSession";
 import type { ProjectContent, ProjectImage } from "@/projects/types";
 import { useServices } from "@/services/useServices";
+import { useDebouncedValue } from "@/ui/useDebouncedValue";
+
+/** "Done" appears where "Use corners" was, and a double tap must not confirm unchecked values. */
+const DONE_DELAY_MS = 500;
 
 function setAxisTitles(content: ProjectContent, xTitle: string, yTitle: string): ProjectContent {
   const { xAxis, yAxis } = content;
@@ -29,8 +36,14 @@ export function AxesCalibrator({ image }: { image: ProjectImage }) {
     createAxesDraft(project, formatValue),
   );
   const { confirmCalibration, isConfirmed } = useConfirmCalibration();
+  const cornerStep = useCornerStep(draft, editDraft);
+  const wasEditingCorners = useDebouncedValue(draft.isEditingCorners, DONE_DELAY_MS);
+  // A focused field or a held finger is not in the draft yet, but must not be filled in either.
+  const [hasStarted, setHasStarted] = useState(false);
   const isReadingImage = useAutomaticCalibration(image, ({ axes }) => {
-    if (axes) fillDraft((current) => mergeDetectedAxes(current, axes, formatValue));
+    if (!axes || hasStarted) return;
+    cornerStep.discardBackup();
+    fillDraft((current) => mergeDetectedAxes(current, axes, formatValue));
   });
 
   function applyDraft(calibration: AxesCalibration) {
@@ -45,15 +58,25 @@ export function AxesCalibrator({ image }: { image: ProjectImage }) {
     );
   }
 
-  const stepProps = { image, draft, isReadingImage, onEdit: editDraft };
+  const stepProps = {
+    image,
+    draft,
+    isReadingImage: isReadingImage && !hasStarted,
+    onStart: () => setHasStarted(true),
+    onEdit: editDraft,
+  };
   return (
     <>
       {draft.isEditingCorners ? (
         <CornerStep {...stepProps} />
       ) : (
-        <ReferenceStep {...stepProps} onDone={applyDraft} />
+        <ReferenceStep
+          {...stepProps}
+          onOpenCorners={cornerStep.open}
+          onDone={wasEditingCorners ? undefined : applyDraft}
+        />
       )}
-      <DiscardGuard hasChanges={isEdited && !isConfirmed} />
+      <DiscardGuard hasChanges={isEdited && !isConfirmed && !cornerStep.isCancellable} />
     </>
   );
 }

@@ -14,11 +14,13 @@ interface CornerStepProps {
   image: ProjectImage;
   draft: AxesDraft;
   isReadingImage: boolean;
+  /** Called when the user picks up a handle. */
+  onStart: () => void;
   onEdit: (edit: (draft: AxesDraft) => AxesDraft) => void;
 }
 
 /** Corrects perspective: the user drags four handles onto the corners of the plot area. */
-export function CornerStep({ image, draft, isReadingImage, onEdit }: CornerStepProps) {
+export function CornerStep({ image, draft, isReadingImage, onStart, onEdit }: CornerStepProps) {
   const corners = draft.corners ?? createDefaultCorners(image);
   const [problem] = validateCorners(corners);
   const color = problem ? imageTheme.error : imageTheme.accent;
@@ -38,6 +40,7 @@ export function CornerStep({ image, draft, isReadingImage, onEdit }: CornerStepP
           insets={insets}
           layers={[{ kind: "lines", lines: [[...corners, corners[0]]], color, fillOpacity: 0.06 }]}
           handles={corners.map((corner) => ({ ...corner, color }))}
+          onCursorChange={onStart}
           onHandleMove={moveCorner}
         />
       )}

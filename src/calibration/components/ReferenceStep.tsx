@@ -52,12 +52,19 @@ const BAR_AXIS_OPTIONS = [
 /** With less height above the keyboard, the prompt would push the focused field out of view. */
 const MIN_HEIGHT_FOR_PROMPT = 440;
 
+/** With `display: "none"`, iOS would remove the focused field without sending its blur event. */
+const COLLAPSED_PROPS = { "aria-hidden": true, style: { height: 0, overflow: "hidden" } } as const;
+
 interface ReferenceStepProps {
   image: ProjectImage;
   draft: AxesDraft;
   isReadingImage: boolean;
+  /** Called when the user focuses a field or holds a finger on the image. */
+  onStart: () => void;
   onEdit: (edit: (draft: AxesDraft) => AxesDraft) => void;
-  onDone: (calibration: AxesCalibration) => void;
+  onOpenCorners: () => void;
+  /** Undefined disables "Done". */
+  onDone?: (calibration: AxesCalibration) => void;
 }
 
 /** The user taps each reference on the image and types its value. */
@@ -65,7 +72,9 @@ export function ReferenceStep({
   image,
   draft,
   isReadingImage,
+  onStart,
   onEdit,
+  onOpenCorners,
   onDone,
 }: ReferenceStepProps) {
   const { haptics } = useServices();
@@ -107,7 +116,10 @@ export function ReferenceStep({
     if (getReference(draft, unplacedId).text === "") setFocusedId(unplacedId);
   }
 
-  const openCornerStep = () => onEdit((current) => ({ ...current, isEditingCorners: true }));
+  function focusReference(id: ReferenceId) {
+    onStart();
+    setFocusedId(id);
+  }
 
   return (
     <PanelLayout
@@ -120,7 +132,7 @@ export function ReferenceStep({
               icon="corners"
               label="Correct perspective"
               color={draft.corners ? "accent" : "text"}
-              onPress={openCornerStep}
+              onPress={onOpenCorners}
             />
           }
         />
@@ -134,6 +146,7 @@ export function ReferenceStep({
           handles={handles}
           cursorColor={unplacedId && imageTheme[AXIS_COLOR_TOKENS[unplacedId.axisName]]}
           snap={snap}
+          onCursorChange={onStart}
           onTap={unplacedId && placeNextReference}
           onHandleMove={(handleIndex, pixel) => setReferencePixel(handles[handleIndex].id, pixel)}
         />
@@ -143,8 +156,8 @@ export function ReferenceStep({
           <Button title="Titles" variant="secondary" onPress={() => setIsEditingTitles(true)} />
           <Button
             title="Done"
-            disabled={!calibration}
-            onPress={() => calibration && onDone(calibration)}
+            disabled={!calibration || !onDone}
+            onPress={() => calibration && onDone?.(calibration)}
             style={{ flex: 1 }}
           />
         </>
@@ -156,7 +169,7 @@ export function ReferenceStep({
           message={chartProblem.message}
           action={
             chartProblem.kind === "needsCorners"
-              ? { title: "Corners", onPress: openCornerStep }
+              ? { title: "Corners", onPress: onOpenCorners }
               : undefined
           }
         />
@@ -183,14 +196,11 @@ export function ReferenceStep({
       )}
       <Card>
         {listAxisNames(draft).map((axisName, index) => (
-          <View
-            key={axisName}
-            style={soleAxisName && soleAxisName !== axisName && { display: "none" }}
-          >
+          <View key={axisName} {...(soleAxisName && soleAxisName !== axisName && COLLAPSED_PROPS)}>
             {index > 0 && !soleAxisName && <Divider />}
             <AxisForm
               {...{ draft, axisName, problems, focusedId, requestedId, onEdit }}
-              onFocus={setFocusedId}
+              onFocus={focusReference}
               onBlur={(id) =>
                 setFocusedId((current) => (isSameReference(current, id) ? null : current))
               }
