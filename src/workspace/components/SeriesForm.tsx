@@ -23,7 +23,13 @@ function validateName(name: string, otherSeries: readonly Series[]): string | nu
     : null;
 }
 
-export function SeriesForm({ series, onDone }: { series: Series; onDone: () => void }) {
+interface SeriesFormProps {
+  series: Series;
+  onSave: () => void;
+  onDelete: () => void;
+}
+
+export function SeriesForm({ series, onSave, onDelete }: SeriesFormProps) {
   const session = useSession();
   const showToast = useShowToast();
   const otherSeries = useProject().content.series.filter(({ id }) => id !== series.id);
@@ -37,13 +43,13 @@ export function SeriesForm({ series, onDone }: { series: Series; onDone: () => v
     editContent(session, (content) =>
       updateSeries(content, series.id, () => ({ name, colorIndex, markerShape })),
     );
-    onDone();
+    onSave();
   }
 
   function deleteSeries() {
     editContent(session, (content) => ({ ...content, series: otherSeries }));
     showToast("Series deleted. Undo brings it back.");
-    onDone();
+    onDelete();
   }
 
   return (

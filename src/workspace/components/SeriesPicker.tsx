@@ -67,7 +67,11 @@ function SeriesSheet({ onClose }: { onClose: () => void }) {
   if (editedSeries) {
     return (
       <ModalSheet title="Edit series" onClose={onClose}>
-        <SeriesForm series={editedSeries} onDone={() => setEditedSeriesId(null)} />
+        <SeriesForm
+          series={editedSeries}
+          onSave={() => setEditedSeriesId(null)}
+          onDelete={onClose}
+        />
       </ModalSheet>
     );
   }
