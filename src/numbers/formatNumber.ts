@@ -3,6 +3,17 @@ import type { DecimalSeparator } from "@/numbers/parseDecimal";
 const MIN_FIXED_MAGNITUDE = 0.001;
 const MAX_FIXED_MAGNITUDE = 1e15;
 const MAX_COMPACT_MAGNITUDE = 1e6;
+/** A double holds 15 decimal digits exactly. */
+const EXACT_DIGITS_LIMIT = 1e15;
+
+/** `toFixed` shows the binary error of 123456.789 as 123456.789000000004, so this pads instead. */
+function formatFixed(value: number, decimals: number): string {
+  if (Math.abs(value) * 10 ** decimals < EXACT_DIGITS_LIMIT) return value.toFixed(decimals);
+  const [wholeDigits, fractionDigits = ""] = String(value).split(".");
+  return fractionDigits.length > decimals
+    ? value.toFixed(decimals)
+    : `${wholeDigits}.${fractionDigits.padEnd(decimals, "0")}`;
+}
 
 /**
  * The formatter for data values, on screens and in exports. It uses fixed notation, except for a
@@ -13,7 +24,7 @@ export function formatNumber(value: number, decimals: number): string {
   const isScientific =
     magnitude !== 0 && (magnitude < MIN_FIXED_MAGNITUDE || magnitude >= MAX_FIXED_MAGNITUDE);
   if (isScientific) return value.toExponential(decimals);
-  const text = value.toFixed(decimals);
+  const text = formatFixed(value, decimals);
   const roundsToZero = magnitude !== 0 && magnitude < 0.1 && Number(text) === 0;
   return roundsToZero ? value.toExponential(decimals) : text;
 }

@@ -30,7 +30,9 @@ describe("invalid cells", () => {
   });
 
   it("locates a skipped row beyond the preview", () => {
-    expect(importText(`x,y\n${"1,2\n".repeat(30)}1,?`).noticeTexts[0]).toContain("data row 31");
+    expect(importText(`x,y\n${"1,2\n".repeat(30)}1,?`).noticeTexts[0]).toContain(
+      "data row 31: “1,?”",
+    );
   });
 
   it("skips a row that an unquoted thousands comma splits", () => {

@@ -14,6 +14,8 @@ describe("formatNumber", () => {
     [1.35e-8, 6, "1.350000e-8"],
     [0.004, 2, "4.00e-3"],
     [-0.04, 1, "-4.0e-2"],
+    [-123_456.789, 12, "-123456.789000000000"],
+    [1_700_000_000_000.1, 6, "1700000000000.100000"],
     [1e15, 1, "1.0e+15"],
   ])("formats %p with %p decimals as %p", (value, decimals, expectedText) => {
     expect(formatNumber(value, decimals)).toBe(expectedText);

@@ -32,6 +32,17 @@ describe("table", () => {
     expect(screen.getByLabelText("Row 2, X 1.000000, Y 1.350000e-8")).toBeOnTheScreen();
   });
 
+  it("keeps every digit of the cells that are not edited", async () => {
+    const x = 0.1 + 0.2;
+    const { getPoints } = await openTable(buildProject([[x, 1]]));
+
+    await press(/^Row 1,/);
+    await typeText("Y", "2");
+    await press("Save");
+
+    expect(getPoints()).toMatchObject([{ x, y: 2 }]);
+  });
+
   it("adds a row without a gesture on the image", async () => {
     const { getPoints } = await openTable(buildSampleProject(0));
 
@@ -69,8 +80,10 @@ describe("table", () => {
     const { getYValues } = await openTable();
 
     await press(/^Sort by X/);
+    await advanceTime(100);
     expect(getYValues()).toEqual([10, 20, 30]);
     await press(/^Sort by X/);
+    await advanceTime(100);
     expect(getYValues()).toEqual([30, 20, 10]);
   });
 

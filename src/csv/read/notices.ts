@@ -6,6 +6,7 @@ import { describeCount } from "@/numbers/describeCount";
 
 export const PREVIEW_ROW_COUNT = 20;
 
+const MAX_QUOTE_LENGTH = 40;
 const FIRST_DATE_PARTS = { dayFirst: "day", monthFirst: "month", yearFirst: "year" };
 
 /** Something that the user should know before importing, in their words. */
@@ -23,6 +24,13 @@ function describeReason(reason: SkipReason, table: CsvTable, isXTime: boolean): 
     return `there are more cells than in ${reference}. Look for a delimiter inside a number or a label`;
   }
   return reason === "X" && isXTime ? "X isn’t a date or a time" : `${reason} isn’t a number`;
+}
+
+/** Shows a row that is below the preview. */
+function quoteRow({ rows, delimiter }: CsvTable, rowIndex: number): string {
+  const line = rows[rowIndex].join(delimiter).replace(/\s+/g, " ");
+  const text = line.length > MAX_QUOTE_LENGTH ? `${line.slice(0, MAX_QUOTE_LENGTH)}…` : line;
+  return ` See data row ${(rowIndex + 1).toLocaleString("en-US")}: “${text}”.`;
 }
 
 function describeColumn(table: CsvTable, { index, numberGuess, time }: MappedColumn) {
@@ -58,10 +66,7 @@ export function createNotices(
   const isXTime = columns.some((column) => column.time);
   for (const [reason, { count, firstRowIndex }] of skippedRows) {
     const summary = `${describeCount(count, "row")} will be skipped: ${describeReason(reason, table, isXTime)}.`;
-    const isInPreview = firstRowIndex < PREVIEW_ROW_COUNT;
-    const location = isInPreview
-      ? ""
-      : ` See data row ${(firstRowIndex + 1).toLocaleString("en-US")}.`;
+    const location = firstRowIndex < PREVIEW_ROW_COUNT ? "" : quoteRow(table, firstRowIndex);
     notices.push({ tone: "warning", text: summary + location });
   }
   if (skippedCellCount > 0) {

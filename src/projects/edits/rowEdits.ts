@@ -19,8 +19,6 @@ export interface RowChanges {
   readonly isExcluded?: boolean;
 }
 
-export type SortOrder = "ascending" | "descending";
-
 function reshapeRow(content: ProjectContent, bar: DataPoint, low: number, high: number): DataPoint {
   if (content.calibration) return reshapeBar(getPlotTransform(content), bar, [low, high], bar.y);
   return { ...bar, x: getMiddleValue(low, high, "linear"), bin: { low, high, highPixel: null } };
@@ -114,28 +112,17 @@ export function setRowsExcluded(
   );
 }
 
-/** Returns null when `points` are not in order of x, or have fewer than two different x. */
-export function getSortOrder(points: readonly DataPoint[]): SortOrder | null {
-  if (points.length < 2 || points[0].x === points[points.length - 1].x) return null;
-  const isAscending = points[0].x < points[points.length - 1].x;
-  let previousX = points[0].x;
-  for (let index = 1; index < points.length; index++) {
-    const { x } = points[index];
-    if (isAscending ? x < previousX : x > previousX) return null;
-    previousX = x;
-  }
-  return isAscending ? "ascending" : "descending";
-}
-
-/** Reorders the series itself, so that copies and exports have the order of the table. */
-export function sortRows(
+/**
+ * Reorders the series itself, so that copies and exports have the order of the table. Does nothing
+ * if the series no longer holds `originalPoints`, because that would undo the edit made meanwhile.
+ */
+export function reorderRows(
   content: ProjectContent,
   seriesId: string,
-  order: SortOrder,
+  originalPoints: readonly DataPoint[],
+  orderedPoints: readonly DataPoint[],
 ): ProjectContent {
-  const direction = order === "ascending" ? 1 : -1;
-  return updatePoints(content, seriesId, (points) => {
-    const sortedPoints = [...points].sort((first, second) => direction * (first.x - second.x));
-    return sortedPoints.every((point, index) => point === points[index]) ? points : sortedPoints;
-  });
+  return updatePoints(content, seriesId, (points) =>
+    points === originalPoints ? orderedPoints : points,
+  );
 }

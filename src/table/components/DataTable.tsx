@@ -1,11 +1,13 @@
 import type { Ref } from "react";
-import { FlatList, ScrollView, StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet } from "react-native";
 
 import { usePreferences } from "@/preferences/usePreferences";
 import { useActiveSeries } from "@/projects/hooks/useSession";
 import type { DataPoint } from "@/projects/types";
-import { HEADER_HEIGHT, TableHeader } from "@/table/components/TableHeader";
+import { SidewaysScroll } from "@/table/components/SidewaysScroll";
+import { TableHeader } from "@/table/components/TableHeader";
 import { TableRow } from "@/table/components/TableRow";
+import { HEADER_HEIGHT } from "@/table/components/tableStyles";
 import { useTableLayout } from "@/table/hooks/useTableLayout";
 import { Card } from "@/ui/Card";
 
@@ -35,44 +37,41 @@ export function DataTable({
 
   return (
     <Card style={[styles.card, { maxHeight: HEADER_HEIGHT + points.length * rowHeight }]}>
-      <ScrollView horizontal bounces={false} contentContainerStyle={styles.scrollContent}>
-        <View style={[styles.scrollContent, { width: layout.width }]}>
-          <TableHeader layout={layout} />
-          <FlatList
-            ref={listRef}
-            data={points}
-            keyExtractor={(point) => String(point.id)}
-            getItemLayout={(_points, index) => ({
-              index,
-              length: rowHeight,
-              offset: index * rowHeight,
-            })}
-            initialNumToRender={16}
-            windowSize={5}
-            nestedScrollEnabled
-            style={styles.list}
-            renderItem={({ item: point, index }) => (
-              <TableRow
-                point={point}
-                index={index}
-                layout={layout}
-                decimals={decimals}
-                isChecked={selectedIds?.has(point.id)}
-                isHighlighted={point.id === highlightedId}
-                isOverlapping={overlappingIds?.has(point.id) ?? false}
-                onPress={onRowPress}
-                onLongPress={onRowLongPress}
-              />
-            )}
-          />
-        </View>
-      </ScrollView>
+      <SidewaysScroll contentWidth={layout.width}>
+        <TableHeader layout={layout} />
+        <FlatList
+          ref={listRef}
+          data={points}
+          keyExtractor={(point) => String(point.id)}
+          getItemLayout={(_points, index) => ({
+            index,
+            length: rowHeight,
+            offset: index * rowHeight,
+          })}
+          initialNumToRender={16}
+          windowSize={5}
+          nestedScrollEnabled
+          style={styles.list}
+          renderItem={({ item: point, index }) => (
+            <TableRow
+              point={point}
+              index={index}
+              layout={layout}
+              decimals={decimals}
+              isChecked={selectedIds?.has(point.id)}
+              isHighlighted={point.id === highlightedId}
+              isOverlapping={overlappingIds?.has(point.id) ?? false}
+              onPress={onRowPress}
+              onLongPress={onRowLongPress}
+            />
+          )}
+        />
+      </SidewaysScroll>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { flex: 1 },
-  scrollContent: { flexGrow: 1 },
   list: { flex: 1 },
 });

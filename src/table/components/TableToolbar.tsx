@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { isFittableKind } from "@/projects/fits/fitSelection";
 import { useActiveSeries, useProject } from "@/projects/hooks/useSession";
@@ -9,6 +9,7 @@ import { Button } from "@/ui/Button";
 import { FloatingSurface } from "@/ui/FloatingSurface";
 import { IconButton } from "@/ui/IconButton";
 import { BUTTON_HEIGHT } from "@/ui/theme";
+import { usePaneWidth } from "@/ui/useContentPadding";
 import { UndoRedoControls } from "@/workspace/components/UndoRedoControls";
 
 interface TableToolbarProps {
@@ -20,10 +21,12 @@ export function TableToolbar({ selection, onAdd }: TableToolbarProps) {
   const { points } = useActiveSeries();
   const { copyPoints } = useRowActions();
   const isEmpty = points.length === 0;
+  // The image beside the table has its own Undo and Redo, for the same history.
+  const isBesideImage = usePaneWidth() < useWindowDimensions().width;
   if (selection.ids) return <SelectionToolbar selection={selection} />;
   return (
     <View style={styles.toolbar}>
-      <UndoRedoControls />
+      <View>{!isBesideImage && <UndoRedoControls />}</View>
       <Capsule>
         <CapsuleButton
           icon="select"

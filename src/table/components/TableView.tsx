@@ -16,10 +16,14 @@ import { Button } from "@/ui/Button";
 import { EmptyState } from "@/ui/EmptyState";
 import { Notice } from "@/ui/Notice";
 import { useHeaderHeight } from "@/ui/ScreenHeader";
+import { useShowToast } from "@/ui/Toast";
 import { useBottomInset } from "@/ui/useBottomInset";
 import { useContentPadding } from "@/ui/useContentPadding";
+import { useIsShortWindow } from "@/ui/useIsShortWindow";
 import { ProjectTitle } from "@/workspace/components/ProjectTitle";
 import { SeriesPicker } from "@/workspace/components/SeriesPicker";
+
+const MISSING_ROW_MESSAGE = "This row was deleted meanwhile, so your changes weren’t saved.";
 
 export function TableView() {
   // Point ids are unique only within a series, so the selection must not outlive it.
@@ -37,6 +41,8 @@ function SeriesTable() {
   const listRef = useRef<FlatList<DataPoint>>(null);
   const insets = { paddingTop: useHeaderHeight(), paddingBottom: useBottomInset() };
   const padding = useContentPadding();
+  const isShortWindow = useIsShortWindow();
+  const showToast = useShowToast();
 
   const overlappingIds = content.dataKind === "bins" ? findOverlappingBarIds(points) : null;
   const shareWarning = content.dataKind === "slices" ? getShareWarning(points) : null;
@@ -59,18 +65,26 @@ function SeriesTable() {
 
   function saveRow(point: DataPoint | null, changes: RowChanges) {
     if (!point) setHighlight({ id: getNextPointId(points), isNew: true });
+    // A sync can replace the project while the editor is open.
+    else if (!points.some(({ id }) => id === point.id)) showToast(MISSING_ROW_MESSAGE);
     editContent(session, (current) =>
       point ? updateRow(current, seriesId, point.id, changes) : addRow(current, seriesId, changes),
     );
   }
 
+  const toolbar = <TableToolbar selection={selection} onAdd={startAdding} />;
   return (
     <View style={[styles.container, insets, padding]}>
       <ProjectTitle
         subtitle={
           selection.ids ? `${selection.points.length.toLocaleString("en-US")} selected` : undefined
         }
-        trailing={<SeriesPicker backgroundColor="card" />}
+        trailing={
+          <>
+            <SeriesPicker backgroundColor="card" />
+            {isShortWindow && toolbar}
+          </>
+        }
       />
       {shareWarning && <Notice tone="warning" message={shareWarning} />}
       {overlappingIds && overlappingIds.size > 0 && (
@@ -103,7 +117,7 @@ function SeriesTable() {
           </EmptyState>
         )}
       </View>
-      <TableToolbar selection={selection} onAdd={startAdding} />
+      {!isShortWindow && toolbar}
       {editor && (
         <RowEditor
           {...editor}

@@ -1,5 +1,8 @@
 /** Shared by the header and the rows, so that both divide the spare width alike. */
 import { COLUMN_GAP, LABEL_INDENT, ROW_PADDING, type TableColumn } from "@/table/tableLayout";
+import { MIN_TARGET_SIZE } from "@/ui/theme";
+
+export const HEADER_HEIGHT = MIN_TARGET_SIZE;
 
 export const rowStyle = {
   flexDirection: "row",

@@ -8,6 +8,7 @@ import { changeMapping, type CsvImportStore } from "@/import/csv/csvImportStore"
 import { useCsvImportState } from "@/import/csv/hooks/useCsvImport";
 import { Notice } from "@/ui/Notice";
 import { useContentPadding } from "@/ui/useContentPadding";
+import { useIsShortWindow } from "@/ui/useIsShortWindow";
 
 /** Notices of one tone share a box, which keeps the preview in sight. */
 const NOTICE_TONES = ["warning", "info"] as const;
@@ -15,10 +16,12 @@ const NOTICE_TONES = ["warning", "info"] as const;
 export function MappingForm({ store }: { store: CsvImportStore }) {
   const { table, mapping, result, refusal } = useCsvImportState(store);
   const padding = useContentPadding();
+  // In a short window the settings would hide the notices and the preview, but not Import.
+  const areSettingsLast = useIsShortWindow();
   return (
     <>
       <ScrollView contentContainerStyle={[styles.content, padding]}>
-        <MappingSettings store={store} />
+        {!areSettingsLast && <MappingSettings store={store} />}
         {refusal && (
           <Notice
             tone="error"
@@ -43,6 +46,7 @@ export function MappingForm({ store }: { store: CsvImportStore }) {
             }
           />
         )}
+        {areSettingsLast && <MappingSettings store={store} />}
       </ScrollView>
       <ImportFooter store={store} />
     </>
