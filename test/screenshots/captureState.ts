@@ -43,10 +43,27 @@ function removeFontScale(): void {
 }
 
 /**
+ * Chromium drops the change event of a MediaQueryList whose `matches` is read between a change and
+ * the next frame, which any render does. Reading it from a new list keeps the event.
+ */
+function preserveMediaQueryEvents(): void {
+  const { prototype } = MediaQueryList;
+  const { get, configurable } = Object.getOwnPropertyDescriptor(prototype, "matches");
+  if (!configurable) return;
+  Object.defineProperty(prototype, "matches", {
+    configurable: false,
+    get() {
+      return get.call(matchMedia(this.media));
+    },
+  });
+}
+
+/**
  * Saves the page as `SCREENSHOT_DIRECTORY/<variant>/<name>.png` for every variant, or for those
  * that `SCREENSHOT_VARIANTS` lists, separated by commas.
  */
 export async function captureState(page: Page, name: string): Promise<void> {
+  await page.evaluate(preserveMediaQueryEvents);
   for (const variantName of process.env.SCREENSHOT_VARIANTS?.split(",") ?? Object.keys(VARIANTS)) {
     const { viewport, colorScheme, fontScale } = VARIANTS[variantName];
     await page.setViewportSize(viewport);
