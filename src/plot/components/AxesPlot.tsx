@@ -11,7 +11,6 @@ import { isPointFitted } from "@/projects/fits/fitSelection";
 import { useProject } from "@/projects/hooks/useSession";
 import type { Series } from "@/projects/types";
 import { Chip } from "@/ui/Chip";
-
 import { Text } from "@/ui/Text";
 
 function hasOmittedPoints({ points, fitOptions }: Series): boolean {
@@ -35,6 +34,7 @@ export function AxesPlot({ renderStaleNotice }: AxesPlotProps) {
     ({ savedFit }) => savedFit.isShownOnGraph && !hiddenSeriesIds.includes(savedFit.seriesId),
   );
   const staleCurve = visibleCurves.find(({ isStale }) => isStale);
+  const relativeCount = visibleCurves.filter(({ fit }) => fit.weighting === "relative").length;
   const isCategoryChart = content.dataKind === "categories";
 
   function toggleSeries(seriesId: string) {
@@ -83,6 +83,11 @@ export function AxesPlot({ renderStaleNotice }: AxesPlotProps) {
         hasBands={!isOverImage}
         onToggleFit={toggleFit}
       />
+      {relativeCount > 0 && (
+        <Text variant="caption" color="secondaryText" style={styles.footnote}>
+          {`${relativeCount < visibleCurves.length ? "Some" : "The"} fits and their R² use residuals relative to y.`}
+        </Text>
+      )}
       {!isOverImage && visibleSeries.some(hasOmittedPoints) && (
         <Text variant="caption" color="secondaryText" style={styles.footnote}>
           Grey marks are left out of fits: they are excluded, or outside the fit’s X range.

@@ -1,6 +1,7 @@
 import { useRef, useState } from "react";
 import { View } from "react-native";
 
+import { getChartArea } from "@/canvas/chartArea";
 import { ImageCanvas } from "@/canvas/components/ImageCanvas";
 import { createDataOverlay } from "@/canvas/dataOverlay";
 import type { CanvasCommands, CanvasLayer } from "@/canvas/types";
@@ -64,9 +65,10 @@ export function ImageCard({ image, series, curves }: ImageCardProps) {
   const canvasRef = useRef<CanvasCommands>(null);
   const [reading, setReading] = useState<{ pixel: Pixel; readout: Readout } | null>(null);
   const overlay = createDataOverlay(content, series);
-  const dataLayers = overlay.layers.map((layer) =>
-    layer.kind === "marks" ? { ...layer, radius: MARK_RADIUS } : layer,
-  );
+  const dataLayers = overlay.layers
+    // The marks of a histogram are the corners that Digitize edits.
+    .filter(({ kind }) => kind !== "marks" || content.dataKind !== "bins")
+    .map((layer) => (layer.kind === "marks" ? { ...layer, radius: MARK_RADIUS } : layer));
   const curveLayers = createCurveLayers(content, curves);
   const isReadable = content.dataKind !== "slices";
 
@@ -94,6 +96,7 @@ export function ImageCard({ image, series, curves }: ImageCardProps) {
         <ImageCanvas
           ref={canvasRef}
           image={image}
+          initialArea={getChartArea(content.calibration, image)}
           label="The data drawn over the original image"
           layers={[...dataLayers, ...curveLayers, readingLayer]}
           labels={overlay.labels}

@@ -4,7 +4,6 @@ import { StyleSheet, View } from "react-native";
 import { PieChart } from "@/charts/components/PieChart";
 import { formatShare, formatValue } from "@/charts/displayFormat";
 import { createPieSlices, getSliceColorIndex, type PieSlice } from "@/charts/pieSlices";
-
 import { ImageCard } from "@/plot/components/ImageCard";
 import { OverImageChip } from "@/plot/components/OverImageChip";
 import { ReadoutBar } from "@/plot/components/ReadoutBar";

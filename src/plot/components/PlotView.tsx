@@ -7,6 +7,7 @@ import { AxisTitlesSheet } from "@/plot/components/AxisTitlesSheet";
 import { PiePlot } from "@/plot/components/PiePlot";
 import { countPoints } from "@/projects/content";
 import { describePointCount, getChartName } from "@/projects/descriptions";
+import { isFittableKind } from "@/projects/fits/fitSelection";
 import { useProject } from "@/projects/hooks/useSession";
 import type { ProjectContent } from "@/projects/types";
 import { Button } from "@/ui/Button";
@@ -23,8 +24,7 @@ const MAX_PLOT_WIDTH = 900;
 function describePlot(content: ProjectContent): string {
   const { dataKind, xAxis, yAxis } = content;
   if (xAxis.title && yAxis.title) {
-    const hasNumericX = dataKind === "points" || dataKind === "bins";
-    return `${yAxis.title} ${hasNumericX ? "against" : "by"} ${xAxis.title}`;
+    return `${yAxis.title} ${isFittableKind(dataKind) ? "against" : "by"} ${xAxis.title}`;
   }
   return `${getChartName(dataKind)} · ${describePointCount(countPoints(content), dataKind)}`;
 }
