@@ -4,8 +4,8 @@ import { formatSignificant } from "@/numbers/formatNumber";
 import { describePointCount } from "@/projects/descriptions";
 import type { DataKind } from "@/projects/types";
 
-const MIN_VALUE_DIGITS = 6;
-const MAX_VALUE_DIGITS = 12;
+export const MIN_VALUE_DIGITS = 6;
+export const MAX_VALUE_DIGITS = 12;
 const ERROR_DIGITS = 4;
 const METRIC_DIGITS = 3;
 const MIN_R_SQUARED_DECIMALS = 4;
@@ -28,11 +28,14 @@ export function formatValue(value: number | null, digitCount = MIN_VALUE_DIGITS)
 }
 
 /** Shows more digits than usual where the standard error is small enough to need them. */
-export function formatEstimate({ value, standardError }: Estimate): string {
+export function formatEstimate(
+  { value, standardError }: Estimate,
+  minDigitCount = MIN_VALUE_DIGITS,
+): string {
   const resolvedDigits = standardError
     ? Math.ceil(Math.log10(Math.abs(value) / standardError)) + 1
     : 0;
-  return formatValue(value, Math.min(Math.max(resolvedDigits, MIN_VALUE_DIGITS), MAX_VALUE_DIGITS));
+  return formatValue(value, Math.max(Math.min(resolvedDigits, MAX_VALUE_DIGITS), minDigitCount));
 }
 
 export function formatStandardError(standardError: number | null): string {

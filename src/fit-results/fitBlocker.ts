@@ -1,5 +1,5 @@
-import type { Weighting } from "@/fitting/types";
-import type { DataKind, Series } from "@/projects/types";
+import { getFitPoints, type FitDataCache } from "@/projects/fits/fitDataCache";
+import type { ProjectContent, Series } from "@/projects/types";
 
 const MIN_POINT_COUNT = 3;
 
@@ -12,10 +12,11 @@ export interface FitBlocker {
 }
 
 export function getFitBlocker(
-  dataKind: DataKind,
+  cache: FitDataCache,
+  content: ProjectContent,
   series: Series,
-  fitPoints: { readonly y: Float64Array; readonly weighting: Weighting },
 ): FitBlocker | null {
+  const { dataKind } = content;
   if (dataKind === "slices" || dataKind === "categories") {
     const [chartName, markName] =
       dataKind === "slices" ? ["Pie charts", "Slices"] : ["Category bars", "Categories"];
@@ -34,6 +35,7 @@ export function getFitBlocker(
       involvesOptions: false,
     };
   }
+  const fitPoints = getFitPoints(cache, content, series);
   if (fitPoints.y.length < MIN_POINT_COUNT) {
     return {
       title: `Too many ${noun} are left out`,

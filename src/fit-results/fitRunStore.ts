@@ -82,16 +82,16 @@ async function executeRun(
 /**
  * Fits the models of `modelIds` that have no current fit to `series`, and never rejects. A change
  * to the data stops the run and, like a restart, leaves `pendingFitRun` set for resuming it. Does
- * nothing while the project has another run.
+ * nothing while the project has another run. Returns whether the run finished.
  */
 export async function startFitRun(
   store: FitRunStore,
   session: ProjectSession,
   series: Series,
   modelIds: readonly string[],
-): Promise<void> {
+): Promise<boolean> {
   const projectId = session.state.project.id;
-  if (store.controllers.has(projectId)) return;
+  if (store.controllers.has(projectId)) return false;
   // A project synced from a newer version of the app can name models that this one lacks.
   const knownModelIds = modelIds.filter((modelId) => findModel(modelId));
   const controller = new AbortController();
@@ -114,10 +114,12 @@ export async function startFitRun(
   }
   store.controllers.delete(projectId);
   store.state.runs[projectId] = undefined;
+  const isFinished = !controller.signal.aborted && !store.state.failures[projectId];
   await releaseSession(session);
+  return isFinished;
 }
 
-export function discardPendingRun(session: ProjectSession): void {
+function discardPendingRun(session: ProjectSession): void {
   if (session.state.project.pendingFitRun) updateProject(session, { pendingFitRun: null });
 }
 

@@ -1,7 +1,8 @@
 import { cancelFitRun, createFitRunStore, startFitRun } from "@/fit-results/fitRunStore";
 import { startSingleFit } from "@/fit-results/singleFit";
+import { refitStaleFits } from "@/fit-results/staleFits";
 import { isFitStale } from "@/projects/fits/fitDataCache";
-import { setFitShown } from "@/projects/fits/savedFits";
+import { setFitShown, storeFitResults } from "@/projects/fits/savedFits";
 import { createProject, deleteProject } from "@/projects/projectActions";
 import { createProjectStore } from "@/projects/projectStore";
 import { openSession, releaseSession } from "@/projects/session";
@@ -9,7 +10,7 @@ import { editContent } from "@/projects/sessionActions";
 import { readProject } from "@/projects/storage/projectRepository";
 
 import { createFakeDevice } from "../fakes/fakeDevice";
-import { ALL_MODEL_IDS, removeLastPoint, samplePairs } from "../support/fits";
+import { addScaledSeries, ALL_MODEL_IDS, removeLastPoint, samplePairs } from "../support/fits";
 import { buildProject } from "../support/projects";
 
 const MODEL_IDS = ["linear", "quadratic", "exponential"];
@@ -157,6 +158,63 @@ describe("startFitRun", () => {
     await finishWork(run);
 
     expect(await readSavedProject()).toBeNull();
+  });
+});
+
+describe("refitStaleFits", () => {
+  async function setUpStaleSeries(modelIds: string[]) {
+    const { store, session } = await setUpProject();
+    editContent(session, () => addScaledSeries(session.state.project, 2).content);
+    for (const series of session.state.project.content.series) {
+      await finishWork(startFitRun(store, session, series, modelIds));
+    }
+    editContent(session, (content) => ({ ...content, yAxis: { title: "", scale: "log" } }));
+    const listStaleSeriesIds = () => {
+      const { content, fits } = session.state.project;
+      const staleFits = fits.filter((fit) => isFitStale(session.fitDataCache, content, fit));
+      return [...new Set(staleFits.map(({ seriesId }) => seriesId))];
+    };
+    return { store, session, listStaleSeriesIds };
+  }
+
+  it("refits every series", async () => {
+    const { store, session, listStaleSeriesIds } = await setUpStaleSeries(MODEL_IDS);
+
+    await finishWork(refitStaleFits(store, session, "series-2"));
+
+    expect(listStaleSeriesIds()).toEqual([]);
+  });
+
+  it("does not go on to the next series after Cancel", async () => {
+    const { store, session, listStaleSeriesIds } = await setUpStaleSeries(MODEL_IDS);
+    const refit = refitStaleFits(store, session, "series-2");
+
+    cancelFitRun(store, session);
+    await finishWork(refit);
+
+    expect(listStaleSeriesIds()).toContain("series-1");
+  });
+
+  it("starts with the curves on the graph", async () => {
+    const { store, session } = await setUpStaleSeries(MODEL_IDS);
+    setFitShown(session, session.state.project.fits[2], true);
+
+    const refit = refitStaleFits(store, session, "series-1");
+
+    expect(session.state.project.pendingFitRun.modelIds[0]).toBe("exponential");
+    await finishWork(refit);
+  });
+});
+
+describe("storeFitResults", () => {
+  it("keeps a refined fit when a run screens the same model later", async () => {
+    const { session, startFit } = await setUpProject();
+    await finishWork(startFit("exponential"));
+    const [fit] = session.state.project.fits;
+
+    storeFitResults(session, fit.seriesId, [{ ...fit.result, isRefined: false }]);
+
+    expect(session.state.project.fits).toEqual([fit]);
   });
 });
 

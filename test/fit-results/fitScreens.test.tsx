@@ -1,9 +1,11 @@
-import { screen } from "@testing-library/react-native";
+import { screen, within } from "@testing-library/react-native";
 
+import { PredictionSheet } from "@/fit-results/components/PredictionSheet";
 import type { Project } from "@/projects/types";
 
 import {
   addFits,
+  addScaledSeries,
   ALL_MODEL_IDS,
   changeFirstSeries,
   removeLastPoint,
@@ -284,6 +286,43 @@ describe("Model Detail", () => {
     await press("Show on graph");
 
     expect(await screen.findByRole("switch", { name: /^Logistic/ })).toBeChecked();
+  });
+
+  it("fits the model to another series with one tap", async () => {
+    await renderRoute(addScaledSeries(addFits(LINE_PROJECT, ["linear"]), 3), "/fit/linear");
+
+    await press("Series 2", "radio");
+    await advanceTime(FIT_DURATION_MS);
+
+    expect(screen.getByLabelText("Slope b: 6")).toBeOnTheScreen();
+  });
+
+  it("shows the model's curve for every fitted series", async () => {
+    const project = addScaledSeries(addFits(LINE_PROJECT, ["linear"]), 3);
+    await renderRoute(addFits(project, ["linear"], { seriesIndex: 1 }));
+    await press(/^Rank 1/);
+
+    await press("Show the curves of 2 series on the graph");
+
+    expect(await screen.findAllByRole("switch", { name: /^Straight line/ })).toHaveLength(2);
+  });
+
+  it("says that a value is read from a stale fit", async () => {
+    await renderRoute(removeLastPoint(noisyLineProject), "/fit/linear");
+
+    await press(/^Read from the curve/);
+
+    const sheet = within(screen.UNSAFE_getByType(PredictionSheet));
+    expect(sheet.getByText(/^This fit is stale/)).toBeOnTheScreen();
+  });
+
+  it("has no string outside a Text for a failed fit, which a phone cannot draw", async () => {
+    await renderRoute(addFits(LINE_PROJECT, ["cubic"]), "/fit/cubic");
+
+    await screen.findByText(/^Couldn’t fit this model/);
+
+    const views = screen.root.findAll(({ type }) => type === "View");
+    expect(views.flatMap(({ children }) => children)).not.toContainEqual(expect.any(String));
   });
 
   it("says so when a link names an unknown model", async () => {

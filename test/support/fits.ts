@@ -1,6 +1,6 @@
 import { MODELS } from "@/fitting/catalog";
 import { fitModels } from "@/fitting/fitModels";
-import { updateSeries } from "@/projects/content";
+import { createSeries, updateSeries } from "@/projects/content";
 import { getFitData } from "@/projects/fits/fitDataCache";
 import type { Project, Series } from "@/projects/types";
 import { runTaskSync } from "@/tasks/task";
@@ -36,6 +36,14 @@ export function changeFirstSeries(
 /** Returns `project` without the last point of its first series, which makes its fits stale. */
 export function removeLastPoint(project: Project): Project {
   return changeFirstSeries(project, ({ points }) => ({ points: points.slice(0, -1) }));
+}
+
+/** Returns `project` with a copy of its first series, "series-2", whose y are multiplied by `factor`. */
+export function addScaledSeries(project: Project, factor: number): Project {
+  const { content } = project;
+  const points = content.series[0].points.map((point) => ({ ...point, y: factor * point.y }));
+  const series = [...content.series, { ...createSeries("series-2", content.series), points }];
+  return { ...project, content: { ...content, series } };
 }
 
 /** Returns `count` pairs of `getY` over `start`..`end`, with repeatable noise of `noiseLevel`. */

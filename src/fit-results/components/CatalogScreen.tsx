@@ -37,14 +37,14 @@ export function CatalogScreen() {
   const entries = useFitList(series);
   const isBlocked = useFitBlocker(series) !== null;
   const { run, startRun } = useFitRun();
-  const { startFit } = useSingleFit(series);
+  const { startFit } = useSingleFit();
   const padding = useContentPadding();
   const rowWidth = useWindowDimensions().width - 2 * padding.paddingHorizontal;
   const keyboardHeight = useKeyboardHeight();
   const entriesByModelId = new Map(entries.map((entry) => [entry.fit.modelId, entry]));
 
   function openModel(modelId: string, needsFit: boolean) {
-    if (needsFit) void startFit(modelId);
+    if (needsFit) void startFit(series, modelId);
     openModelDetail(projectId, modelId);
   }
 

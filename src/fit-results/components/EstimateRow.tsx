@@ -12,11 +12,13 @@ interface EstimateRowProps {
   symbol?: string;
   estimate: Estimate;
   hasError: boolean;
+  minDigitCount?: number;
 }
 
 /** A fitted or derived value with its standard error, which is blank if it cannot be estimated. */
-export function EstimateRow({ label, symbol, estimate, hasError }: EstimateRowProps) {
-  const value = formatEstimate(estimate);
+export function EstimateRow(props: EstimateRowProps) {
+  const { label, symbol, estimate, hasError, minDigitCount } = props;
+  const value = formatEstimate(estimate, minDigitCount);
   const error = hasError ? formatStandardError(estimate.standardError) : "";
   return (
     <View

@@ -1,23 +1,9 @@
 import { StyleSheet, View } from "react-native";
 
 import { openCurveExport } from "@/fit-results/navigation";
-import { setFitShown } from "@/projects/fits/savedFits";
-import { useProject, useSession } from "@/projects/hooks/useSession";
+import { useProject } from "@/projects/hooks/useSession";
 import type { SavedFit } from "@/projects/types";
 import { Button } from "@/ui/Button";
-import { returnToView } from "@/workspace/projectViews";
-
-export function ShowOnGraphButton({ savedFit }: { savedFit: SavedFit }) {
-  const session = useSession();
-  const { id: projectId } = useProject();
-
-  function showOnGraph() {
-    setFitShown(session, savedFit, true);
-    returnToView(projectId, "plot");
-  }
-
-  return <Button title="Show on graph" onPress={showOnGraph} />;
-}
 
 interface FitActionsProps {
   /** A converged fit. */

@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { TOP_FIT_COUNT } from "@/fit-results/components/RankingList";
 import type { FitRun } from "@/fit-results/fitRunStore";
 import { useFitRun } from "@/fit-results/hooks/useFitRun";
 import { getModel, MODELS } from "@/fitting/catalog";
@@ -68,17 +69,18 @@ interface FitBarProps {
 /** The foot of a screen: "Fit all", or the progress of the project's run. */
 export function FitBar({ series, isDisabled, children }: FitBarProps) {
   const { run, startRun, cancelRun } = useFitRun();
-  const currentFitCount = useFitList(series).filter(({ isStale }) => !isStale).length;
+  const currentEntries = useFitList(series).filter(({ isStale }) => !isStale);
   const showToast = useShowToast();
   const paddingBottom = useBottomInset();
 
   function fitAll() {
-    if (currentFitCount === MODELS.length) showToast(`All ${MODELS.length} models are up to date.`);
-    else
-      void startRun(
-        series,
-        MODELS.map(({ id }) => id),
-      );
+    const modelIds = MODELS.map(({ id }) => id);
+    // A run that was cancelled in its last stage has every fit, but has not refined the leaders.
+    const isComplete =
+      currentEntries.length === modelIds.length &&
+      currentEntries.slice(0, TOP_FIT_COUNT).every(({ fit }) => fit.isRefined);
+    if (isComplete) showToast(`All ${modelIds.length} models are up to date.`);
+    else void startRun(series, modelIds);
   }
 
   return (

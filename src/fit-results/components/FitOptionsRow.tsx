@@ -1,7 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
-import { formatValue } from "@/charts/displayFormat";
-
+import { formatValue, MAX_VALUE_DIGITS } from "@/charts/displayFormat";
 import { getWeighting } from "@/projects/fits/fitSelection";
 import { useProject } from "@/projects/hooks/useSession";
 import type { FitOptions, Series } from "@/projects/types";
@@ -9,16 +8,14 @@ import { Chip } from "@/ui/Chip";
 import { SeriesPicker } from "@/workspace/components/SeriesPicker";
 
 function describeRange({ minX, maxX }: FitOptions): string {
-  if (minX === null) return maxX === null ? "All X" : `X up to ${formatValue(maxX)}`;
-  return maxX === null
-    ? `X from ${formatValue(minX)}`
-    : `X ${formatValue(minX)} to ${formatValue(maxX)}`;
+  const [minText, maxText] = [minX, maxX].map((limit) => formatValue(limit, MAX_VALUE_DIGITS));
+  if (minX === null) return maxX === null ? "All X" : `X up to ${maxText}`;
+  return maxX === null ? `X from ${minText}` : `X ${minText} to ${maxText}`;
 }
 
 /** Says what the fits of `series` use: the series, the X range and the residuals. */
 export function FitOptionsRow({ series, onEdit }: { series: Series; onEdit: () => void }) {
   const { content } = useProject();
-
   const isRelative = getWeighting(content, series) === "relative";
   const titles = [
     describeRange(series.fitOptions),

@@ -4,21 +4,20 @@ import { StyleSheet } from "react-native";
 import { measureExtent } from "@/charts/axis";
 import { formatResidual, formatValue } from "@/charts/displayFormat";
 import { CopyFormulaCard } from "@/fit-results/components/CopyFormulaCard";
-import { EstimateRow } from "@/fit-results/components/EstimateRow";
 import { FitChart } from "@/fit-results/components/FitChart";
+import { FitEstimates } from "@/fit-results/components/FitEstimates";
 import { FormulaHeading } from "@/fit-results/components/FormulaHeading";
 import { PredictionRow } from "@/fit-results/components/PredictionRow";
+import { SectionTitle } from "@/fit-results/components/SectionTitle";
 import { StatTiles } from "@/fit-results/components/StatTiles";
-import { getModel } from "@/fitting/catalog";
-import { computeResiduals, getStoredCurve } from "@/fitting/curve";
-import { computeDerivedQuantities } from "@/fitting/derivedQuantities";
+import { computeResiduals } from "@/fitting/curve";
 import { computeLargestDeviation } from "@/fitting/deviation";
-import type { DerivedQuantity, FitData, FitResult } from "@/fitting/types";
+import type { FitData, FitResult } from "@/fitting/types";
 import { getFitData } from "@/projects/fits/fitDataCache";
 import type { FitListEntry } from "@/projects/fits/fitList";
 import { useProject, useSession } from "@/projects/hooks/useSession";
 import type { Series } from "@/projects/types";
-import { Card, ListCard } from "@/ui/Card";
+import { Card } from "@/ui/Card";
 import { Notice } from "@/ui/Notice";
 import { Text } from "@/ui/Text";
 
@@ -26,7 +25,7 @@ const CHART_HEIGHT = 170;
 
 function describeDeviation(fit: FitResult, data: FitData): string {
   const { x, deviation } = computeLargestDeviation(fit, data);
-  return `Largest deviation: ${formatResidual(Math.abs(deviation), fit.weighting)}, at x = ${formatValue(x, 4)}.`;
+  return `Largest deviation: ${formatResidual(Math.abs(deviation), fit.weighting)}, at x = ${formatValue(x)}.`;
 }
 
 function describeChart(fit: FitResult, residuals: Float64Array | null, hasBand: boolean): string {
@@ -40,30 +39,12 @@ function describeChart(fit: FitResult, residuals: Float64Array | null, hasBand: 
   return sentences.join(" ");
 }
 
-/** The knots of a spline are quantiles of x, and its formula cannot be evaluated without them. */
-function listKnots(fit: FitResult): DerivedQuantity[] {
-  const { knots, origin } = getStoredCurve(fit);
-  return knots.map((knot, index) => ({
-    label: `Knot ${index + 1}`,
-    value: knot + origin,
-    standardError: null,
-  }));
-}
-
 function useResiduals(series: Series, fit: FitResult, isStale: boolean) {
   const { fitDataCache } = useSession();
   const { content } = useProject();
   if (isStale) return null;
   const data = getFitData(fitDataCache, content, series);
   return { x: data.x, y: computeResiduals(fit, data), data };
-}
-
-function SectionTitle({ children }: { children: string }) {
-  return (
-    <Text role="heading" variant="headline" style={styles.sectionTitle}>
-      {children}
-    </Text>
-  );
 }
 
 interface FitReportProps {
@@ -81,7 +62,6 @@ export function FitReport({ series, entry, actions }: FitReportProps) {
   const isTraced = series.tracedLineWidth !== null;
   const hasBand = !isTraced && !isStale && fit.standardErrors.some(Boolean);
   const caption = describeChart(fit, residuals?.y ?? null, hasBand);
-  const derivedQuantities = [...listKnots(fit), ...computeDerivedQuantities(fit)];
   return (
     <>
       <Card>
@@ -111,30 +91,10 @@ export function FitReport({ series, entry, actions }: FitReportProps) {
           message={`${describeDeviation(fit, residuals.data)} This curve was traced, so its number of points is arbitrary and standard errors don’t apply.`}
         />
       )}
-      <ListCard>
-        {getModel(fit.modelId).parameters.map(({ symbol, meaning }, index) => (
-          <EstimateRow
-            key={symbol}
-            label={meaning}
-            symbol={symbol}
-            estimate={{ value: fit.parameters[index], standardError: fit.standardErrors[index] }}
-            hasError={!isTraced}
-          />
-        ))}
-      </ListCard>
-      {derivedQuantities.length > 0 && (
-        <>
-          <SectionTitle>Derived values</SectionTitle>
-          <ListCard>
-            {derivedQuantities.map(({ label, ...estimate }) => (
-              <EstimateRow key={label} label={label} estimate={estimate} hasError={!isTraced} />
-            ))}
-          </ListCard>
-        </>
-      )}
+      <FitEstimates fit={fit} hasErrors={!isTraced} />
       {actions}
-      <PredictionRow fit={fit} hasErrors={!isTraced} />
-      <SectionTitle>Copy formula</SectionTitle>
+      <PredictionRow fit={fit} hasErrors={!isTraced} isStale={isStale} />
+      <SectionTitle>{isStale ? "Copy formula (stale fit)" : "Copy formula"}</SectionTitle>
       <CopyFormulaCard fit={fit} />
     </>
   );
@@ -142,5 +102,4 @@ export function FitReport({ series, entry, actions }: FitReportProps) {
 
 const styles = StyleSheet.create({
   caption: { paddingHorizontal: 16, paddingBottom: 12 },
-  sectionTitle: { paddingLeft: 4, marginTop: 6, marginBottom: -4 },
 });

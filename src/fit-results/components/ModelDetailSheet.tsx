@@ -1,15 +1,22 @@
 import { useEffect, useEffectEvent } from "react";
 
 import { LargeDataBoundary } from "@/charts/components/LargeDataBoundary";
-import { FitActions, ShowOnGraphButton } from "@/fit-results/components/FitActions";
+import { FitActions } from "@/fit-results/components/FitActions";
 import { FitReport } from "@/fit-results/components/FitReport";
 import { FormulaHeading } from "@/fit-results/components/FormulaHeading";
+import { SeriesTabs } from "@/fit-results/components/SeriesTabs";
+import { ShowOnGraphButtons } from "@/fit-results/components/ShowOnGraphButtons";
+import { getFitBlocker } from "@/fit-results/fitBlocker";
 import { useFitBlocker } from "@/fit-results/hooks/useFitBlocker";
 import { useSingleFit } from "@/fit-results/hooks/useSingleFit";
+import { STALE_DESCRIPTION } from "@/fit-results/staleFits";
 import { findModel, getModel } from "@/fitting/catalog";
 import type { FitListEntry } from "@/projects/fits/fitList";
+import { findFit } from "@/projects/fits/savedFits";
 import { useFitList } from "@/projects/fits/useFitList";
-import { useActiveSeries, useProject } from "@/projects/hooks/useSession";
+import { useActiveSeries, useProject, useSession } from "@/projects/hooks/useSession";
+import { selectSeries } from "@/projects/sessionActions";
+import type { Series } from "@/projects/types";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
 import { EmptyState, LoadingState } from "@/ui/EmptyState";
@@ -29,27 +36,37 @@ function describeEntry(
 }
 
 function ModelDetail({ modelId }: { modelId: string }) {
-  const { content } = useProject();
+  const session = useSession();
+  const { content, fits } = useProject();
   const series = useActiveSeries();
   const entries = useFitList(series);
   const entry = entries.find(({ fit }) => fit.modelId === modelId);
   const blocker = useFitBlocker(series);
   const showToast = useShowToast();
-  const singleFit = useSingleFit(series);
-  const isFitting = singleFit.isFitting(modelId);
+  const singleFit = useSingleFit();
+  const isFitting = singleFit.isFitting(series, modelId);
   const isConverged = entry?.fit.status === "converged";
 
   // A run screens large data on a reduced set, and refines only its leaders.
   const needsRefinement = isConverged && !entry.isStale && !entry.fit.isRefined;
-  const refineFit = useEffectEvent(() => void singleFit.startFit(modelId));
+  const refineFit = useEffectEvent(() => void singleFit.startFit(series, modelId));
   useEffect(() => {
     if (needsRefinement) refineFit();
-  }, [needsRefinement]);
+  }, [needsRefinement, series.id]);
 
   async function refit() {
-    if ((await singleFit.startFit(modelId)) === "finished" && entry) showToast("Refit finished");
+    if ((await singleFit.startFit(series, modelId)) === "finished" && entry)
+      showToast("Refit finished");
   }
-  const cancelFit = () => singleFit.cancelFit(modelId);
+  const cancelFit = () => singleFit.cancelFit(series, modelId);
+
+  function openSeries(nextSeries: Series) {
+    selectSeries(session, nextSeries.id);
+    const needsFit = !findFit(fits, nextSeries.id, modelId);
+    if (needsFit && !getFitBlocker(session.fitDataCache, content, nextSeries)) {
+      void singleFit.startFit(nextSeries, modelId);
+    }
+  }
 
   function renderNotice() {
     if (isFitting) {
@@ -60,7 +77,7 @@ function ModelDetail({ modelId }: { modelId: string }) {
     if (blocker) return <Notice tone="warning" message={`${blocker.title}. ${blocker.message}`} />;
     const action = { title: "Refit", onPress: refit };
     if (entry?.isStale) {
-      const message = "This fit is stale: the data or the fit options changed.";
+      const message = `This fit is ${STALE_DESCRIPTION}`;
       return <Notice tone="warning" message={message} action={action} />;
     }
     if (needsRefinement) {
@@ -82,8 +99,9 @@ function ModelDetail({ modelId }: { modelId: string }) {
     <SheetScreen
       title={getModel(modelId).name}
       subtitle={subtitleParts.filter(Boolean).join(" · ") || undefined}
-      footer={isConverged && <ShowOnGraphButton savedFit={entry.savedFit} />}
+      footer={isConverged && <ShowOnGraphButtons savedFit={entry.savedFit} />}
     >
+      <SeriesTabs onSelect={openSeries} />
       {renderNotice()}
       {isConverged ? (
         <LargeDataBoundary>
@@ -102,7 +120,6 @@ function ModelDetail({ modelId }: { modelId: string }) {
         </LargeDataBoundary>
       ) : (
         <>
-          {" "}
           <Card>
             <FormulaHeading modelId={modelId} />
           </Card>

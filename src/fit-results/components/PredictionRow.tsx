@@ -1,12 +1,11 @@
 import { useState } from "react";
 
-import { PredictionSheet } from "@/fit-results/components/PredictionSheet";
-import type { FitResult } from "@/fitting/types";
+import { PredictionSheet, type PredictionProps } from "@/fit-results/components/PredictionSheet";
 import { Card } from "@/ui/Card";
 import { DisclosureIcon, ListRow } from "@/ui/ListRow";
 
 /** The field is in a sheet of its own, which keeps it and its result above the keyboard. */
-export function PredictionRow({ fit, hasErrors }: { fit: FitResult; hasErrors: boolean }) {
+export function PredictionRow(props: PredictionProps) {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <Card>
@@ -16,9 +15,7 @@ export function PredictionRow({ fit, hasErrors }: { fit: FitResult; hasErrors: b
         trailing={<DisclosureIcon />}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && (
-        <PredictionSheet fit={fit} hasErrors={hasErrors} onClose={() => setIsOpen(false)} />
-      )}
+      {isOpen && <PredictionSheet {...props} onClose={() => setIsOpen(false)} />}
     </Card>
   );
 }

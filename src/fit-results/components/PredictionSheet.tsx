@@ -2,11 +2,13 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { formatStandardError, formatValue, typesetSign } from "@/charts/displayFormat";
+import { STALE_DESCRIPTION } from "@/fit-results/staleFits";
 import { predictY, solveForX } from "@/fitting/prediction";
 import type { FitResult } from "@/fitting/types";
 import { formatNumber } from "@/numbers/formatNumber";
 import { usePreferences } from "@/preferences/usePreferences";
 import { ModalSheet } from "@/ui/ModalSheet";
+import { Notice } from "@/ui/Notice";
 import { NumberField, useNumberParser } from "@/ui/NumberField";
 import { SegmentedControl, type Option } from "@/ui/SegmentedControl";
 import { Text } from "@/ui/Text";
@@ -45,14 +47,15 @@ function getRemark(fit: FitResult, unknown: Variable, solutions: readonly Soluti
     : "";
 }
 
-interface PredictionSheetProps {
+export interface PredictionProps {
   fit: FitResult;
   hasErrors: boolean;
-  onClose: () => void;
+  isStale: boolean;
 }
 
 /** Reads y at a typed x, or x at a typed y, from a converged fit. */
-export function PredictionSheet({ fit, hasErrors, onClose }: PredictionSheetProps) {
+export function PredictionSheet(props: PredictionProps & { onClose: () => void }) {
+  const { fit, hasErrors, isStale, onClose } = props;
   const { decimals } = usePreferences();
   const [unknown, setUnknown] = useState<Variable>("y");
   const [texts, setTexts] = useState({ x: "", y: "" });
@@ -68,6 +71,7 @@ export function PredictionSheet({ fit, hasErrors, onClose }: PredictionSheetProp
 
   return (
     <ModalSheet title="Read from the curve" onClose={onClose}>
+      {isStale && <Notice tone="warning" message={`This fit is ${STALE_DESCRIPTION}`} />}
       <SegmentedControl
         label="Value to find"
         options={UNKNOWN_OPTIONS}
@@ -92,6 +96,11 @@ export function PredictionSheet({ fit, hasErrors, onClose }: PredictionSheetProp
             {line}
           </Text>
         ))}
+        {hasErrors && solutions[0]?.standardError ? (
+          <Text variant="caption" color="secondaryText">
+            ± is one standard error of the curve, not of a new measurement.
+          </Text>
+        ) : null}
         {remark !== "" && (
           <Text variant="callout" color="warning">
             {remark}

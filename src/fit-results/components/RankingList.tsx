@@ -11,7 +11,7 @@ import { Button } from "@/ui/Button";
 import { SegmentedControl } from "@/ui/SegmentedControl";
 import { Text } from "@/ui/Text";
 
-const TOP_FIT_COUNT = 10;
+export const TOP_FIT_COUNT = 10;
 const METRIC_OPTIONS = METRICS.map((value) => ({ value, label: METRIC_LABELS[value] }));
 
 function describeAllFits(entries: readonly FitListEntry[]): string {

@@ -1,10 +1,9 @@
 import { getFitBlocker, type FitBlocker } from "@/fit-results/fitBlocker";
-import { getFitPoints } from "@/projects/fits/fitDataCache";
 import { useProject, useSession } from "@/projects/hooks/useSession";
 import type { Series } from "@/projects/types";
 
 export function useFitBlocker(series: Series): FitBlocker | null {
   const { fitDataCache } = useSession();
   const { content } = useProject();
-  return getFitBlocker(content.dataKind, series, getFitPoints(fitDataCache, content, series));
+  return getFitBlocker(fitDataCache, content, series);
 }

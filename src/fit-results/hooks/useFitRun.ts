@@ -1,6 +1,7 @@
 import { useSnapshot } from "valtio";
 
 import { cancelFitRun, startFitRun, type FitRunStore } from "@/fit-results/fitRunStore";
+import { refitStaleFits } from "@/fit-results/staleFits";
 import { useProject, useSession } from "@/projects/hooks/useSession";
 import type { Series } from "@/projects/types";
 import { createRequiredContext } from "@/services/createRequiredContext";
@@ -19,6 +20,7 @@ export function useFitRun() {
     hasFailed: failures[id] === true,
     startRun: (series: Series, modelIds: readonly string[]) =>
       startFitRun(store, session, series, modelIds),
+    refitStale: (firstSeries: Series) => refitStaleFits(store, session, firstSeries.id),
     cancelRun: () => cancelFitRun(store, session),
   };
 }

@@ -10,7 +10,7 @@ export function findFit(fits: readonly SavedFit[], seriesId: string, modelId: st
 
 /**
  * Stores `results` in the project, one fit per series and model. A result of data that the series
- * no longer holds is dropped, so that it never replaces a current fit.
+ * no longer holds is dropped, and so is a screened result where the same data has a refined one.
  */
 export function storeFitResults(
   session: ProjectSession,
@@ -26,6 +26,11 @@ export function storeFitResults(
   const updatedFits = [...fits];
   for (const result of currentResults) {
     const previousFit = findFit(updatedFits, seriesId, result.modelId);
+    const isRefinedAlready =
+      previousFit?.dataHash === result.dataHash &&
+      previousFit.result.status === "converged" &&
+      previousFit.result.isRefined;
+    if (isRefinedAlready && !result.isRefined) continue;
     const isShownOnGraph = previousFit?.isShownOnGraph ?? false;
     const fit = { seriesId, dataHash: result.dataHash, fittedAt, isShownOnGraph, result };
     if (previousFit) updatedFits[updatedFits.indexOf(previousFit)] = fit;

@@ -1,6 +1,6 @@
 import { DigitizeView } from "@/digitize/components/DigitizeView";
 import { FitView } from "@/fit-results/components/FitView";
-import { RunNotice } from "@/fit-results/components/RunNotice";
+import { StaleCurveNotice } from "@/fit-results/components/StaleCurveNotice";
 import { PlotView } from "@/plot/components/PlotView";
 import { TableView } from "@/table/components/TableView";
 import { ProjectGate } from "@/workspace/components/ProjectGate";
@@ -13,7 +13,7 @@ export default function ProjectRoute() {
         views={{
           image: <DigitizeView />,
           table: <TableView />,
-          plot: <PlotView renderStaleNotice={(series) => <RunNotice series={series} />} />,
+          plot: <PlotView renderStaleNotice={(series) => <StaleCurveNotice series={series} />} />,
           fit: <FitView />,
         }}
       />
