@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
+import * as numberFormatting from "@/numbers/formatNumber";
 import { editContent } from "@/projects/sessionActions";
 import { SETTLE_DELAY_MS } from "@/sync/syncController";
 
@@ -150,21 +151,27 @@ describe("the crash log", () => {
 });
 
 describe("a render error", () => {
-  /** Edits the open project, then asks the table for more decimals than a number can show. */
+  /** Edits the open project, while the table's number formatter throws. */
   async function renderCrashedApp() {
     jest.spyOn(console, "error").mockImplementation(() => undefined);
     const projects = [buildProject([[1, 2]])];
     const app = await renderApp({ url: "/project/project-1?view=table", projects });
     const session = app.stores.projects.sessions.get("project-1");
+    jest.spyOn(numberFormatting, "formatNumber").mockImplementation(() => {
+      throw new RangeError("Injected render error");
+    });
     act(() => {
       editContent(session, (content) => ({ ...content, xAxis: { title: "Edited", scale: "log" } }));
-      app.stores.preferences.state.decimals = 1000;
+      app.stores.preferences.state.decimals = 2;
     });
     await advanceTime(0);
     return app;
   }
 
-  afterEach(() => jest.mocked(console.error).mockRestore());
+  afterEach(() => {
+    jest.mocked(console.error).mockRestore();
+    jest.mocked(numberFormatting.formatNumber).mockRestore();
+  });
 
   it("saves the open project at once", async () => {
     const { readSavedProject } = await renderCrashedApp();
