@@ -5,7 +5,7 @@ import { findModel } from "@/fitting/catalog";
 import { fitModels } from "@/fitting/fitModels";
 import type { FitProgress, FitResult } from "@/fitting/types";
 import { saveSession } from "@/projects/autosave";
-import { getFitData, isFitStale } from "@/projects/fits/fitDataCache";
+import { isFitStale, loadFitData } from "@/projects/fits/fitDataCache";
 import { storeFitResults } from "@/projects/fits/savedFits";
 import { releaseSession, retainSession, type ProjectSession } from "@/projects/session";
 import { updateProject } from "@/projects/sessionActions";
@@ -45,7 +45,8 @@ async function executeRun(
 ): Promise<void> {
   const { id: projectId, content, fits } = session.state.project;
   const seriesId = series.id;
-  const data = getFitData(session.fitDataCache, content, series);
+  const { signal } = controller;
+  const data = await runTask(loadFitData(session.fitDataCache, content, series), { signal });
   const finishedResults = fits
     .filter((fit) => fit.seriesId === seriesId && modelIds.includes(fit.result.modelId))
     .map((fit) => fit.result);
@@ -67,7 +68,7 @@ async function executeRun(
   const batchTimer = setInterval(flushBatch, BATCH_INTERVAL_MS);
   try {
     await runTask(fitModels(modelIds, data, finishedResults), {
-      signal: controller.signal,
+      signal,
       onProgress({ result, ...progress }) {
         batch.push(result);
         latestRun = ref({ seriesId, ...progress });

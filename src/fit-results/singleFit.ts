@@ -1,6 +1,6 @@
 import type { FitRunStore } from "@/fit-results/fitRunStore";
 import { fitModel, refitModel } from "@/fitting/fitModels";
-import { getFitData } from "@/projects/fits/fitDataCache";
+import { loadFitData } from "@/projects/fits/fitDataCache";
 import { findFit, storeFitResults } from "@/projects/fits/savedFits";
 import { releaseSession, retainSession, type ProjectSession } from "@/projects/session";
 import type { Series } from "@/projects/types";
@@ -30,10 +30,11 @@ export async function startSingleFit(
   store.state.singleFits[key] = true;
   retainSession(session);
   try {
-    const data = getFitData(session.fitDataCache, content, series);
+    const { signal } = controller;
+    const data = await runTask(loadFitData(session.fitDataCache, content, series), { signal });
     const savedResult = findFit(fits, series.id, modelId)?.result;
     const task = savedResult?.curve ? refitModel(savedResult, data) : fitModel(modelId, data);
-    storeFitResults(session, series.id, [await runTask(task, { signal: controller.signal })]);
+    storeFitResults(session, series.id, [await runTask(task, { signal })]);
     return "finished";
   } catch (error) {
     return error instanceof TaskCancelledError ? "cancelled" : "failed";

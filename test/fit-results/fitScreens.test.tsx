@@ -176,6 +176,15 @@ describe("Fit Results", () => {
     expect(getProject().fits.map(({ result }) => result.pointCount)).toEqual([19, 19, 19, 19]);
   });
 
+  it("marks the fit of a large series as stale once it is hashed in the background", async () => {
+    const project = addFits(buildProject(samplePairs(10_001, [0, 1], Math.sqrt)), ["linear"]);
+
+    await renderRoute(removeLastPoint(project));
+    await advanceTime(FIT_DURATION_MS);
+
+    expect(await screen.findByText(/^1 fit is stale/)).toBeOnTheScreen();
+  });
+
   it("applies an X range and relative residuals to the next fit", async () => {
     const { getProject } = await renderRoute(addFits(buildSampleProject(), ["linear"]));
     await press("All X");

@@ -5,6 +5,7 @@ import type { Project } from "@/projects/types";
 import { openApp, tap } from "../e2e/support/app";
 import {
   addFits,
+  addScaledSeries,
   ALL_MODEL_IDS,
   changeFirstSeries,
   removeLastPoint,
@@ -84,6 +85,15 @@ test("tiny values with relative residuals", async ({ page }) => {
   const project = addFits(buildProject(pairs, {}, { xAxis: axis, yAxis: axis }), ["power"]);
   await openRoute(page, project, "/fit/power");
   await captureState(page, "fit-detail-relative");
+});
+
+test("two series over calendar years", async ({ page }) => {
+  const pairs = samplePairs(31, [1990, 2020], (year) => 50 + (year - 2003) ** 3 / 70, 0.4);
+  const project = addFits(addScaledSeries(buildProject(pairs), 2), ["cubic"]);
+  await openRoute(page, project, "/fit/cubic");
+  await tap(page, "Series 2", "radio");
+  await page.getByRole("button", { name: /^Show the curves/ }).waitFor();
+  await captureState(page, "fit-detail-series");
 });
 
 test("too few points", async ({ page }) => {

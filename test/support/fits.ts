@@ -1,7 +1,7 @@
 import { MODELS } from "@/fitting/catalog";
 import { fitModels } from "@/fitting/fitModels";
 import { createSeries, updateSeries } from "@/projects/content";
-import { getFitData } from "@/projects/fits/fitDataCache";
+import { loadFitData } from "@/projects/fits/fitDataCache";
 import type { Project, Series } from "@/projects/types";
 import { runTaskSync } from "@/tasks/task";
 
@@ -14,7 +14,7 @@ export function addFits(
   { shownModelIds = [] as readonly string[], seriesIndex = 0 } = {},
 ): Project {
   const series = project.content.series[seriesIndex];
-  const data = getFitData(new WeakMap(), project.content, series);
+  const data = runTaskSync(loadFitData(new WeakMap(), project.content, series));
   const fits = runTaskSync(fitModels(modelIds, data)).map((result) => ({
     seriesId: series.id,
     dataHash: data.dataHash,

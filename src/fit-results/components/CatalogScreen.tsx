@@ -60,7 +60,12 @@ export function CatalogScreen() {
         keyExtractor={({ id }) => id}
         renderSectionHeader={({ section }) => (
           <View style={styles.familyHeader}>
-            <Text role="heading" variant="headline" style={styles.familyName}>
+            <Text
+              role="heading"
+              variant="headline"
+              maxFontSizeMultiplier={1.4}
+              style={styles.familyName}
+            >
               {section.name}
             </Text>
             <Button

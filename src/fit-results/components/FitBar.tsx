@@ -5,6 +5,7 @@ import { TOP_FIT_COUNT } from "@/fit-results/components/RankingList";
 import type { FitRun } from "@/fit-results/fitRunStore";
 import { useFitRun } from "@/fit-results/hooks/useFitRun";
 import { getModel, MODELS } from "@/fitting/catalog";
+import { isProvisional } from "@/projects/fits/fitList";
 import { useFitList } from "@/projects/fits/useFitList";
 import { useProject } from "@/projects/hooks/useSession";
 import { getActiveSeries } from "@/projects/sessionActions";
@@ -78,7 +79,7 @@ export function FitBar({ series, isDisabled, children }: FitBarProps) {
     // A run that was cancelled in its last stage has every fit, but has not refined the leaders.
     const isComplete =
       currentEntries.length === modelIds.length &&
-      currentEntries.slice(0, TOP_FIT_COUNT).every(({ fit }) => fit.isRefined);
+      !currentEntries.slice(0, TOP_FIT_COUNT).some(isProvisional);
     if (isComplete) showToast(`All ${modelIds.length} models are up to date.`);
     else void startRun(series, modelIds);
   }

@@ -13,7 +13,7 @@ import { StatTiles } from "@/fit-results/components/StatTiles";
 import { computeResiduals } from "@/fitting/curve";
 import { computeLargestDeviation } from "@/fitting/deviation";
 import type { FitData, FitResult } from "@/fitting/types";
-import { getFitData } from "@/projects/fits/fitDataCache";
+import { getFitPoints } from "@/projects/fits/fitDataCache";
 import type { FitListEntry } from "@/projects/fits/fitList";
 import { useProject, useSession } from "@/projects/hooks/useSession";
 import type { Series } from "@/projects/types";
@@ -43,7 +43,8 @@ function useResiduals(series: Series, fit: FitResult, isStale: boolean) {
   const { fitDataCache } = useSession();
   const { content } = useProject();
   if (isStale) return null;
-  const data = getFitData(fitDataCache, content, series);
+  // Residuals are per point, so the points need not be sorted.
+  const data = { ...getFitPoints(fitDataCache, content, series), dataHash: fit.dataHash };
   return { x: data.x, y: computeResiduals(fit, data), data };
 }
 

@@ -3,15 +3,15 @@ import { useEffect, useEffectEvent } from "react";
 import { LargeDataBoundary } from "@/charts/components/LargeDataBoundary";
 import { FitActions } from "@/fit-results/components/FitActions";
 import { FitReport } from "@/fit-results/components/FitReport";
+import { FitStatusNotice } from "@/fit-results/components/FitStatusNotice";
 import { FormulaHeading } from "@/fit-results/components/FormulaHeading";
 import { SeriesTabs } from "@/fit-results/components/SeriesTabs";
 import { ShowOnGraphButtons } from "@/fit-results/components/ShowOnGraphButtons";
 import { getFitBlocker } from "@/fit-results/fitBlocker";
 import { useFitBlocker } from "@/fit-results/hooks/useFitBlocker";
 import { useSingleFit } from "@/fit-results/hooks/useSingleFit";
-import { STALE_DESCRIPTION } from "@/fit-results/staleFits";
 import { findModel, getModel } from "@/fitting/catalog";
-import type { FitListEntry } from "@/projects/fits/fitList";
+import { isProvisional, type FitListEntry } from "@/projects/fits/fitList";
 import { findFit } from "@/projects/fits/savedFits";
 import { useFitList } from "@/projects/fits/useFitList";
 import { useActiveSeries, useProject, useSession } from "@/projects/hooks/useSession";
@@ -21,7 +21,6 @@ import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
 import { EmptyState, LoadingState } from "@/ui/EmptyState";
 import { navigateBack } from "@/ui/navigation";
-import { Notice } from "@/ui/Notice";
 import { SheetScreen } from "@/ui/SheetScreen";
 import { useShowToast } from "@/ui/Toast";
 
@@ -32,7 +31,7 @@ function describeEntry(
   const rankedCount = entries.filter((entry) => entry.rank !== null).length;
   const status = fit.status === "failed" ? "Failed" : `Rank ${rank} of ${rankedCount}`;
   const pointCount = fit.pointCount.toLocaleString("en-US");
-  return `${isStale ? "Stale" : status} · n = ${pointCount} · k = ${fit.parameterCount}`;
+  return `${isStale ? "Stale" : status} · n\u00A0=\u00A0${pointCount} · k\u00A0=\u00A0${fit.parameterCount}`;
 }
 
 function ModelDetail({ modelId }: { modelId: string }) {
@@ -47,8 +46,7 @@ function ModelDetail({ modelId }: { modelId: string }) {
   const isFitting = singleFit.isFitting(series, modelId);
   const isConverged = entry?.fit.status === "converged";
 
-  // A run screens large data on a reduced set, and refines only its leaders.
-  const needsRefinement = isConverged && !entry.isStale && !entry.fit.isRefined;
+  const needsRefinement = isProvisional(entry);
   const refineFit = useEffectEvent(() => void singleFit.startFit(series, modelId));
   useEffect(() => {
     if (needsRefinement) refineFit();
@@ -68,29 +66,6 @@ function ModelDetail({ modelId }: { modelId: string }) {
     }
   }
 
-  function renderNotice() {
-    if (isFitting) {
-      const message = needsRefinement ? "Refining on all points…" : "Fitting…";
-      const action = { title: "Cancel", onPress: cancelFit };
-      return isConverged && <Notice tone="info" icon="refresh" message={message} action={action} />;
-    }
-    if (blocker) return <Notice tone="warning" message={`${blocker.title}. ${blocker.message}`} />;
-    const action = { title: "Refit", onPress: refit };
-    if (entry?.isStale) {
-      const message = `This fit is ${STALE_DESCRIPTION}`;
-      return <Notice tone="warning" message={message} action={action} />;
-    }
-    if (needsRefinement) {
-      const message = "These values are provisional until the fit is refined on all points.";
-      return <Notice tone="warning" message={message} action={action} />;
-    }
-    return (
-      entry?.fit.message && (
-        <Notice tone="error" message={`Couldn’t fit this model: ${entry.fit.message}`} />
-      )
-    );
-  }
-
   const subtitleParts = [
     content.series.length > 1 && series.name,
     entry && describeEntry(entry, entries),
@@ -102,7 +77,13 @@ function ModelDetail({ modelId }: { modelId: string }) {
       footer={isConverged && <ShowOnGraphButtons savedFit={entry.savedFit} />}
     >
       <SeriesTabs onSelect={openSeries} />
-      {renderNotice()}
+      <FitStatusNotice
+        entry={entry}
+        blocker={blocker}
+        isFitting={isFitting}
+        onRefit={refit}
+        onCancel={cancelFit}
+      />
       {isConverged ? (
         <LargeDataBoundary>
           <FitReport

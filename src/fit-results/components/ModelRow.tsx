@@ -51,7 +51,9 @@ export function ModelRow({ modelId, fit, isStale, isDisabled, width, onPress }: 
     >
       <ShapePreview heights={heights} color={actionColor} />
       <View style={styles.texts}>
-        <Text variant="headline">{name}</Text>
+        <Text variant="headline" maxFontSizeMultiplier={1.4}>
+          {name}
+        </Text>
         <TruncatedFormula
           math={math}
           fontSize={FORMULA_FONT_SIZE}

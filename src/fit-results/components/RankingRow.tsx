@@ -88,7 +88,11 @@ export function RankingRow(props: RankingRowProps) {
         <ShapePreview heights={heights} color={isMuted ? "disabledText" : previewColor} />
       )}
       <View style={styles.texts}>
-        <Text variant="headline" color={isMuted ? "secondaryText" : "text"}>
+        <Text
+          variant="headline"
+          color={isMuted ? "secondaryText" : "text"}
+          maxFontSizeMultiplier={1.4}
+        >
           {name}
         </Text>
         <Text variant="caption" color="secondaryText">

@@ -43,6 +43,6 @@ export function ShowOnGraphButtons({ savedFit }: { savedFit: SavedFit }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: 8 },
-  secondary: { maxWidth: "45%" },
-  primary: { flex: 1 },
+  secondary: { maxWidth: "45%", paddingHorizontal: 16 },
+  primary: { flex: 1, paddingHorizontal: 8 },
 });

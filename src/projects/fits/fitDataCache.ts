@@ -1,45 +1,72 @@
-import { computeDataHash, prepareFitData } from "@/fitting/fitData";
-import type { FitData, Weighting } from "@/fitting/types";
+import { formatDataHash, hashPoints, sortCoordinates } from "@/fitting/fitData";
+import type { FitData } from "@/fitting/types";
 import { getWeighting, selectFitPoints } from "@/projects/fits/fitSelection";
-import type { ProjectContent, SavedFit, Series } from "@/projects/types";
+import type { DataPoint, ProjectContent, SavedFit, Series } from "@/projects/types";
+import { runTaskSync, type Task } from "@/tasks/task";
 
-interface CacheEntry {
-  readonly weighting: Weighting;
-  readonly x: Float64Array;
-  readonly y: Float64Array;
-  dataHash?: string;
-  sortedData?: FitData;
+type Coordinates = Pick<FitData, "x" | "y">;
+
+interface CacheEntry extends Coordinates {
+  readonly minX: number | null;
+  readonly maxX: number | null;
+  pointsHash?: string;
+  sorted?: Coordinates;
 }
 
-/** A series is immutable, so an entry is valid for as long as its key and weighting are. */
-export type FitDataCache = WeakMap<Series, CacheEntry>;
+/** By a series' points, which are immutable. An entry is valid for one X range. */
+export type FitDataCache = WeakMap<readonly DataPoint[], CacheEntry>;
 
-function getEntry(cache: FitDataCache, content: ProjectContent, series: Series): CacheEntry {
-  const weighting = getWeighting(content, series);
-  const cachedEntry = cache.get(series);
-  if (cachedEntry?.weighting === weighting) return cachedEntry;
-  const entry = { weighting, ...selectFitPoints(series) };
-  cache.set(series, entry);
+function findEntry(cache: FitDataCache, { points, fitOptions }: Series): CacheEntry | undefined {
+  const entry = cache.get(points);
+  return entry?.minX === fitOptions.minX && entry.maxX === fitOptions.maxX ? entry : undefined;
+}
+
+function getEntry(cache: FitDataCache, series: Series): CacheEntry {
+  const { minX, maxX } = series.fitOptions;
+  const entry = findEntry(cache, series) ?? { minX, maxX, ...selectFitPoints(series) };
+  cache.set(series.points, entry);
   return entry;
 }
 
 /** Returns the fitted points in series order, without the cost of sorting or hashing them. */
 export function getFitPoints(cache: FitDataCache, content: ProjectContent, series: Series) {
-  const { x, y, weighting } = getEntry(cache, content, series);
-  return { x, y, weighting };
+  const { x, y } = getEntry(cache, series);
+  return { x, y, weighting: getWeighting(content, series) };
 }
 
+export function hasDataHash(cache: FitDataCache, series: Series): boolean {
+  return findEntry(cache, series)?.pointsHash !== undefined;
+}
+
+export function* loadDataHash(
+  cache: FitDataCache,
+  content: ProjectContent,
+  series: Series,
+): Task<string, never> {
+  const entry = getEntry(cache, series);
+  entry.pointsHash ??= yield* hashPoints(entry.x, entry.y);
+  return formatDataHash(entry.pointsHash, getWeighting(content, series));
+}
+
+/** Blocks while it hashes a series that `loadDataHash` has not cached. */
 export function getDataHash(cache: FitDataCache, content: ProjectContent, series: Series): string {
-  const entry = getEntry(cache, content, series);
-  entry.dataHash ??= computeDataHash(entry.x, entry.y, entry.weighting);
-  return entry.dataHash;
+  return runTaskSync(loadDataHash(cache, content, series));
 }
 
+export function* loadFitData(
+  cache: FitDataCache,
+  content: ProjectContent,
+  series: Series,
+): Task<FitData, never> {
+  const dataHash = yield* loadDataHash(cache, content, series);
+  const entry = getEntry(cache, series);
+  entry.sorted ??= yield* sortCoordinates(entry.x, entry.y);
+  return { ...entry.sorted, weighting: getWeighting(content, series), dataHash };
+}
+
+/** `loadFitData` without pausing, for data that is known to be small. */
 export function getFitData(cache: FitDataCache, content: ProjectContent, series: Series): FitData {
-  const entry = getEntry(cache, content, series);
-  entry.sortedData ??= prepareFitData(entry.x, entry.y, entry.weighting);
-  entry.dataHash = entry.sortedData.dataHash;
-  return entry.sortedData;
+  return runTaskSync(loadFitData(cache, content, series));
 }
 
 /** A fit is stale when its series was deleted, or its points or fit options have changed. */

@@ -8,6 +8,11 @@ export interface FitListEntry extends RankedFit {
   readonly isStale: boolean;
 }
 
+/** True for a current fit that was only screened. A run refines only its leaders on all points. */
+export function isProvisional(entry: FitListEntry | undefined): boolean {
+  return entry?.fit.status === "converged" && !entry.isStale && !entry.fit.isRefined;
+}
+
 const UNRANKED = { rank: null, deltaAicc: null, isTiedLeader: false, isSimplestLeader: false };
 
 /**

@@ -1,6 +1,7 @@
-import { getFitData, isFitStale } from "@/projects/fits/fitDataCache";
+import { hasDataHash, isFitStale, loadFitData } from "@/projects/fits/fitDataCache";
 import { listFits } from "@/projects/fits/fitList";
 import type { FitOptions, Project } from "@/projects/types";
+import { runTaskSync } from "@/tasks/task";
 
 import { addFits, changeFirstSeries, removeLastPoint, samplePairs } from "../../support/fits";
 import { buildProject } from "../../support/projects";
@@ -18,10 +19,10 @@ function setFitOptions(source: Project, options: Partial<FitOptions>): Project {
 }
 
 function readFitData({ content }: Project, cache = new WeakMap()) {
-  return getFitData(cache, content, content.series[0]);
+  return runTaskSync(loadFitData(cache, content, content.series[0]));
 }
 
-describe("getFitData", () => {
+describe("loadFitData", () => {
   it("keeps the points inside the X range, including its limits", () => {
     expect([...readFitData(setFitOptions(project, { minX: 3, maxX: 5 })).x]).toEqual([3, 4, 5]);
   });
@@ -47,7 +48,14 @@ describe("getFitData", () => {
   it("prepares an unchanged series once", () => {
     const cache = new WeakMap();
 
-    expect(readFitData(project, cache)).toBe(readFitData(project, cache));
+    expect(readFitData(project, cache).x).toBe(readFitData(project, cache).x);
+  });
+
+  it("does not hash a renamed series again", () => {
+    const cache = new WeakMap();
+    readFitData(project, cache);
+
+    expect(hasDataHash(cache, { ...project.content.series[0], name: "Control" })).toBe(true);
   });
 });
 
