@@ -1,55 +1,61 @@
 import { getModel } from "@/fitting/catalog";
 import { createSampleGrid, evaluateCurve, getStoredCurve } from "@/fitting/curve";
 import {
+  containsSymbol,
   createNumber,
   createOperation,
   type Expression,
-  findOperations,
   substituteSymbols,
 } from "@/fitting/formula/expression";
 import { evaluateExpression } from "@/fitting/formula/operators";
 import { parseFormula } from "@/fitting/formula/parseFormula";
 import { type Dialect, printFormula } from "@/fitting/formula/printFormula";
 import { expandSplines } from "@/fitting/formula/splines";
-import { nameParameters } from "@/fitting/solver/compileModel";
+import { nameParameters, parseModel } from "@/fitting/solver/compileModel";
 import type { FitResult } from "@/fitting/types";
 
-const CHECK_SAMPLE_COUNT = 9;
-/** The plain formula is copied if it matches the curve to this fraction of the largest |y|. */
+const CHECK_SAMPLE_COUNT = 33;
+/** A form reproduces the curve if it matches to this fraction of y. */
 const MAX_RELATIVE_ERROR = 1e-11;
+
+/** Spreadsheet forms of the functions that it lacks, in the argument z. */
+const SPREADSHEET_TEMPLATES: Partial<Record<string, string>> = {
+  sinc: "IF(z=0,1,SIN(z)/z)",
+  lgamma: "GAMMALN(z)",
+  expm1: "(TANH(z/2)*(EXP(z) + 1))",
+  softplus: "(MAX(z,0) + 2*ATANH(EXP(-ABS(z))/(2 + EXP(-ABS(z)))))",
+  lnerfc: "IF(z<25,LN(ERFC(z)),LN((1 - 0.5/z^2 + 0.75/z^4 - 1.875/z^6)/(z*SQRT(PI()))) - z^2)",
+};
 
 const SPREADSHEET_DIALECT: Dialect = {
   powerOperator: "^",
   symbols: { x: "A2", pi: "PI()" },
-  printCall: (name, operands) => {
-    if (name === "sinc") return `IF(${operands[0]}=0,1,SIN(${operands[0]})/(${operands[0]}))`;
-    return `${name === "lgamma" ? "GAMMALN" : name.toUpperCase()}(${operands.join(",")})`;
-  },
+  printCall: (name, operands) =>
+    SPREADSHEET_TEMPLATES[name]?.replace(/z/g, `(${operands[0]})`) ??
+    `${name.toUpperCase()}(${operands.join(",")})`,
 };
 
-const SCIPY_FUNCTIONS: Partial<Record<string, string>> = {
-  erf: "special.erf",
-  erfc: "special.erfc",
-  lgamma: "special.gammaln",
-};
-
-const NUMPY_RENAMED_FUNCTIONS: Partial<Record<string, string>> = {
-  ln: "log",
-  min: "minimum",
-  max: "maximum",
-  asin: "arcsin",
-  atan: "arctan",
-  asinh: "arcsinh",
+/** Python forms of the functions that NumPy lacks or names differently, in the arguments z. */
+const PYTHON_TEMPLATES: Partial<Record<string, string>> = {
+  ln: "np.log(z)",
+  min: "np.minimum(z)",
+  max: "np.maximum(z)",
+  asin: "np.arcsin(z)",
+  atan: "np.arctan(z)",
+  asinh: "np.arcsinh(z)",
+  sinc: "np.sinc((z)/np.pi)",
+  softplus: "np.logaddexp(0, z)",
+  erf: "special.erf(z)",
+  erfc: "special.erfc(z)",
+  lnerfc: "(np.log(2) + special.log_ndtr(-np.sqrt(2)*(z)))",
+  lgamma: "special.gammaln(z)",
 };
 
 const PYTHON_DIALECT: Dialect = {
   powerOperator: "**",
   symbols: { pi: "np.pi" },
-  printCall: (name, operands) => {
-    if (name === "sinc") return `np.sinc((${operands[0]})/np.pi)`;
-    const qualifiedName = SCIPY_FUNCTIONS[name] ?? `np.${NUMPY_RENAMED_FUNCTIONS[name] ?? name}`;
-    return `${qualifiedName}(${operands.join(", ")})`;
-  },
+  printCall: (name, operands) =>
+    (PYTHON_TEMPLATES[name] ?? `np.${name}(z)`).replace("z", operands.join(", ")),
 };
 
 function insertValues(expression: Expression, values: Record<string, number>): Expression {
@@ -58,8 +64,8 @@ function insertValues(expression: Expression, values: Record<string, number>): E
 }
 
 /**
- * Returns the formula with the parameters that the user sees, or the one in x - origin if those
- * cancel too many digits, as the coefficients of a polynomial over calendar years do.
+ * Returns the first form that reproduces the curve in floating point: the displayed one; the one in
+ * x - origin, for a polynomial over calendar years; or the overflow-safe one that the engine runs.
  */
 function chooseFormula(fit: FitResult): { expression: Expression; values: Record<string, number> } {
   const model = getModel(fit.modelId);
@@ -72,23 +78,24 @@ function chooseFormula(fit: FitResult): { expression: Expression; values: Record
     ),
     values: nameParameters(model, fit.parameters),
   };
-  if (curve.origin === 0) return plain;
+  const centredX = createOperation("-", { kind: "symbol", name: "x" }, createNumber(curve.origin));
+  const centre = (expression: Expression) => ({
+    expression: curve.origin === 0 ? expression : substituteSymbols(expression, { x: centredX }),
+    values: nameParameters(model, curve.parameters),
+  });
 
   const x = createSampleGrid({ ...curve, sampleCount: CHECK_SAMPLE_COUNT, spacing: "linear" });
   const y = evaluateCurve(fit, x);
-  const tolerance =
-    MAX_RELATIVE_ERROR * y.reduce((max, value) => Math.max(max, Math.abs(value)), 0);
-  const isPlainAccurate = y.every((value, index) => {
-    const plainValue = evaluateExpression(plain.expression, { ...plain.values, x: x[index] });
-    return Math.abs(plainValue - value) <= tolerance;
-  });
-  if (isPlainAccurate) return plain;
-
-  const centredX = createOperation("-", { kind: "symbol", name: "x" }, createNumber(curve.origin));
-  return {
-    expression: substituteSymbols(expandSplines(formula, curve.knots), { x: centredX }),
-    values: nameParameters(model, curve.parameters),
-  };
+  const magnitude = y.reduce((max, value) => Math.max(max, Math.abs(value) || 0), 0);
+  const accurateForm = [plain, centre(expandSplines(formula, curve.knots))].find(
+    ({ expression, values }) =>
+      y.every((value, index) => {
+        const error = Math.abs(evaluateExpression(expression, { ...values, x: x[index] }) - value);
+        const scale = fit.weighting === "relative" ? Math.abs(value) : magnitude;
+        return Number.isNaN(value) || error <= MAX_RELATIVE_ERROR * scale;
+      }),
+  );
+  return accurateForm ?? centre(parseModel(model, curve.knots));
 }
 
 /** Returns the fitted curve as a spreadsheet formula that reads x from cell A2. */
@@ -100,18 +107,16 @@ export function formatSpreadsheetFormula(fit: FitResult): string {
 /** Returns the fitted curve as a Python function of a number or an array. */
 export function formatPythonFormula(fit: FitResult): string {
   const { expression, values } = chooseFormula(fit);
-  const usesScipy = Object.keys(SCIPY_FUNCTIONS).some(
-    (name) => findOperations(expression, name).length > 0,
-  );
+  const text = printFormula(expression, PYTHON_DIALECT);
   return [
     "import numpy as np",
-    ...(usesScipy ? ["from scipy import special"] : []),
+    ...(text.includes("special.") ? ["from scipy import special"] : []),
     "",
     "",
     "def model(x):",
     "    x = np.asarray(x, dtype=float)",
     ...Object.entries(values).map(([symbol, value]) => `    ${symbol} = ${value}`),
-    `    return ${printFormula(expression, PYTHON_DIALECT)}`,
+    `    return ${containsSymbol(expression, "x") ? text : `np.full_like(x, ${text})`}`,
     "",
   ].join("\n");
 }

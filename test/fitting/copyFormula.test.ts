@@ -1,5 +1,6 @@
 import { getModel, MODELS } from "@/fitting/catalog";
 import { formatPythonFormula, formatSpreadsheetFormula } from "@/fitting/copyFormula";
+import { evaluateCurve } from "@/fitting/curve";
 import { computeKnots } from "@/fitting/solver/compileModel";
 
 import {
@@ -33,6 +34,7 @@ const SPREADSHEET_FUNCTIONS = {
     ].map((name) => [name.toUpperCase(), referenceMath.evaluate(name)]),
   ),
   LN: Math.log,
+  ATANH: Math.atanh,
   ERFC: REFERENCE_FUNCTIONS.erfc,
   GAMMALN: referenceMath.lgamma,
   PI: () => Math.PI,
@@ -46,6 +48,9 @@ const PYTHON_MODULES = {
       Object.getOwnPropertyNames(Math).map((name) => [name, Reflect.get(Math, name)]),
     ),
     pi: Math.PI,
+    full_like: (_x: number, value: number) => value,
+    logaddexp: (first: number, second: number) =>
+      Math.max(first, second) + Math.log1p(Math.exp(-Math.abs(first - second))),
     minimum: Math.min,
     maximum: Math.max,
     arcsin: Math.asin,
@@ -109,6 +114,26 @@ it.each([
 
   expect(getRelativeError(evaluateSpreadsheet(formula, data.x), data.y)).toBeLessThan(1e-10);
 });
+
+describe.each([
+  ["richards", [1, 9, 0.005, 0.001]],
+  ["expolinear", [1e20, 50, 1]],
+  ["exponential-rise", [1e14, 1e-14]],
+])(
+  "%s with parameters %j, at which the displayed formula overflows or cancels",
+  (modelId, parameters) => {
+    const example = createExampleFit(getModel(modelId));
+    const fit = { ...example, parameters, curve: { ...example.curve!, parameters } };
+    const x = Float64Array.from(createGrid(0, 10, 9));
+
+    it.each([
+      ["a spreadsheet", evaluateSpreadsheet(formatSpreadsheetFormula(fit), x)],
+      ["Python", evaluatePython(formatPythonFormula(fit), x)],
+    ])("gives the same curve in %s", (_language, actual) => {
+      expect(getRelativeError(actual, evaluateCurve(fit, x))).toBeLessThan(1e-9);
+    });
+  },
+);
 
 it("writes a complete Python function", () => {
   expect(

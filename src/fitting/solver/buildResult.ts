@@ -18,6 +18,16 @@ const RESIDUE_SSR_TOLERANCE = 1e-10;
 /** The residue of a parameter is its standard error for this fraction of the SSR floor's residuals. */
 const RESIDUE_FRACTION = 1 / 16;
 
+/** A parameter beyond this, or below its reciprocal, overflows or loses digits in other programs. */
+const MAX_PARAMETER_MAGNITUDE = 1e280;
+
+function isWithinSafeRange(value: number): boolean {
+  const magnitude = Math.abs(value);
+  return (
+    value === 0 || (magnitude < MAX_PARAMETER_MAGNITUDE && magnitude > 1 / MAX_PARAMETER_MAGNITUDE)
+  );
+}
+
 export function createFailedResult(model: Model, data: FitData, message: string): FitResult {
   return {
     modelId: model.id,
@@ -73,9 +83,15 @@ function* computeUnitFactor(
   return basis.computeInverseFactor();
 }
 
-/** Sets to 0 each parameter that the rounding of y alone could have moved from 0. */
-function removeResidue(parameters: number[], unitFactor: number[][] | null, ssrFloor: number) {
+/** Sets to 0 each unbounded parameter that the rounding of y alone could have moved from 0. */
+function removeResidue(
+  model: Model,
+  parameters: number[],
+  unitFactor: number[][] | null,
+  ssrFloor: number,
+) {
   return parameters.map((value, parameterIndex) => {
+    if (model.parameters[parameterIndex].search?.getBound) return value;
     const gradient = parameters.map((_, index) => Number(index === parameterIndex));
     const unitError = propagateError(unitFactor, gradient) ?? 0;
     return Math.abs(value) <= RESIDUE_FRACTION * Math.sqrt(ssrFloor) * unitError ? 0 : value;
@@ -99,7 +115,7 @@ function computeMetrics(context: FitContext, ssr: number, parameterCount: number
 
 /**
  * Solves the linear parameters for the nonlinear values of `trial` on `problem`, which holds all
- * points. Returns null if the curve is not finite at every one.
+ * points. Returns null if the curve is not finite at every one, or a parameter is near overflow.
  */
 export function* buildResult(
   problem: SeparableProblem,
@@ -118,7 +134,7 @@ export function* buildResult(
   const unitFactor = yield* computeUnitFactor(problem, columns);
   yield;
 
-  const cleaned = removeResidue(solution.parameters, unitFactor, ssrFloor);
+  const cleaned = removeResidue(model, solution.parameters, unitFactor, ssrFloor);
   const isCleanedEquivalent =
     cleaned.includes(0) &&
     evaluateSolution(problem, cleaned).ssr <= Math.max(ssrFloor, ssr * (1 + RESIDUE_SSR_TOLERANCE));
@@ -132,7 +148,7 @@ export function* buildResult(
     xMin: data.x[0],
     xMax: data.x[data.x.length - 1],
   };
-  if (!curve.parameters.every(Number.isFinite)) return null;
+  if (!curve.parameters.every(isWithinSafeRange)) return null;
   const { estimates, formulaOrigin } = estimateParameters(model, curve);
   return {
     ...createFailedResult(model, data, ""),
