@@ -5,16 +5,26 @@ export type Color = readonly [number, number, number];
 
 /** Returns the largest difference between `first` and `second` in any channel. */
 export function getColorDistance(first: Color, second: Color): number {
-  return Math.max(
-    Math.abs(first[0] - second[0]),
-    Math.abs(first[1] - second[1]),
-    Math.abs(first[2] - second[2]),
-  );
+  // Without a JIT, comparisons are several times as fast as calls of `Math.abs` and `Math.max`.
+  const red = first[0] > second[0] ? first[0] - second[0] : second[0] - first[0];
+  const green = first[1] > second[1] ? first[1] - second[1] : second[1] - first[1];
+  const blue = first[2] > second[2] ? first[2] - second[2] : second[2] - first[2];
+  const larger = red > green ? red : green;
+  return larger > blue ? larger : blue;
+}
+
+function getMedianOfThree(first: number, second: number, third: number): number {
+  const low = first < second ? first : second;
+  const high = first < second ? second : first;
+  return third < low ? low : third > high ? high : third;
 }
 
 /** Returns the median of each channel. `colors` must not be empty. */
 export function getMedianColor(colors: readonly Color[]): Color {
-  const getChannelMedian = (channel: number) => getMedian(colors.map((color) => color[channel]));
+  const getChannelMedian = (channel: number) =>
+    colors.length === 3
+      ? getMedianOfThree(colors[0][channel], colors[1][channel], colors[2][channel])
+      : getMedian(colors.map((color) => color[channel]));
   return [getChannelMedian(0), getChannelMedian(1), getChannelMedian(2)];
 }
 

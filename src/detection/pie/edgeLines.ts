@@ -1,5 +1,5 @@
 /** Weighted lines along the edges inside a pie: their intersection, and merging them per boundary. */
-import { solveLinearSystem } from "@/detection/pie/linearSystem";
+import { solveLinearSystem } from "@/detection/image/linearSystem";
 import { getDistance } from "@/geometry/pixels";
 import type { Pixel } from "@/geometry/types";
 

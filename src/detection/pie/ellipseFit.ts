@@ -3,7 +3,7 @@
  * five coefficients and does not depend on the rotation, so least squares solves it directly.
  */
 import { getQuantile } from "@/detection/image/statistics";
-import { solveLinearSystem } from "@/detection/pie/linearSystem";
+import { solveLinearSystem } from "@/detection/image/linearSystem";
 import type { Ellipse, Pixel } from "@/geometry/types";
 
 export const MIN_ELLIPSE_POINT_COUNT = 5;

@@ -5,10 +5,11 @@
  */
 import { type Component, findComponents } from "@/detection/image/components";
 import { createGrayImage, type GrayImage } from "@/detection/image/grayImage";
-import { type Direction, movePixel, spaceEvenly } from "@/detection/image/profile";
+import { spaceEvenly } from "@/detection/image/profile";
 import { sampleGray } from "@/detection/image/sampling";
 import { findMinimum, getQuantile } from "@/detection/image/statistics";
-import { HALF_COVERAGE } from "@/detection/snap/inkPatch";
+import { type Chord, measureChord } from "@/detection/snap/chords";
+import { FULL_COVERAGE, HALF_COVERAGE } from "@/detection/snap/inkPatch";
 import { paintComponent } from "@/detection/snap/patchShapes";
 import type { Pixel } from "@/geometry/types";
 import { runTaskSync } from "@/tasks/task";
@@ -27,43 +28,12 @@ const CENTRING_ROUND_COUNT = 2;
 /** The search starts clear of the flank, where chords are too short to have a direction. */
 const MIN_START_COVERAGE = 1.3 * HALF_COVERAGE;
 
-interface Chord {
-  readonly direction: Direction;
-  readonly midpoint: Pixel;
-  readonly length: number;
-}
-
-function measureReach(
-  coverage: GrayImage,
-  start: Pixel,
-  direction: Direction,
-  sign: number,
-): number {
-  let previous = sampleGray(coverage, start.px, start.py);
-  for (let distance = 1; distance <= MAX_HALF_CHORD_LENGTH; distance++) {
-    const value = sampleGray(
-      coverage,
-      start.px + sign * distance * direction.px,
-      start.py + sign * distance * direction.py,
-    );
-    if (value < HALF_COVERAGE) return distance - (HALF_COVERAGE - value) / (previous - value);
-    previous = value;
-  }
-  return MAX_HALF_CHORD_LENGTH;
-}
-
 function measureChords(coverage: GrayImage, point: Pixel): Chord[] {
   if (sampleGray(coverage, point.px, point.py) < HALF_COVERAGE) return [];
   return Array.from({ length: DIRECTION_COUNT }, (_, index) => {
     const angle = (index * Math.PI) / DIRECTION_COUNT;
     const direction = { px: Math.cos(angle), py: Math.sin(angle) };
-    const forward = measureReach(coverage, point, direction, 1);
-    const backward = measureReach(coverage, point, direction, -1);
-    return {
-      direction,
-      midpoint: movePixel(point, direction, (forward - backward) / 2),
-      length: forward + backward,
-    };
+    return measureChord(coverage, point, direction, MAX_HALF_CHORD_LENGTH);
   });
 }
 
@@ -93,7 +63,7 @@ function isolateStroke(coverage: GrayImage, { px, py }: Pixel): GrayImage {
     );
   const stroke = runTaskSync(findComponents(coverage, HALF_COVERAGE)).find(containsPoint);
   const mask = createGrayImage(coverage.width, coverage.height);
-  if (stroke) paintComponent(mask, stroke, 2 * HALF_COVERAGE);
+  if (stroke) paintComponent(mask, stroke, FULL_COVERAGE);
   return mask;
 }
 

@@ -8,8 +8,9 @@ import type { RgbImage } from "@/detection/types";
 import type { Pixel } from "@/geometry/types";
 
 export const PATCH_SIZE = 56;
-/** The value of a patch pixel that the ink half covers. */
-export const HALF_COVERAGE = 100;
+/** The value of a patch pixel that has the ink's full contrast. */
+export const FULL_COVERAGE = 200;
+export const HALF_COVERAGE = FULL_COVERAGE / 2;
 /** Fainter strokes are grid lines. */
 const MIN_INK_CONTRAST = 60;
 const BACKGROUND_SAMPLES_PER_SIDE = 6;
@@ -20,7 +21,7 @@ const SCAN_LINE_COUNT = 11;
 const PEAK_REACH = 3;
 
 export interface InkPatch {
-  /** 0 is background, and twice `HALF_COVERAGE` is the ink's full contrast. */
+  /** From 0 for background to `FULL_COVERAGE`. */
   readonly coverage: GrayImage;
   /** The image position of the patch's top-left corner. */
   readonly origin: Pixel;
@@ -36,22 +37,19 @@ export function estimateLocalBackground(image: RgbImage, { px, py }: Pixel, radi
   );
 }
 
-function getContrast(
-  { width, height, data }: RgbImage,
-  column: number,
-  row: number,
-  background: Color,
-): number {
-  if (column < 0 || row < 0 || column >= width || row >= height) return 0;
-  const offset = (row * width + column) * 3;
-  let red = data[offset] - background[0];
-  let green = data[offset + 1] - background[1];
-  let blue = data[offset + 2] - background[2];
-  if (red < 0) red = -red;
-  if (green < 0) green = -green;
-  if (blue < 0) blue = -blue;
-  if (green > red) red = green;
-  return red > blue ? red : blue;
+/** Returns a function from the index of a pixel of `image` to its contrast with `background`. */
+function createContrastReader({ data }: RgbImage, [baseRed, baseGreen, baseBlue]: Color) {
+  return (index: number): number => {
+    const offset = index * 3;
+    let red = data[offset] - baseRed;
+    let green = data[offset + 1] - baseGreen;
+    let blue = data[offset + 2] - baseBlue;
+    if (red < 0) red = -red;
+    if (green < 0) green = -green;
+    if (blue < 0) blue = -blue;
+    if (green > red) red = green;
+    return red > blue ? red : blue;
+  };
 }
 
 /** Returns the nearest ink on a grid of scan lines, or null if there is none within `radius`. */
@@ -61,6 +59,7 @@ export function findNearestInk(
   radius: number,
   background: Color,
 ): Pixel | null {
+  const getContrast = createContrastReader(image, background);
   const tapColumn = Math.floor(tap.px);
   const tapRow = Math.floor(tap.py);
   let nearest: Pixel | null = null;
@@ -68,12 +67,16 @@ export function findNearestInk(
   const visitPixel = (offsetX: number, offsetY: number) => {
     const squaredDistance = offsetX * offsetX + offsetY * offsetY;
     if (squaredDistance >= lowestSquaredDistance) return;
-    if (getContrast(image, tapColumn + offsetX, tapRow + offsetY, background) < MIN_INK_CONTRAST)
-      return;
+    const column = tapColumn + offsetX;
+    const row = tapRow + offsetY;
+    if (column < 0 || row < 0 || column >= image.width || row >= image.height) return;
+    if (getContrast(row * image.width + column) < MIN_INK_CONTRAST) return;
     lowestSquaredDistance = squaredDistance;
-    nearest = { px: tapColumn + offsetX + 0.5, py: tapRow + offsetY + 0.5 };
+    nearest = { px: column + 0.5, py: row + 0.5 };
   };
-  for (const line of spaceEvenly(-radius, radius, SCAN_LINE_COUNT).map(Math.round)) {
+  const lines = spaceEvenly(-radius, radius, SCAN_LINE_COUNT).map(Math.round);
+  for (const line of lines.sort((first, second) => Math.abs(first) - Math.abs(second))) {
+    if (line * line >= lowestSquaredDistance) break;
     for (let offset = -Math.ceil(radius); offset <= radius; offset++) {
       visitPixel(offset, line);
       visitPixel(line, offset);
@@ -90,17 +93,23 @@ export function cutInkPatch(image: RgbImage, ink: Pixel, background: Color): Ink
   );
   const inkColor =
     findMinimum(colors, (color) => -getColorDistance(color, background)) ?? background;
-  const gain = (2 * HALF_COVERAGE) / getColorDistance(inkColor, background);
+  const gain = FULL_COVERAGE / getColorDistance(inkColor, background);
   const origin = {
     px: Math.floor(ink.px) - PATCH_SIZE / 2,
     py: Math.floor(ink.py) - PATCH_SIZE / 2,
   };
   const coverage = createGrayImage(PATCH_SIZE, PATCH_SIZE);
   const { data } = coverage;
-  for (let row = origin.py, index = 0; row < origin.py + PATCH_SIZE; row++) {
-    for (let column = origin.px, end = column + PATCH_SIZE; column < end; column++) {
-      const value = gain * getContrast(image, column, row, background);
-      data[index++] = value < 2 * HALF_COVERAGE ? value : 2 * HALF_COVERAGE;
+  const getContrast = createContrastReader(image, background);
+  const firstColumn = Math.max(0, origin.px);
+  const columnCount = Math.min(image.width, origin.px + PATCH_SIZE) - firstColumn;
+  const endRow = Math.min(image.height, origin.py + PATCH_SIZE);
+  for (let row = Math.max(0, origin.py); row < endRow; row++) {
+    const source = row * image.width + firstColumn;
+    const target = (row - origin.py) * PATCH_SIZE + firstColumn - origin.px;
+    for (let column = 0; column < columnCount; column++) {
+      const value = gain * getContrast(source + column);
+      data[target + column] = value < FULL_COVERAGE ? value : FULL_COVERAGE;
     }
   }
   return { coverage, origin };

@@ -38,6 +38,7 @@ export function findLocalEdges(
   pixel: Pixel,
   direction: Direction,
   radius: number,
+  minContrast = MIN_SNAP_CONTRAST,
 ): LocalEdge[] {
   const limit = Math.min(MAX_SEARCH_RADIUS, radius);
   const reach = Math.ceil(limit) + EDGE_MARGIN;
@@ -46,7 +47,7 @@ export function findLocalEdges(
   const starts = PROFILE_OFFSETS.map((offset) =>
     movePixel(start, getCrossDirection(direction), offset),
   );
-  return findEdges(sampleMedianProfile(image, starts, direction, 2 * reach + 1), MIN_SNAP_CONTRAST)
+  return findEdges(sampleMedianProfile(image, starts, direction, 2 * reach + 1), minContrast)
     .map((edge) => {
       const position = startOffset + edge.position;
       return { ...edge, position, pixel: movePixel(pixel, direction, position) };
@@ -64,9 +65,16 @@ export function followEdge(
   edge: LocalEdge,
   direction: Direction,
   distance: number,
+  minContrast = MIN_SNAP_CONTRAST,
 ): LocalEdge | null {
   const expected = movePixel(edge.pixel, getCrossDirection(direction), distance);
-  const candidates = findLocalEdges(image, expected, direction, 1 + MAX_SLOPE * Math.abs(distance));
+  const candidates = findLocalEdges(
+    image,
+    expected,
+    direction,
+    1 + MAX_SLOPE * Math.abs(distance),
+    minContrast,
+  );
   const isSimilar = (candidate: LocalEdge) => isStep(candidate) === isStep(edge);
   return findMinimum(candidates, (candidate) => (isSimilar(candidate) ? 0 : 1));
 }

@@ -1,42 +1,45 @@
 /**
- * Finds marker centres in an ink patch. Small holes are filled, so open markers become solid. A
- * component of compact shape is a marker as it is. From any other, such as a marker on a curve or
- * with error bars, erosion strips the strokes. What remains is a marker's core if it is compact and
- * the ink around it is symmetric, which that of overlapping markers is not.
+ * Finds the marker that a tap means in an ink patch. Small holes are filled, so open markers become
+ * solid. A component of compact shape is a marker as it is. Any other, such as a marker on a line
+ * or one that touches its neighbour, is searched for the outlines and crosses of the usual shapes.
  */
 import { type Component, findComponents } from "@/detection/image/components";
 import type { GrayImage } from "@/detection/image/grayImage";
-import { spaceEvenly } from "@/detection/image/profile";
-import { sampleGray } from "@/detection/image/sampling";
+import { findMinimum } from "@/detection/image/statistics";
+import { findCrossMarkers } from "@/detection/snap/crossMarkers";
 import { HALF_COVERAGE, PATCH_SIZE } from "@/detection/snap/inkPatch";
+import { fitMarkerOutline } from "@/detection/snap/markerOutline";
 import {
+  type Circle,
   fillHoles,
-  measureDepths,
+  findIncircles,
   measureShape,
-  STRAIGHT_COST,
   touchesBorder,
 } from "@/detection/snap/patchShapes";
+import { getDistance } from "@/geometry/pixels";
 import type { Pixel } from "@/geometry/types";
 import { runTaskSync } from "@/tasks/task";
 
 const MIN_MARKER_SIZE = 3;
 const MAX_ASPECT_RATIO = 1.35;
-/**
- * The variance along a shape over that across it. A triangle has 1.33 before any perspective, and
- * a stroke through a marker stretches its core.
- */
-const MAX_ELONGATION = { round: 1.4, pointed: 1.7, core: 2.4 };
+/** The variance along a shape over that across it. A triangle has 1.33 before any perspective. */
+const MAX_ELONGATION = { round: 1.4, pointed: 1.7 };
 /** A shape that fills less of its bounding box than this is pointed. */
 const MAX_POINTED_FILL = 0.62;
-/** Erosion keeps the pixels at least this fraction as deep inside the ink as the deepest one. */
-const CORE_DEPTH_RATIO = 0.6;
-const MIN_CORE_DEPTH = 2.6 * STRAIGHT_COST;
-/** A component that covers more of the patch than this is a filled area, not markers on strokes. */
-const MAX_AREA_SHARE = 0.4;
-/** Symmetry is tested on a circle of this many times the core's depth, just outside a disc. */
-const SYMMETRY_RADIUS_RATIO = 1.35;
-const SYMMETRY_PAIR_COUNT = 16;
-const MAX_ASYMMETRIC_SHARE = 0.3;
+/** Thinner ink is a stroke. In pixels. */
+const MIN_INRADIUS = 2.5;
+const MAX_SEED_COUNT = 5;
+/** A seed within this share of its radius from an earlier one would give the same fit. */
+const MIN_SEED_SPACING = 0.6;
+/** A candidate is part of a marker that is this many times as large, within this many of its radii. */
+const MIN_WHOLE_RADIUS_RATIO = { outline: 1.6, cross: 0.7 };
+const MAX_PART_DISTANCE = 1.3;
+/** An outline that is this many times smaller than another is a junction, such as an error bar's. */
+const MAX_SIZE_RATIO = 2.2;
+/** A pixel of radius counts as much as this many pixels of distance from the tap. */
+const SEED_RADIUS_WEIGHT = 3;
+/** Unexplained ink whose inradius is this share of a marker's could be another marker. */
+const MIN_RIVAL_RADIUS_RATIO = 0.7;
 
 function isCompact(component: Component): boolean {
   const width = component.right - component.left;
@@ -51,60 +54,78 @@ function isCompact(component: Component): boolean {
 }
 
 /** Returns the centre of the bounding box, whose sides are interpolated to half coverage. */
-function getBoxCentre({ data }: GrayImage, { left, top, right, bottom }: Component): Pixel {
-  const getPeak = (start: number, step: number, count: number) => {
-    let peak = 0;
-    for (let index = 0; index < count; index++) peak = Math.max(peak, data[start + index * step]);
-    return peak;
-  };
-  const getColumnPeak = (column: number) =>
-    getPeak(top * PATCH_SIZE + column, PATCH_SIZE, bottom - top);
-  const getRowPeak = (row: number) => getPeak(row * PATCH_SIZE + left, 1, right - left);
-  const getOverhang = (inner: number, outer: number) =>
-    (inner - HALF_COVERAGE) / Math.max(1, inner - outer);
-  const getCentre = (getLinePeak: (line: number) => number, start: number, end: number) =>
-    (start -
-      getOverhang(getLinePeak(start), getLinePeak(start - 1)) +
-      end +
-      getOverhang(getLinePeak(end - 1), getLinePeak(end))) /
-    2;
-  return { px: getCentre(getColumnPeak, left, right), py: getCentre(getRowPeak, top, bottom) };
+function measureBox({ data }: GrayImage, component: Component): Circle {
+  const { runs } = component;
+  const getOverhang = (inner: number, step: number) =>
+    (data[inner] - HALF_COVERAGE) / (data[inner] - data[inner + step]);
+  let [left, top, right, bottom] = [Infinity, Infinity, 0, 0];
+  for (let offset = 0; offset < runs.length; offset += 3) {
+    const [row, start, end] = runs.slice(offset, offset + 3);
+    const rowStart = row * PATCH_SIZE;
+    left = Math.min(left, start + 0.5 - getOverhang(rowStart + start, -1));
+    right = Math.max(right, end - 0.5 + getOverhang(rowStart + end - 1, 1));
+    for (let index = rowStart + start; index < rowStart + end; index++) {
+      if (row === component.top) top = Math.min(top, row + 0.5 - getOverhang(index, -PATCH_SIZE));
+      if (row === component.bottom - 1)
+        bottom = Math.max(bottom, row + 0.5 + getOverhang(index, PATCH_SIZE));
+    }
+  }
+  return { px: (left + right) / 2, py: (top + bottom) / 2, radius: (right - left) / 2 };
 }
 
-function isSymmetric(coverage: GrayImage, { px, py }: Pixel, radius: number): boolean {
-  if (Math.min(px, py, PATCH_SIZE - px, PATCH_SIZE - py) < radius) return false;
-  const asymmetricAngles = spaceEvenly(0, Math.PI, SYMMETRY_PAIR_COUNT).filter((angle) => {
-    const offsetX = radius * Math.cos(angle);
-    const offsetY = radius * Math.sin(angle);
-    const difference =
-      sampleGray(coverage, px + offsetX, py + offsetY) -
-      sampleGray(coverage, px - offsetX, py - offsetY);
-    return Math.abs(difference) > HALF_COVERAGE;
-  });
-  return asymmetricAngles.length <= MAX_ASYMMETRIC_SHARE * SYMMETRY_PAIR_COUNT;
+/** Returns the incircles of `components` that are the likeliest to be the marker at `tap`. */
+function chooseSeeds(components: readonly Component[], tap: Pixel): Circle[] {
+  const getCost = (circle: Circle) => getDistance(circle, tap) - SEED_RADIUS_WEIGHT * circle.radius;
+  const candidates = findIncircles(components, MIN_INRADIUS)
+    .map((circle) => ({ circle, cost: getCost(circle) }))
+    .sort((first, second) => first.cost - second.cost);
+  const seeds: Circle[] = [];
+  for (const { circle } of candidates) {
+    if (seeds.length === MAX_SEED_COUNT) break;
+    if (seeds.every((seed) => getDistance(seed, circle) > MIN_SEED_SPACING * seed.radius))
+      seeds.push(circle);
+  }
+  return seeds;
 }
 
-function findCoreCentres(coverage: GrayImage, component: Component): Pixel[] {
-  if (component.area > MAX_AREA_SHARE * PATCH_SIZE ** 2) return [];
-  const { depths, maxDepth } = measureDepths(component);
-  if (maxDepth < MIN_CORE_DEPTH) return [];
-  return runTaskSync(findComponents(depths, Math.ceil(CORE_DEPTH_RATIO * maxDepth) + 1))
-    .map(measureShape)
-    .filter(({ elongation }) => elongation <= MAX_ELONGATION.core)
-    .map(({ centroid }) => centroid)
-    .filter((centre) =>
-      isSymmetric(coverage, centre, (SYMMETRY_RADIUS_RATIO * maxDepth) / STRAIGHT_COST),
-    );
+/** Removes the `candidates` that are only part of one of `others`, such as the end of an arm. */
+function removeParts(candidates: Circle[], others: readonly Circle[], minRadiusRatio: number) {
+  return candidates.filter((candidate) =>
+    others.every(
+      (other) =>
+        other.radius < minRadiusRatio * candidate.radius ||
+        getDistance(other, candidate) > MAX_PART_DISTANCE * other.radius,
+    ),
+  );
 }
 
-/** Returns the centres of the markers that lie wholly within `coverage`, in its coordinates. */
-export function findMarkerCentres(coverage: GrayImage): Pixel[] {
+/**
+ * Returns the centre of the marker nearest to `tap`, in the coordinates of `coverage`. The result
+ * is null if ink that could be a marker, but fits no shape, is nearer.
+ */
+export function findMarkerCentre(coverage: GrayImage, tap: Pixel): Pixel | null {
   const filled = fillHoles(coverage);
-  return runTaskSync(findComponents(filled, HALF_COVERAGE))
-    .filter(
-      ({ left, top, right, bottom }) => Math.min(right - left, bottom - top) >= MIN_MARKER_SIZE,
-    )
-    .flatMap((component) =>
-      isCompact(component) ? [getBoxCentre(filled, component)] : findCoreCentres(filled, component),
-    );
+  const components = runTaskSync(findComponents(filled, HALF_COVERAGE)).filter(
+    ({ left, top, right, bottom }) => Math.min(right - left, bottom - top) >= MIN_MARKER_SIZE,
+  );
+  const compounds = components.filter((component) => !isCompact(component));
+  const seeds = chooseSeeds(compounds, tap);
+  const outlines = seeds
+    .flatMap((seed) => fitMarkerOutline(filled, seed) ?? [])
+    .filter(({ radius }, _, all) => all.every((other) => other.radius < MAX_SIZE_RATIO * radius));
+  const crosses = compounds.length > 0 ? findCrossMarkers({ coverage, filled }, tap) : [];
+  const markers = [
+    ...components.filter(isCompact).map((component) => measureBox(filled, component)),
+    ...removeParts(outlines, [...outlines, ...crosses], MIN_WHOLE_RADIUS_RATIO.outline),
+    ...removeParts(crosses, outlines, MIN_WHOLE_RADIUS_RATIO.cross),
+  ];
+  const nearest = findMinimum(markers, (marker) => getDistance(marker, tap));
+  if (!nearest) return null;
+  const hasNearerRival = seeds.some(
+    (seed) =>
+      seed.radius >= MIN_RIVAL_RADIUS_RATIO * nearest.radius &&
+      getDistance(seed, tap) < getDistance(nearest, tap) &&
+      markers.every((marker) => getDistance(marker, seed) > marker.radius),
+  );
+  return hasNearerRival ? null : nearest;
 }

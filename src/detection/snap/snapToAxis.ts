@@ -1,38 +1,72 @@
 /**
  * Snaps to a tick, or else to an axis line. Ticks are strokes that cross a parallel to the axis
  * and reach the axis without a break. Parallels are tried from the outside in, so a major tick is
- * found before the minor ones around it. Grid lines and the other axis cross every parallel.
+ * found before the minor ones around it. Grid lines and the other axis cross every parallel, and
+ * count only where they end on the axis.
  */
-import { getColorDistance } from "@/detection/image/color";
-import { DOWN, movePixel, RIGHT, sampleProfile } from "@/detection/image/profile";
+import { type Color, getColorDistance } from "@/detection/image/color";
+import { type Direction, DOWN, movePixel, RIGHT, sampleProfile } from "@/detection/image/profile";
 import { findEdges, getEdgeContrast } from "@/detection/image/profileEdges";
 import { sampleColor } from "@/detection/image/sampling";
 import { findMinimum } from "@/detection/image/statistics";
-import { type AxisLine, findAxisLine } from "@/detection/snap/axisLine";
-import { EDGE_MARGIN, MAX_SEARCH_RADIUS, MIN_SNAP_CONTRAST } from "@/detection/snap/localEdges";
+import {
+  type AxisLine,
+  findAxisLine,
+  isUnbrokenTo,
+  MIN_LINE_CONTRAST,
+} from "@/detection/snap/axisLine";
+import { EDGE_MARGIN } from "@/detection/snap/localEdges";
 import type { RgbImage } from "@/detection/types";
 import { getDistance } from "@/geometry/pixels";
 import type { Pixel } from "@/geometry/types";
 
+/** In pixels. What lies further from the tap is more often another stroke than the tick meant. */
+const MAX_TICK_DISTANCE = 36;
 /** The distances of the parallels from the flank of the axis, in pixels. */
-const TICK_LENGTHS = [11, 7, 4.5, 3, 2];
+const MIN_TICK_LENGTH = 2.5;
+const TICK_LENGTHS = [11, 7, 4.5, MIN_TICK_LENGTH];
 /** A stroke that reaches this far from the axis is a grid line or the other axis. */
 const LONG_STROKE_LENGTH = 20;
-/** Along an unbroken tick, the ink keeps this share of its contrast with the side of its tip. */
-const MIN_CONTINUITY = 0.5;
+/** Along an unbroken tick, the ink keeps this share of the contrast at its tip. */
+const MIN_CONTINUITY = 0.35;
 /** Strokes less than this many pixels apart along the axis are the same one. */
 const SAME_STROKE_DISTANCE = 2.5;
+/** A tick that lies on a grid line has this many times its contrast. */
+const MIN_TICK_TO_GRID_RATIO = 1.5;
+/** A stroke on a fill that differs more from the far side of the axis is a gap or an edge of bars. */
+const MAX_PANEL_CONTRAST = 45;
+/** The far side is sampled this many pixels along the axis from the stroke, clear of a tick. */
+const OUTSIDE_OFFSETS = [-5, 5];
+const SIDES = [1, -1] as const;
+type Side = (typeof SIDES)[number];
 /** Without a tick, a fainter line is more likely a grid line than an axis. */
 const MIN_AXIS_CONTRAST = 50;
 
-/** Returns the offsets along `line` of the strokes that reach `length` towards its `side`. */
-function findStrokeOffsets(
+interface Stroke {
+  /** The distance along the axis from its `origin`. */
+  readonly offset: number;
+  readonly side: Side;
+  readonly contrast: number;
+  /** The colour beside the stroke. */
+  readonly background: Color;
+}
+
+/** Returns the lower of the contrasts between `point` and the two positions `clearance` beside it. */
+function measureRidge(image: RgbImage, point: Pixel, direction: Direction, clearance: number) {
+  const [before, on, after] = [-clearance, 0, clearance].map((offset) =>
+    sampleColor(image, point.px + offset * direction.px, point.py + offset * direction.py),
+  );
+  return Math.min(getColorDistance(on, before), getColorDistance(on, after));
+}
+
+/** Returns the strokes that start on `line` and reach `length` towards its `side`. */
+function findStrokes(
   image: RgbImage,
   line: AxisLine,
-  side: 1 | -1,
+  side: Side,
   length: number,
   radius: number,
-): number[] {
+): Stroke[] {
   const flank = line.edge.strokeWidth / 2;
   const reach = Math.ceil(radius) + EDGE_MARGIN;
   const start = movePixel(
@@ -41,46 +75,74 @@ function findStrokeOffsets(
     -reach,
   );
   const profile = sampleProfile(image, start, line.along, 2 * reach + 1);
-  return findEdges(profile, MIN_SNAP_CONTRAST)
-    .filter(({ position, strokeContrast, strokeWidth }) => {
-      if (strokeContrast === 0 || Math.abs(position - reach) > radius) return false;
-      const background = profile[Math.min(2 * reach, Math.round(position + strokeWidth / 2 + 2))];
-      const tip = movePixel(start, line.along, position);
-      for (let distance = 1; distance < length; distance++) {
-        const { px, py } = movePixel(tip, line.across, -side * distance);
-        if (
-          getColorDistance(sampleColor(image, px, py), background) <
-          MIN_CONTINUITY * strokeContrast
-        )
-          return false;
-      }
-      return true;
-    })
-    .map(({ position }) => position - reach);
+  return findEdges(profile, MIN_LINE_CONTRAST).flatMap((edge) => {
+    const { position, strokeContrast: contrast, strokeWidth } = edge;
+    if (contrast === 0 || Math.abs(position - reach) > radius) return [];
+    const clearance = strokeWidth / 2 + 2;
+    const background = profile[Math.min(2 * reach, Math.round(position + clearance))];
+    const tip = movePixel(start, line.along, position);
+    for (let distance = 1; distance < length - 1; distance += 2) {
+      const point = movePixel(tip, line.across, -side * distance);
+      if (measureRidge(image, point, line.along, clearance) < MIN_CONTINUITY * contrast) return [];
+    }
+    return { offset: position - reach, side, contrast, background };
+  });
+}
+
+function isAtSameOffset(first: Stroke, second: Stroke): boolean {
+  return Math.abs(first.offset - second.offset) < SAME_STROKE_DISTANCE;
+}
+
+/** Returns whether a long stroke is a grid line that ends on `line`, as one does at an axis. */
+function isGridLineEnd(image: RgbImage, line: AxisLine, stroke: Stroke, all: readonly Stroke[]) {
+  if (all.some((other) => other.side !== stroke.side && isAtSameOffset(other, stroke)))
+    return false;
+  const outsideColors = OUTSIDE_OFFSETS.map((offset) => {
+    const foot = movePixel(line.origin, line.along, stroke.offset + offset);
+    const { px, py } = movePixel(foot, line.across, -stroke.side * (line.edge.strokeWidth / 2 + 3));
+    return sampleColor(image, px, py);
+  });
+  return outsideColors.some(
+    (color) => getColorDistance(color, stroke.background) < MAX_PANEL_CONTRAST,
+  );
 }
 
 /** Returns where the longest ticks near the tap, and any grid lines, meet `line`. */
 function findTicks(image: RgbImage, line: AxisLine, radius: number): Pixel[] {
-  const findOffsets = (length: number) =>
-    ([1, -1] as const).flatMap((side) => findStrokeOffsets(image, line, side, length, radius));
-  const isAmong = (offset: number, others: readonly number[]) =>
-    others.some((other) => Math.abs(other - offset) < SAME_STROKE_DISTANCE);
-  const longOffsets = findOffsets(LONG_STROKE_LENGTH);
-  let tickOffsets: number[] = [];
+  const shortestStrokes = SIDES.flatMap((side) =>
+    findStrokes(image, line, side, MIN_TICK_LENGTH, radius),
+  );
+  const inkedSides = SIDES.filter((side) => shortestStrokes.some((stroke) => stroke.side === side));
+  const findOnBothSides = (length: number) =>
+    length === MIN_TICK_LENGTH
+      ? shortestStrokes
+      : inkedSides.flatMap((side) => findStrokes(image, line, side, length, radius));
+  const longStrokes = findOnBothSides(LONG_STROKE_LENGTH);
+  const isTick = (stroke: Stroke) =>
+    longStrokes.every(
+      (long) =>
+        long.side !== stroke.side ||
+        !isAtSameOffset(long, stroke) ||
+        stroke.contrast > MIN_TICK_TO_GRID_RATIO * long.contrast,
+    );
+  let ticks: Stroke[] = [];
   for (const length of TICK_LENGTHS) {
-    tickOffsets = findOffsets(length);
-    if (tickOffsets.some((offset) => !isAmong(offset, longOffsets))) break;
+    ticks = findOnBothSides(length).filter(isTick);
+    if (ticks.length > 0) break;
   }
-  // The last parallel is nearer to the axis, so perspective displaces its strokes less.
-  const offsets = [
-    ...tickOffsets,
-    ...longOffsets.filter((offset) => !isAmong(offset, tickOffsets)),
-  ];
-  return offsets.map((offset) => movePixel(line.origin, line.along, offset));
+  // A tick is nearer to the axis than its grid line, so perspective displaces it less.
+  const gridLines = longStrokes.filter(
+    (stroke) =>
+      !ticks.some((tick) => isAtSameOffset(tick, stroke)) &&
+      isGridLineEnd(image, line, stroke, longStrokes),
+  );
+  return [...ticks, ...gridLines]
+    .map(({ offset }) => movePixel(line.origin, line.along, offset))
+    .filter((foot) => isUnbrokenTo(image, line, foot));
 }
 
 export function snapToAxis(image: RgbImage, pixel: Pixel, searchRadius: number): Pixel | null {
-  const radius = Math.min(MAX_SEARCH_RADIUS, searchRadius);
+  const radius = Math.min(MAX_TICK_DISTANCE, searchRadius);
   const lines = [DOWN, RIGHT].flatMap(
     (direction) => findAxisLine(image, pixel, direction, radius) ?? [],
   );
@@ -89,7 +151,10 @@ export function snapToAxis(image: RgbImage, pixel: Pixel, searchRadius: number):
       candidates.filter((candidate) => getDistance(candidate, pixel) <= radius),
       (candidate) => getDistance(candidate, pixel),
     );
-  const axes = lines.filter(({ edge }) => getEdgeContrast(edge) >= MIN_AXIS_CONTRAST);
+  const axes = lines.filter(
+    (line) =>
+      getEdgeContrast(line.edge) >= MIN_AXIS_CONTRAST && isUnbrokenTo(image, line, line.origin),
+  );
   return (
     findNearest(lines.flatMap((line) => findTicks(image, line, radius))) ??
     findNearest(axes.map(({ origin }) => origin))

@@ -1,8 +1,7 @@
-import { findMinimum } from "@/detection/image/statistics";
 import { findCentreLinePoint } from "@/detection/snap/centreLine";
 import { cutInkPatch, estimateLocalBackground, findNearestInk } from "@/detection/snap/inkPatch";
 import { MAX_SEARCH_RADIUS } from "@/detection/snap/localEdges";
-import { findMarkerCentres } from "@/detection/snap/markerCentre";
+import { findMarkerCentre } from "@/detection/snap/markerCentre";
 import type { RgbImage } from "@/detection/types";
 import { getDistance } from "@/geometry/pixels";
 import type { Pixel } from "@/geometry/types";
@@ -19,11 +18,9 @@ export function snapToDataPoint(image: RgbImage, pixel: Pixel, searchRadius: num
   if (!ink) return null;
   const { coverage, origin } = cutInkPatch(image, ink, background);
   const tap = { px: pixel.px - origin.px, py: pixel.py - origin.py };
-  const markers = findMarkerCentres(coverage).filter(
-    (centre) => getDistance(centre, tap) <= markerReach,
-  );
-  const marker = findMinimum(markers, (centre) => getDistance(centre, tap));
-  const target = marker ?? findCentreLinePoint(coverage, tap);
-  if (!target || (!marker && getDistance(target, tap) > radius)) return null;
+  const marker = findMarkerCentre(coverage, tap);
+  const isMarkerInReach = marker !== null && getDistance(marker, tap) <= markerReach;
+  const target = isMarkerInReach ? marker : findCentreLinePoint(coverage, tap);
+  if (!target || (!isMarkerInReach && getDistance(target, tap) > radius)) return null;
   return { px: origin.px + target.px, py: origin.py + target.py };
 }

@@ -30,6 +30,7 @@ function shiftPixel({ px, py }: Pixel, offsetX: number, offsetY: number): Pixel 
 describe("snapToDataPoint", () => {
   const centre = { px: 50.3, py: 49.6 };
   const tap = shiftPixel(centre, 6, -5);
+  const triangle = [shiftPixel(centre, -7, 7), shiftPixel(centre, 7, 7), shiftPixel(centre, 0, -7)];
   const drawLine = (image: RgbImage, offsetX: number, offsetY: number, color = BLUE) =>
     drawPolyline(
       image,
@@ -51,11 +52,7 @@ describe("snapToDataPoint", () => {
 
   it("lands on the centre of a triangle's bounding box", () => {
     const image = createImage(100, 100);
-    fillPolygon(
-      image,
-      [shiftPixel(centre, -7, 7), shiftPixel(centre, 7, 7), shiftPixel(centre, 0, -7)],
-      RED,
-    );
+    fillPolygon(image, triangle, RED);
 
     expect(snapToDataPoint(image, tap, RADIUS)).toEqual(matchPixel(centre, 0.7));
   });
@@ -75,11 +72,56 @@ describe("snapToDataPoint", () => {
     expect(snapToDataPoint(image, tap, RADIUS)?.py).toBeCloseTo(centre.py, 0);
   });
 
-  it("does not guess between overlapping markers", () => {
+  it("lands on a cross whose bounding box a line passes closely", () => {
+    const image = createImage(100, 100);
+    drawLine(image, 10, 0);
+    drawLine(image, 0, 10);
+    drawPolyline(image, [shiftPixel(centre, -30, 5), shiftPixel(centre, 5, -30)], 2, BLUE);
+
+    expect(snapToDataPoint(image, tap, RADIUS)).toEqual(matchPixel(centre, 0.25));
+  });
+
+  it.each<[string, (image: RgbImage) => void]>([
+    ["a triangle", (image) => fillPolygon(image, triangle, BLUE)],
+    ["a ring", (image) => fillCircle(image, centre, 8, BLUE, 6.5)],
+    ["a cross", (image) => [6, -6].forEach((offsetY) => drawLine(image, 6, offsetY))],
+  ])("lands on %s that a line crosses", (_, drawMarker) => {
+    const image = createImage(100, 100);
+    drawMarker(image);
+    drawLine(image, 45, 3);
+
+    expect(snapToDataPoint(image, tap, RADIUS)).toEqual(matchPixel(centre, 0.8));
+  });
+
+  it("prefers a marker to the cap of its error bar", () => {
+    const image = createImage(100, 100);
+    fillCircle(image, centre, 8, BLUE);
+    drawLine(image, 0, 16);
+    drawPolyline(image, [shiftPixel(centre, -6, -16), shiftPixel(centre, 6, -16)], 3, BLUE);
+
+    expect(snapToDataPoint(image, shiftPixel(centre, 2, -12), RADIUS)).toEqual(matchPixel(centre));
+  });
+
+  it("lands on the nearer of two overlapping markers", () => {
     const image = createImage(100, 100);
     for (const offsetX of [-4, 4]) fillCircle(image, shiftPixel(centre, offsetX, 0), 7, RED);
 
-    expect(snapToDataPoint(image, tap, RADIUS)).toBeNull();
+    expect(snapToDataPoint(image, tap, RADIUS)).toEqual(matchPixel(shiftPixel(centre, 4, 0)));
+  });
+
+  it("does not leave a buried marker for its neighbour", () => {
+    const image = createImage(100, 100);
+    for (const offsetX of [-11, 0, 11]) fillCircle(image, shiftPixel(centre, offsetX, 0), 10, RED);
+
+    expect(snapToDataPoint(image, shiftPixel(centre, 1, 1), RADIUS)).toBeNull();
+  });
+
+  it("takes the crossing of two lines for no marker", () => {
+    const image = createImage(100, 100);
+    drawLine(image, 45, 0);
+    drawLine(image, 0, 45);
+
+    expect(snapToDataPoint(image, shiftPixel(centre, 2, 2), RADIUS)).toBeNull();
   });
 
   it("ignores a grid line", () => {
@@ -181,6 +223,43 @@ describe("snapToAxis", () => {
     drawTick(image, shiftPixel(tick, 10, 0), 3);
 
     expect(snapToAxis(image, shiftPixel(tick, 8, 3), RADIUS)).toEqual(matchPixel(tick));
+  });
+
+  it("takes the gap between two bars for no tick", () => {
+    const image = createPlot();
+    for (const [left, right] of [
+      [100, 148],
+      [152, 200],
+    ])
+      fillRectangle(image, { left, right, top: 100, bottom: PLOT.bottom - 1 }, BLUE);
+
+    expect(snapToAxis(image, shiftPixel(tick, 8, 2), RADIUS)).toEqual(
+      matchPixel(shiftPixel(tick, 8, 0), 1),
+    );
+  });
+
+  it("takes the crossing of two grid lines for no tick", () => {
+    const image = createImage(100, 100);
+    drawPolyline(
+      image,
+      [
+        { px: 0, py: 50 },
+        { px: 100, py: 50 },
+      ],
+      1,
+      LIGHT_GRAY,
+    );
+    drawPolyline(
+      image,
+      [
+        { px: 50, py: 0 },
+        { px: 50, py: 100 },
+      ],
+      1,
+      LIGHT_GRAY,
+    );
+
+    expect(snapToAxis(image, { px: 55, py: 54 }, RADIUS)).toBeNull();
   });
 
   it("lands on the axis line where it has no tick", () => {
