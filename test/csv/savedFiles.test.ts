@@ -57,6 +57,7 @@ describe("pandas and R", () => {
 describe("instruments", () => {
   it.each([
     ["Origin's units and comments", "t\tv\ns\tmV\n\tSample A\n0\t1\n1\t3"],
+    ["a setting that names a unit", "Operator,Ada\nUnits,mV\nt,v\n0,1\n1,3"],
     ["units in words", "t,v\nKelvin,S/cm\n0,1\n1,3"],
     ["the size of the table", "1024,2\nt,v\n0,1\n1,3"],
     ["the start time", "2024-03-01,12:00:00\nt,v\n0,1\n1,3"],

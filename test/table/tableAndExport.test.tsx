@@ -65,6 +65,20 @@ describe("table", () => {
     expect(getYValues()).toEqual([30, 10, 20]);
   });
 
+  it("says when the edited row was removed while its editor was open", async () => {
+    await openTable();
+    await selectRows(1);
+    await press("Delete selected rows");
+    await press("Undo");
+
+    await press(/^Row 1,/);
+    await typeText("Y", "31");
+    await press("Redo");
+    await press("Save");
+
+    expect(screen.getByText(/^This row was deleted/)).toBeOnTheScreen();
+  });
+
   it("asks before it discards typed text", async () => {
     await openTable();
 

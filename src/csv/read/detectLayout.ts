@@ -74,14 +74,16 @@ function locateRows(sample: readonly SampleRow[], valueIndexes: readonly number[
   return { bodyWidth, bodyIndex, nameIndexes: nameIndexes.filter((index) => index < bodyIndex) };
 }
 
-function isUnitRowBelowNames(
-  sample: readonly SampleRow[],
-  index: number,
-  nameIndexes: readonly number[],
-): boolean {
-  return (
-    nameIndexes.includes(index) && nameIndexes.includes(index - 1) && isUnitRow(sample[index].cells)
-  );
+/** Origin and data loggers write names, then units, and sometimes comments on a few columns. */
+function findHeaderIndex(sample: readonly SampleRow[], nameIndexes: readonly number[]): number {
+  const lastIndex = nameIndexes[nameIndexes.length - 1];
+  const isUnitRowBelowNames = (index: number) =>
+    nameIndexes.includes(index) &&
+    nameIndexes.includes(index - 1) &&
+    isUnitRow(sample[index].cells);
+  if (isUnitRowBelowNames(lastIndex)) return lastIndex - 1;
+  const isCommentRow = sample[lastIndex].cells.includes("") && isUnitRowBelowNames(lastIndex - 1);
+  return isCommentRow ? lastIndex - 2 : lastIndex;
 }
 
 function findHeader(sample: readonly SampleRow[], valueIndexes: readonly number[]): Layout {
@@ -92,11 +94,7 @@ function findHeader(sample: readonly SampleRow[], valueIndexes: readonly number[
   const isBelowMarker = bodyWidth > 1 && rowAbove?.cells.length === 1 && lastNameIndex !== 0;
 
   if (lastNameIndex !== undefined && !isBelowMarker) {
-    // Origin and data loggers write names, then units, and sometimes a row of comments.
-    const unitIndex = [lastNameIndex, lastNameIndex - 1].find((index) =>
-      isUnitRowBelowNames(sample, index, nameIndexes),
-    );
-    const headerIndex = unitIndex === undefined ? lastNameIndex : unitIndex - 1;
+    const headerIndex = findHeaderIndex(sample, nameIndexes);
     return { headerIndex, firstDataIndex: lastNameIndex + 1, bodyWidth };
   }
   // Names mixed with numbers, such as "time,10,20".
