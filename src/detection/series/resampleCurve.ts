@@ -1,4 +1,5 @@
-import { getDistance, interpolatePixel, measurePathLength } from "@/detection/series/vectors";
+import { interpolatePixel, measurePathLength } from "@/detection/series/vectors";
+import { getDistance } from "@/geometry/pixels";
 import type { Pixel } from "@/geometry/types";
 
 /**

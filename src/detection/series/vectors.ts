@@ -1,8 +1,5 @@
+import { findNearestIndex, getDistance } from "@/geometry/pixels";
 import type { Pixel } from "@/geometry/types";
-
-export function getDistance(first: Pixel, second: Pixel): number {
-  return Math.hypot(first.px - second.px, first.py - second.py);
-}
 
 /** Returns the angle in radians of the vector from `start` to `end`, clockwise on the screen. */
 export function getHeading(start: Pixel, end: Pixel): number {
@@ -21,15 +18,9 @@ export function interpolatePixel(start: Pixel, end: Pixel, fraction: number): Pi
 }
 
 /** Returns the distance from `pixel` to the nearest of `points`, or Infinity if there is none. */
-export function getNearestDistance(points: readonly Pixel[], { px, py }: Pixel): number {
-  let nearestSquared = Infinity;
-  for (let index = 0; index < points.length; index++) {
-    const offsetX = points[index].px - px;
-    const offsetY = points[index].py - py;
-    const squared = offsetX * offsetX + offsetY * offsetY;
-    if (squared < nearestSquared) nearestSquared = squared;
-  }
-  return Math.sqrt(nearestSquared);
+export function getNearestDistance(points: readonly Pixel[], pixel: Pixel): number {
+  const index = findNearestIndex(points, pixel, Infinity);
+  return index < 0 ? Infinity : getDistance(points[index], pixel);
 }
 
 export function measurePathLength(points: readonly Pixel[]): number {

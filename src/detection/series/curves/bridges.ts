@@ -4,13 +4,8 @@
  */
 import type { Stroke } from "@/detection/series/curves/strokes";
 import type { InkMask } from "@/detection/series/ink/inkMask";
-import {
-  getDistance,
-  getHeading,
-  getTurn,
-  interpolatePixel,
-  movePixel,
-} from "@/detection/series/vectors";
+import { getHeading, getTurn, interpolatePixel, movePixel } from "@/detection/series/vectors";
+import { getDistance } from "@/geometry/pixels";
 import type { Pixel } from "@/geometry/types";
 
 /** The tangent is the chord over this many stroke widths, and at least `MIN_TANGENT_LENGTH` px. */

@@ -4,7 +4,7 @@
  */
 import { sampleGray } from "@/detection/image/sampling";
 import type { ColorLayer } from "@/detection/series/curves/colorLayers";
-import type { InkMap } from "@/detection/series/ink/inkMap";
+import { getPixelCentre, type InkMap } from "@/detection/series/ink/inkMap";
 import { processItems } from "@/detection/series/processItems";
 import type { Pixel } from "@/geometry/types";
 import type { Task } from "@/tasks/task";
@@ -49,10 +49,7 @@ export function* measureCentreLine(
   layer: ColorLayer,
   pixels: number[],
 ): Task<StrokePoint[]> {
-  const path = pixels.map((index) => ({
-    px: (index % ink.width) + 0.5,
-    py: Math.floor(index / ink.width) + 0.5,
-  }));
+  const path = pixels.map((index) => getPixelCentre(ink, index));
   const points: StrokePoint[] = [];
   yield* processItems(path, 512, (pixel, position) => {
     const before = path[Math.max(0, position - TANGENT_REACH)];

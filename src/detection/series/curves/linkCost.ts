@@ -10,7 +10,8 @@ import {
 } from "@/detection/series/curves/bridges";
 import type { Stroke } from "@/detection/series/curves/strokes";
 import type { InkMask } from "@/detection/series/ink/inkMask";
-import { getDistance, getHeading, getTurn } from "@/detection/series/vectors";
+import { getHeading, getTurn } from "@/detection/series/vectors";
+import { getDistance } from "@/geometry/pixels";
 import type { Pixel } from "@/geometry/types";
 
 const MAX_COST = 4;
@@ -19,7 +20,16 @@ const MIN_GAP_UNIT = 2.5;
 /** A stroke needs this many points before its width and strength are trusted fully. */
 const RELIABLE_POINT_COUNT = 40;
 /** The differences that each cost 1. */
-const UNIT = { widthRatio: 0.45, strengthRatio: 0.35, dashLevel: 0.3, inkedGap: 50, blankGap: 6 };
+const UNIT = {
+  widthRatio: 0.45,
+  strengthRatio: 0.35,
+  dashLevel: 0.3,
+  inkedGap: 50,
+  blankGap: 6,
+  cornerGap: 10,
+};
+/** The sideways offset that costs 1: a share of the stroke width, plus a share of the turn unit. */
+const OFFSET_UNIT = { width: 0.4, turn: 0.2 };
 const DOT_COST = 0.4;
 /** The cost of a blank gap at the end of a solid stroke. */
 const BROKEN_SOLID_COST = 1.5;
@@ -81,7 +91,8 @@ function computeSmoothCost(start: StrokeEnd, end: StrokeEnd, turnUnit: number, u
   const turn = getTurn(departure, arrival ?? departure);
   const deviation = getTurn(departure + turn / 2, chord);
   if (gap * Math.cos(deviation) < -1) return Infinity;
-  const offset = (gap * Math.sin(deviation)) / (0.4 * unit + gap * turnUnit * 0.2);
+  const offset =
+    (gap * Math.sin(deviation)) / (OFFSET_UNIT.width * unit + OFFSET_UNIT.turn * turnUnit * gap);
   const dotCount = Number(start.heading === null) + Number(end.heading === null);
   return (turn / turnUnit) ** 2 + offset ** 2 + dotCount * DOT_COST;
 }
@@ -93,7 +104,7 @@ function computeCornerCost(start: StrokeEnd, end: StrokeEnd, turnUnit: number, u
   if (startX * endX > 0.02) return Infinity;
   if ((end.px - start.px) * Math.sign(startX - endX) < -unit) return Infinity;
   const turn = getTurn(start.heading, end.heading + Math.PI);
-  return (turn / turnUnit) ** 2 + getDistance(start, end) / (unit * 10);
+  return (turn / turnUnit) ** 2 + getDistance(start, end) / (unit * UNIT.cornerGap);
 }
 
 /** Returns null if `rule` does not allow a link between the two ends. */

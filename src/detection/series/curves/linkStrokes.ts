@@ -30,7 +30,7 @@ const RULES: readonly LinkRule[] = [
   { maxGap: 120, maxBlankGap: 20, turnUnit: 0.6, minPointCount: 40, isCorner: false },
   { maxGap: 24, maxBlankGap: 12, turnUnit: 2.4, minPointCount: 80, isCorner: true },
 ];
-const MAX_PASSES_PER_RULE = 12;
+const MAX_PASSES_PER_RULE = 30;
 /** Bounds the search in a layer of noise or texture. The longest strokes are kept. */
 const MAX_STROKE_COUNT = 1200;
 

@@ -16,10 +16,15 @@ import type { Task } from "@/tasks/task";
 const MAX_SPUR_LENGTH = 2;
 const MAX_PEAK_TIP_LENGTH = 16;
 const MAX_MERGED_LENGTH = 12;
+const JUNCTION_TRIM = 0.7;
+const CORNER_REACH = 1.5;
+const MIN_CORNER_REACH = 4;
 const MAX_PEAK_TIP_SLOPE = 0.2;
+/** A path that is this many times as wide as its layer is two strokes that run together. */
+const MERGED_WIDTH_RATIO = 1.18;
 /** A point is part of a crossing if it is this many times as wide as its stroke. */
 const MAX_WIDTH_RATIO = 1.4;
-/** A turn of this many radians within two stroke widths is a corner. */
+/** A turn of this many radians within `CORNER_REACH` on both sides is a corner. */
 const MIN_CORNER_TURN = 0.7;
 
 export interface Stroke {
@@ -40,7 +45,7 @@ function isReliable(path: SkeletonPath, points: StrokePoint[], layerWidth: numbe
   const length = points.length / layerWidth;
   if (length <= MAX_SPUR_LENGTH) return false;
   if (path.startsAtJunction && path.endsAtJunction) {
-    return length > MAX_MERGED_LENGTH || getMedianWidth(points) < layerWidth * 1.2;
+    return length > MAX_MERGED_LENGTH || getMedianWidth(points) < layerWidth * MERGED_WIDTH_RATIO;
   }
   const [first, last] = [points[0], points[points.length - 1]];
   const isVertical =
@@ -48,12 +53,12 @@ function isReliable(path: SkeletonPath, points: StrokePoint[], layerWidth: numbe
   return !(
     isVertical &&
     length <= MAX_PEAK_TIP_LENGTH &&
-    getMedianWidth(points) > layerWidth * 1.15
+    getMedianWidth(points) > layerWidth * MERGED_WIDTH_RATIO
   );
 }
 
 function trimPath(path: SkeletonPath, points: StrokePoint[], layerWidth: number): StrokePoint[] {
-  const trimCount = Math.round(layerWidth * 0.7);
+  const trimCount = Math.round(layerWidth * JUNCTION_TRIM);
   const trimmed = points.slice(
     path.startsAtJunction ? trimCount : 0,
     points.length - (path.endsAtJunction ? trimCount : 0),
@@ -63,7 +68,7 @@ function trimPath(path: SkeletonPath, points: StrokePoint[], layerWidth: number)
 }
 
 function splitAtCorners(points: StrokePoint[], layerWidth: number): StrokePoint[][] {
-  const reach = Math.max(4, Math.round(layerWidth * 1.5));
+  const reach = Math.max(MIN_CORNER_REACH, Math.round(layerWidth * CORNER_REACH));
   const turns = points.map((point, index) =>
     index < reach || index + reach >= points.length
       ? 0

@@ -1,10 +1,15 @@
 /** From the plot view to the ink that may be data: without rulings, surround or ignored area. */
 import { createInkMask, type InkMask } from "@/detection/series/ink/inkMask";
-import { computeInkMap, type InkMap, listPixels } from "@/detection/series/ink/inkMap";
+import {
+  computeInkMap,
+  getPixelCentre,
+  type InkMap,
+  listPixels,
+} from "@/detection/series/ink/inkMap";
 import type { PlotView } from "@/detection/series/ink/plotView";
 import { removeRulings } from "@/detection/series/ink/rulings";
 import { findTextRows, type TextRow } from "@/detection/series/ink/textRows";
-import { isTextured } from "@/detection/series/ink/texture";
+import { measureTexture } from "@/detection/series/ink/texture";
 import { removeTicks } from "@/detection/series/ink/ticks";
 import { processItems } from "@/detection/series/processItems";
 import type { DetectionOptions, PixelRectangle } from "@/detection/types";
@@ -14,10 +19,15 @@ import type { Task } from "@/tasks/task";
 
 /** The least strength of data ink, out of 255, at sensitivity 0 and 1. */
 const MIN_STRENGTH = { insensitive: 80, sensitive: 20 };
-/** A plot with a larger share of ink is noise or a picture. */
+/** Ink that counts as such whatever the sensitivity. */
+const CLEAR_STRENGTH = 40;
+/** A plot with a larger share of ink or of texture is noise or a picture. */
 const MAX_INK_SHARE = 0.3;
-/** A plot with a larger share of text is a page or a table. */
-const MAX_TEXT_SHARE = 0.18;
+const MAX_TEXTURE = 0.45;
+/** A photographed grid has some texture too, but little of its ink remains without the rulings. */
+const ROUGH = { texture: 0.2, maxFaintShare: 0.4, maxMaskShare: 0.1 };
+/** A page or a table has at least these shares of ink and of rows of text. */
+const PAGE = { minInkShare: 0.07, minTextShare: 0.2 };
 /** A seed lowers the least strength to this share of the strongest ink beside it. */
 const SEED_STRENGTH_RATIO = 0.6;
 const SEED_RADIUS = 6;
@@ -59,7 +69,7 @@ function listRectanglePixels({ width, height }: InkMap, rectangle: PixelRectangl
 }
 
 /** Erases each margin that is mostly ink, as the page about a panel of another colour is. */
-function* eraseSurround(ink: InkMap, minStrength: number): Task<void> {
+function* eraseSurround(ink: InkMap): Task<void> {
   const { area, data } = ink;
   const whole = { left: 0, top: 0, right: ink.width, bottom: ink.height };
   const margins = [
@@ -71,7 +81,7 @@ function* eraseSurround(ink: InkMap, minStrength: number): Task<void> {
   for (const margin of margins) {
     const indices = listRectanglePixels(ink, margin);
     yield;
-    const inkCount = indices.filter((index) => data[index] >= minStrength / 2).length;
+    const inkCount = indices.filter((index) => data[index] >= MIN_STRENGTH.sensitive).length;
     if (inkCount > indices.length / 2) for (const index of indices) data[index] = 0;
     yield;
   }
@@ -92,35 +102,49 @@ function getMinStrength(ink: InkMap, sensitivity: number, seeds: readonly Pixel[
   return minStrength;
 }
 
+/** Tells whether there is too much ink, or too much text, for a chart. */
+function* isPictureOrPage(ink: InkMap, pixels: number[]): Task<boolean> {
+  const { data } = ink;
+  let inkCount = 0;
+  yield* processItems(pixels, 32_768, (index) => {
+    if (data[index] >= CLEAR_STRENGTH) inkCount++;
+  });
+  if (inkCount > data.length * MAX_INK_SHARE) return true;
+  if (inkCount < data.length * PAGE.minInkShare) return false;
+  const { components } = yield* createInkMask(ink, pixels, CLEAR_STRENGTH);
+  const rows = yield* findTextRows(ink, components);
+  const textArea = rows.reduce(
+    (sum, row) => sum + (row.right - row.left) * (row.bottom - row.top),
+    0,
+  );
+  return textArea > data.length * PAGE.minTextShare;
+}
+
 /** `seeds` are in the coordinates of `view`. Returns null if the plot is not a drawing. */
 export function* extractInk(
   view: PlotView,
   { sensitivity, seeds, ignoredArea }: Required<DetectionOptions>,
 ): Task<PlotInk | null> {
-  if (yield* isTextured(view.image)) return null;
+  const texture = yield* measureTexture(view.image);
+  if (texture > MAX_TEXTURE) return null;
   const ink = yield* computeInkMap(view);
-  const { width, data } = ink;
-  yield* eraseSurround(ink, MIN_STRENGTH.insensitive / 2);
+  const { data } = ink;
+  yield* eraseSurround(ink);
   const pixels = yield* listPixels(ink, 1);
-  let strongCount = 0;
-  yield* processItems(pixels, 32_768, (index) => {
-    if (data[index] >= MIN_STRENGTH.sensitive * 2) strongCount++;
-  });
-  if (strongCount > data.length * MAX_INK_SHARE) return null;
+  const minStrength = getMinStrength(ink, sensitivity, seeds);
+  const isRough = texture > ROUGH.texture;
+  if (isRough && pixels.length > data.length * ROUGH.maxFaintShare) return null;
+  if (yield* isPictureOrPage(ink, pixels)) return null;
 
   yield* removeRulings(ink, pixels);
   if (ignoredArea) {
     yield* processItems(pixels, 4096, (index) => {
-      const pixel = { px: (index % width) + 0.5, py: Math.floor(index / width) + 0.5 };
+      const pixel = getPixelCentre(ink, index);
       if (containsPixel(ignoredArea, applyHomography(view.toSource, pixel))) data[index] = 0;
     });
   }
-  const mask = yield* createInkMask(ink, pixels, getMinStrength(ink, sensitivity, seeds));
+  const mask = yield* createInkMask(ink, pixels, minStrength);
+  if (isRough && mask.pixels.length > data.length * ROUGH.maxMaskShare) return null;
   const possibleTextRows = yield* findTextRows(ink, mask.components);
-  const textArea = possibleTextRows.reduce(
-    (sum, row) => sum + (row.right - row.left) * (row.bottom - row.top),
-    0,
-  );
-  if (textArea > data.length * MAX_TEXT_SHARE) return null;
   return { ink, mask: removeTicks(ink, mask), possibleTextRows };
 }

@@ -11,6 +11,7 @@ import { processRows } from "@/detection/image/processRows";
 import { estimatePlotBackground, type PlotBackground } from "@/detection/series/ink/plotBackground";
 import type { PlotView } from "@/detection/series/ink/plotView";
 import type { PixelRectangle, RgbImage } from "@/detection/types";
+import type { Pixel } from "@/geometry/types";
 import type { Task } from "@/tasks/task";
 
 /** Weaker ink is noise, and is stored as 0. */
@@ -128,4 +129,8 @@ export function getPlotSize({ area }: InkMap) {
   const width = area.right - area.left;
   const height = area.bottom - area.top;
   return { width, height, diagonal: Math.hypot(width, height) };
+}
+
+export function getPixelCentre({ width }: GrayImage, index: number): Pixel {
+  return { px: (index % width) + 0.5, py: Math.floor(index / width) + 0.5 };
 }

@@ -1,7 +1,7 @@
 /**
  * Finds rows of text, such as legend labels and annotations, without reading them. A glyph is a
- * small component that is not a straight stroke. Glyphs that are side by side, close and of one
- * tint form a row. A run of markers can look the same, so the caller passes only the components
+ * small component that is not a straight stroke. Glyphs that are side by side, close and of like
+ * height form a row. A run of markers can look the same, so the caller passes only the components
  * that no marker explains, or treats the result as a hint.
  */
 import type { Component } from "@/detection/image/components";
@@ -17,6 +17,8 @@ const MAX_WORD_ASPECT = 10;
 /** The widest space within a row, in glyph heights. */
 const MAX_GAP_RATIO = 0.9;
 const MIN_VERTICAL_OVERLAP = 0.7;
+const MAX_HEIGHT_RATIO = 2.5;
+const MIN_INK_SHARE = 0.12;
 /** A word crosses its rows of pixels at least this often on average; a stroke does so once. */
 const MIN_RUNS_PER_ROW = 2.3;
 
@@ -39,7 +41,7 @@ function continuesRow(row: TextRow, glyph: Component): boolean {
   return (
     glyph.left - row.right <= taller * MAX_GAP_RATIO &&
     overlap >= shorter * MIN_VERTICAL_OVERLAP &&
-    taller <= shorter * 2.5
+    taller <= shorter * MAX_HEIGHT_RATIO
   );
 }
 
@@ -50,7 +52,7 @@ function isText(row: TextRow): boolean {
   return (
     runCount / getHeight(row) >= MIN_RUNS_PER_ROW &&
     width >= getHeight(row) &&
-    area >= width * getHeight(row) * 0.12
+    area >= width * getHeight(row) * MIN_INK_SHARE
   );
 }
 

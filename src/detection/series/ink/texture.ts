@@ -18,7 +18,6 @@ const GRID_OFFSETS = [-2, -1, 0, 1, 2];
 const MIN_CURVATURE = 5;
 /** At the edge of a filled band, two of the three levels differ by less than this. */
 const MIN_CHANGE = 2;
-const MAX_TEXTURED_SHARE = 0.25;
 
 function measureLevel(image: RgbImage, px: number, py: number, step: number): number {
   const levels = GRID_OFFSETS.flatMap((row) =>
@@ -27,7 +26,8 @@ function measureLevel(image: RgbImage, px: number, py: number, step: number): nu
   return getMedian(levels);
 }
 
-export function* isTextured(image: RgbImage): Task<boolean> {
+/** Returns the share of `image` that is textured, from 0 to 1. */
+export function* measureTexture(image: RgbImage): Task<number> {
   const side = Math.max(image.width, image.height);
   const gridStep = Math.max(1, side * GRID_STEP_RATIO);
   let texturedCount = 0;
@@ -49,5 +49,5 @@ export function* isTextured(image: RgbImage): Task<boolean> {
     }
     yield;
   }
-  return texturedCount > PROBE_COUNT ** 2 * MAX_TEXTURED_SHARE;
+  return texturedCount / PROBE_COUNT ** 2;
 }

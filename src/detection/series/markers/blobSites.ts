@@ -63,7 +63,7 @@ function* fillHoles({ data, width, pixels }: InkMask, maxSize: number): Task<Int
 
 function* computeDistances({ data, width }: InkMask, solid: Int32Array): Task<Uint16Array> {
   const distances = new Uint16Array(data.length);
-  const getDistance = (index: number, sign: number) =>
+  const getStepDistance = (index: number, sign: number) =>
     Math.min(
       distances[index + sign] + AXIAL_STEP,
       distances[index + sign * width] + AXIAL_STEP,
@@ -71,10 +71,10 @@ function* computeDistances({ data, width }: InkMask, solid: Int32Array): Task<Ui
       distances[index + sign * width + 1] + DIAGONAL_STEP,
     );
   yield* processItems(solid, 8192, (index) => {
-    distances[index] = getDistance(index, -1);
+    distances[index] = getStepDistance(index, -1);
   });
   yield* processItems(solid.slice().reverse(), 8192, (index) => {
-    distances[index] = Math.min(distances[index], getDistance(index, 1));
+    distances[index] = Math.min(distances[index], getStepDistance(index, 1));
   });
   return distances;
 }

@@ -7,6 +7,7 @@ import type { Component } from "@/detection/image/components";
 import { containsPixel, type PlotInk } from "@/detection/series/ink/extractInk";
 import { listComponentPixels } from "@/detection/series/ink/inkMask";
 import { findTextRows, type TextRow } from "@/detection/series/ink/textRows";
+import type { MarkerTemplate } from "@/detection/series/markers/markerTemplate";
 import type { MarkerMatch } from "@/detection/series/markers/scoreMatch";
 import { addCoverage } from "@/detection/series/markers/selectMarkers";
 import { processItems } from "@/detection/series/processItems";
@@ -22,8 +23,13 @@ const MAX_ROW_COVERAGE = 0.3;
 /** A marker within this many of its sizes from the end of a row is its first or last letter. */
 const LETTER_REACH = 0.8;
 
+/** No letter is a filled shape, apart from a dot. */
+function isSolidShape({ isFilled, isResolved, model }: MarkerTemplate): boolean {
+  return isFilled && isResolved && model.strokeWidth === 0;
+}
+
 export function isLetter(marker: MarkerMatch, rows: readonly TextRow[]): boolean {
-  const reach = marker.template.size * LETTER_REACH;
+  const reach = isSolidShape(marker.template) ? 0 : marker.template.size * LETTER_REACH;
   return rows.some(({ left, top, right, bottom }) =>
     containsPixel({ left: left - reach, top, right: right + reach, bottom }, marker),
   );
@@ -38,6 +44,7 @@ function* selectEvidence(
   for (const template of new Set(clear.map((marker) => marker.template))) {
     const members = clear.filter((marker) => marker.template === template);
     const isMarker =
+      isSolidShape(template) ||
       members.length >= MIN_MARKER_COUNT.total ||
       members.filter((marker) => !isLetter(marker, possibleRows)).length >=
         MIN_MARKER_COUNT.outsideText;

@@ -13,21 +13,31 @@ import type { MarkerTemplate } from "@/detection/series/markers/markerTemplate";
 import { matchOverlappedMarkers } from "@/detection/series/markers/overlappedMarkers";
 import type { MarkerMatch } from "@/detection/series/markers/scoreMatch";
 import { selectMarkers } from "@/detection/series/markers/selectMarkers";
-import { getDistance } from "@/detection/series/vectors";
+import { getDistance } from "@/geometry/pixels";
 import type { Pixel } from "@/geometry/types";
 import type { Task } from "@/tasks/task";
 
-/** A series needs this many markers with at least `CLEAR_SCORE`, unless the user pointed at it. */
+/** Without a seed, a series needs this many markers, and this share of them, to be clear. */
 const MIN_CLEAR_COUNT = 3;
 const MIN_CLEAR_SHARE = 0.45;
 const CLEAR_SCORE = 0.6;
 /** How far outside the plot area a marker's centre may be, in pixels. */
 const AREA_TOLERANCE = 4;
+/** How far outside a marker's outline a seed may be, in pixels. */
+const SEED_REACH = 4;
 
 export interface MarkerSeries {
   readonly template: MarkerTemplate;
   readonly markers: MarkerMatch[];
-  readonly isSeeded: boolean;
+}
+
+export function isSeedOnMarker(seed: Pixel, marker: MarkerMatch): boolean {
+  return getDistance(seed, marker) <= marker.template.size / 2 + SEED_REACH;
+}
+
+function isClearSeries(markers: readonly MarkerMatch[]): boolean {
+  const clearCount = markers.filter(({ score }) => score >= CLEAR_SCORE).length;
+  return clearCount >= Math.max(MIN_CLEAR_COUNT, markers.length * MIN_CLEAR_SHARE);
 }
 
 export function* detectMarkers(
@@ -36,20 +46,18 @@ export function* detectMarkers(
   sensitivity: number,
 ): Task<{ seriesList: MarkerSeries[]; textRows: TextRow[] }> {
   const { ink } = plot;
-  const isSeeded = (marker: MarkerMatch) =>
-    seeds.some((seed) => getDistance(seed, marker) <= marker.template.size * 0.6 + 2);
-  const isSeries = (markers: MarkerMatch[]) =>
-    markers.some(isSeeded) ||
-    markers.filter(({ score }) => score >= CLEAR_SCORE).length >=
-      Math.max(MIN_CLEAR_COUNT, markers.length * MIN_CLEAR_SHARE);
-
+  const isSeeded = (marker: MarkerMatch) => seeds.some((seed) => isSeedOnMarker(seed, marker));
   const matches = (yield* findMarkerMatches(plot, seeds, sensitivity)).filter((match) =>
     containsPixel(ink.area, match, AREA_TOLERANCE),
   );
   const provisional = yield* selectMarkers(ink, matches);
   const textRows = yield* confirmText(plot, provisional);
   const isData = (marker: MarkerMatch) => isSeeded(marker) || !isLetter(marker, textRows);
-  const supported = (yield* groupBySeries(ink, provisional.filter(isData))).filter(isSeries);
+  const supported = (yield* groupBySeries(ink, provisional.filter(isData))).filter(
+    (group) =>
+      isClearSeries(group) ||
+      group.some((marker) => isSeeded(marker) && marker.score >= CLEAR_SCORE),
+  );
   const templates = new Set(supported.flat().map(({ template }) => template));
 
   const visible = yield* selectMarkers(
@@ -62,12 +70,8 @@ export function* detectMarkers(
   const groups = yield* groupBySeries(ink, markers);
   const symbols = findLegendSymbols(groups, textRows);
   const seriesList = groups
-    .map((group) => group.filter((marker) => !symbols.has(marker)))
+    .map((group) => group.filter((marker) => isSeeded(marker) || !symbols.has(marker)))
     .filter((group) => group.length >= MIN_CLEAR_COUNT || group.some(isSeeded))
-    .map((group) => ({
-      template: group[0].template,
-      markers: group,
-      isSeeded: group.some(isSeeded),
-    }));
+    .map((group) => ({ template: group[0].template, markers: group }));
   return { seriesList, textRows };
 }

@@ -8,15 +8,13 @@ import { Matrix, solve } from "ml-matrix";
 
 import type { InkMap } from "@/detection/series/ink/inkMap";
 import { findAttachedLines } from "@/detection/series/markers/attachedLines";
-import {
-  createRenderer,
-  MARKER_SHAPES,
-  type MarkerModel,
-  type MarkerShape,
-} from "@/detection/series/markers/markerModel";
+import { createInitialModels } from "@/detection/series/markers/initialModels";
+import { createRenderer, type MarkerModel } from "@/detection/series/markers/markerModel";
 import type { MarkerSite } from "@/detection/series/markers/markerSites";
 import type { Task } from "@/tasks/task";
 
+/** Half the side of the window, in radii of the site. */
+const WINDOW_REACH = { blob: 1.7, other: 1.2 };
 /** A larger window is sampled sparsely. */
 const MAX_SAMPLE_COUNT = 520;
 /** Excess ink above this share of the peak strength counts as another object. */
@@ -27,10 +25,23 @@ const ROUNDS = [
   { modelCount: 2, stepCount: 2 },
   { modelCount: 1, stepCount: 3 },
 ];
+/** The weight of excess ink on a line that leaves the marker. */
 const LINE_WEIGHT = 0.05;
 /** Bars would grow along any line that continues them, so their shapes are held closer to square. */
 const MAX_ASPECT = { outline: 1.35, bars: 1.12 };
+/** Bounds on a model: in pixels, or relative to its half-width or to the site's peak strength. */
+const LIMITS = {
+  minWidth: 0.7,
+  maxBlur: 4,
+  maxStrokeRatio: 0.9,
+  minStrengthRatio: 0.5,
+  maxStrengthRatio: 1.6,
+  maxFillRatio: 0.8,
+};
 const DAMPING = 0.02;
+const DERIVATIVE_STEP = 0.1;
+/** The shares of a Gauss-Newton step that are tried in turn. */
+const STEP_LENGTHS = [1, 0.4];
 
 type Parameter = Exclude<keyof MarkerModel, "shape">;
 
@@ -52,7 +63,7 @@ interface Fit {
 function sampleWindow(ink: InkMap, site: MarkerSite): Window {
   const { width, data } = ink;
   const isOnLine = findAttachedLines(ink, site);
-  const reach = Math.ceil(site.radius * (site.kind === "blob" ? 1.7 : 1.2) + 2);
+  const reach = Math.ceil(site.radius * WINDOW_REACH[site.kind === "blob" ? "blob" : "other"] + 2);
   const stride = Math.ceil((2 * reach + 1) ** 2 / MAX_SAMPLE_COUNT);
   const window: Window = {
     px: [],
@@ -122,16 +133,22 @@ function constrainModel(model: MarkerModel, peakStrength: number): MarkerModel {
   const clamp = (value: number, min: number, max: number) => Math.max(min, Math.min(max, value));
   const maxAspect = MAX_ASPECT[model.shape.bars ? "bars" : "outline"];
   const halfWidth = Math.max(1, Math.min(model.halfWidth, model.halfHeight * maxAspect));
-  const strength = clamp(model.strength, peakStrength / 2, peakStrength * 1.6);
+  const strength = clamp(
+    model.strength,
+    peakStrength * LIMITS.minStrengthRatio,
+    peakStrength * LIMITS.maxStrengthRatio,
+  );
   return {
     ...model,
     halfWidth,
     halfHeight: Math.max(1, Math.min(model.halfHeight, halfWidth * maxAspect)),
     strokeWidth:
-      model.strokeWidth > 0 ? clamp(model.strokeWidth, 0.7, Math.max(1, halfWidth * 0.9)) : 0,
-    blur: clamp(model.blur, 0.7, 4),
+      model.strokeWidth > 0
+        ? clamp(model.strokeWidth, LIMITS.minWidth, Math.max(1, halfWidth * LIMITS.maxStrokeRatio))
+        : 0,
+    blur: clamp(model.blur, LIMITS.minWidth, LIMITS.maxBlur),
     strength,
-    fillStrength: clamp(model.fillStrength, 0, strength * 0.8),
+    fillStrength: clamp(model.fillStrength, 0, strength * LIMITS.maxFillRatio),
   };
 }
 
@@ -150,10 +167,12 @@ function* improveFit(fit: Fit, window: Window): Task<Fit> {
   );
   const columns: Float64Array[] = [];
   for (const parameter of parameters) {
-    const delta = 0.1;
-    const column = renderWindow({ ...model, [parameter]: model[parameter] + delta }, window);
+    const column = renderWindow(
+      { ...model, [parameter]: model[parameter] + DERIVATIVE_STEP },
+      window,
+    );
     for (let index = 0; index < column.length; index++) {
-      column[index] = ((column[index] - values[index]) / delta) * rootWeights[index];
+      column[index] = ((column[index] - values[index]) / DERIVATIVE_STEP) * rootWeights[index];
     }
     columns.push(column);
     yield;
@@ -171,7 +190,7 @@ function* improveFit(fit: Fit, window: Window): Task<Fit> {
     columns.map((column) => computeDotProduct(column, weighted)),
   );
   const step = solve(normalMatrix, gradient).to1DArray();
-  for (const length of [1, 0.4]) {
+  for (const length of STEP_LENGTHS) {
     const changes = parameters.map((name, index) => [name, model[name] + step[index] * length]);
     const moved = constrainModel({ ...model, ...Object.fromEntries(changes) }, window.peakStrength);
     const candidate = evaluateModel(moved, window);
@@ -180,34 +199,10 @@ function* improveFit(fit: Fit, window: Window): Task<Fit> {
   return fit;
 }
 
-/** Returns the variants of `shape` that may explain `site`, at the size that the site implies. */
-function createInitialModels(shape: MarkerShape, site: MarkerSite): MarkerModel[] {
-  const { kind, radius, peakStrength, meanStrength } = site;
-  if (shape.bars ? kind === "blob" : kind === "junction") return [];
-  const incircle = kind === "blob" ? shape.incircle : { px: 0, py: 0, radius: 1 };
-  const inkedLength = shape.bars ? shape.bars.length * 2 * radius : 2 * Math.PI * radius * 0.85;
-  const inkedArea = (meanStrength / peakStrength) * Math.PI * (radius + 1) ** 2;
-  const stroke = Math.max(1, Math.min(radius * 0.6, inkedArea / inkedLength));
-  return (shape.bars ? [stroke] : [0, stroke]).map((strokeWidth) => {
-    const halfSize = (radius - (shape.bars ? 0 : strokeWidth / 2)) / incircle.radius;
-    return {
-      shape,
-      px: site.px - incircle.px * halfSize,
-      py: site.py - incircle.py * halfSize,
-      halfWidth: halfSize,
-      halfHeight: halfSize,
-      strokeWidth,
-      blur: 1.6,
-      strength: peakStrength,
-      fillStrength: 0,
-    };
-  });
-}
-
 export function* fitMarkerModel(ink: InkMap, site: MarkerSite): Task<MarkerModel> {
   const window = sampleWindow(ink, site);
   let fits: Fit[] = [];
-  for (const model of MARKER_SHAPES.flatMap((shape) => createInitialModels(shape, site))) {
+  for (const model of createInitialModels(site)) {
     fits.push(evaluateModel(model, window));
     yield;
   }

@@ -7,6 +7,7 @@ import { getMedian } from "@/detection/image/statistics";
 import type { InkMap } from "@/detection/series/ink/inkMap";
 import type { MarkerTemplate } from "@/detection/series/markers/markerTemplate";
 import { type MarkerMatch, scoreMatch } from "@/detection/series/markers/scoreMatch";
+import { sampleEvenly } from "@/detection/series/vectors";
 import type { Task } from "@/tasks/task";
 
 const MAX_SCORE_LOSS = 0.12;
@@ -17,13 +18,10 @@ function getScoreLoss(
   markers: readonly MarkerMatch[],
   template: MarkerTemplate,
 ): number {
-  const stride = Math.ceil(markers.length / MAX_SAMPLE_COUNT);
-  const losses = markers
-    .filter((_, index) => index % stride === 0)
-    .map(
-      (marker) =>
-        scoreMatch(ink, marker.template, marker).score - scoreMatch(ink, template, marker).score,
-    );
+  const losses = sampleEvenly(markers, MAX_SAMPLE_COUNT).map(
+    (marker) =>
+      scoreMatch(ink, marker.template, marker).score - scoreMatch(ink, template, marker).score,
+  );
   return getMedian(losses);
 }
 

@@ -6,7 +6,7 @@
 import type { InkMask } from "@/detection/series/ink/inkMask";
 import type { Disc } from "@/detection/series/markers/blobSites";
 import { processItems } from "@/detection/series/processItems";
-import { getDistance } from "@/detection/series/vectors";
+import { getDistance } from "@/geometry/pixels";
 import type { Task } from "@/tasks/task";
 
 const MIN_ARM_LENGTH = 3;

@@ -1,6 +1,6 @@
 /**
  * Learns one template for each kind of marker. Sites are visited from the most repeated to the
- * least, after those that the user pointed at. A site that no template explains yet gets a model of
+ * least, and then those that the user pointed at. A site that no template explains yet gets a model of
  * its own, which is kept if it fits the site closely and is matched across the plot at once.
  */
 import { containsPixel, type PlotInk } from "@/detection/series/ink/extractInk";
@@ -14,7 +14,7 @@ import { createTemplate } from "@/detection/series/markers/markerTemplate";
 import { matchTemplate } from "@/detection/series/markers/matchTemplate";
 import { type MarkerMatch, scoreMatch } from "@/detection/series/markers/scoreMatch";
 import { isPlausible } from "@/detection/series/markers/selectMarkers";
-import { getDistance } from "@/detection/series/vectors";
+import { getDistance } from "@/geometry/pixels";
 import type { Pixel } from "@/geometry/types";
 import type { Task } from "@/tasks/task";
 
@@ -32,13 +32,19 @@ const EXAMPLE_LIMITS = { missing: 0.04, excess: 0.3, filledMismatch: 0.08, strok
 const MAX_ISOLATED_EXCESS = 0.07;
 /** A match explains a site if it is this good, or if its only fault is neighbouring ink. */
 const EXPLAINING_LIMITS = { tintDistance: 0.25, mismatch: 0.05, excess: 0.12 };
+/** Distances from a match, in its sizes. A site that only overlaps a match is a part of it. */
+const SITE_DISTANCE = { centred: 0.25, overlapping: 0.6 };
 /** A seed selects the sites within this many pixels of their outline. */
 const SEED_REACH = 4;
 
 function explainsSite(match: MarkerMatch, site: MarkerSite): boolean {
   const { size } = match.template;
-  if (Math.abs(match.px - site.px) > size || getDistance(match, site) > size * 0.6) return false;
-  const isOverlap = getDistance(match, site) > size * 0.25;
+  if (
+    Math.abs(match.px - site.px) > size ||
+    getDistance(match, site) > size * SITE_DISTANCE.overlapping
+  )
+    return false;
+  const isOverlap = getDistance(match, site) > size * SITE_DISTANCE.centred;
   return (
     isOverlap ||
     (match.tintDistance <= EXPLAINING_LIMITS.tintDistance &&

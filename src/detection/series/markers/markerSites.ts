@@ -10,6 +10,7 @@ import { getPlotSize, type InkMap } from "@/detection/series/ink/inkMap";
 import { type Disc, findBlobs } from "@/detection/series/markers/blobSites";
 import { findJunctions } from "@/detection/series/markers/junctionSites";
 import { processItems } from "@/detection/series/processItems";
+import { sampleEvenly } from "@/detection/series/vectors";
 import type { Task } from "@/tasks/task";
 
 const MIN_MARKER_SIZE = 3;
@@ -72,7 +73,7 @@ function getComponentDisc({ left, top, right, bottom }: Component, maxSize: numb
   return [{ px: (left + right) / 2, py: (top + bottom) / 2, radius: (shorter + longer) / 4 }];
 }
 
-export function areSitesSimilar(first: MarkerSite, second: MarkerSite): boolean {
+function areSitesSimilar(first: MarkerSite, second: MarkerSite): boolean {
   return (
     first.kind === second.kind &&
     Math.abs(first.radius - second.radius) <=
@@ -92,10 +93,8 @@ export function* findMarkerSites({ ink, mask }: PlotInk): Task<MarkerSite[]> {
   ];
   const sites: MarkerSite[] = [];
   for (const [kind, discs] of discsByKind) {
-    const stride = Math.ceil(discs.length / MAX_SITE_COUNT);
-    yield* processItems(discs, 4, (disc, index) => {
-      if (index % stride === 0 && containsPixel(ink.area, disc))
-        sites.push(describeSite(ink, disc, kind));
+    yield* processItems(sampleEvenly(discs, MAX_SITE_COUNT), 4, (disc) => {
+      if (containsPixel(ink.area, disc)) sites.push(describeSite(ink, disc, kind));
     });
   }
   return sites;

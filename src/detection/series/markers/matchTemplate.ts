@@ -3,7 +3,7 @@
  * pixels and stops at the first ones without ink. Each local maximum is then aligned and scored.
  */
 import type { PlotInk } from "@/detection/series/ink/extractInk";
-import type { InkMap } from "@/detection/series/ink/inkMap";
+import { getPixelCentre, type InkMap } from "@/detection/series/ink/inkMap";
 import type { MarkerTemplate } from "@/detection/series/markers/markerTemplate";
 import { alignTemplate, type MarkerMatch, scoreMatch } from "@/detection/series/markers/scoreMatch";
 import { processItems } from "@/detection/series/processItems";
@@ -73,7 +73,7 @@ export function* matchTemplate(plot: PlotInk, template: MarkerTemplate): Task<Ma
   const { ink } = plot;
   const matches: MarkerMatch[] = [];
   yield* processItems(yield* findCandidates(plot, template), 2, (index) => {
-    const start = { px: (index % ink.width) + 0.5, py: Math.floor(index / ink.width) + 0.5 };
+    const start = getPixelCentre(ink, index);
     matches.push(scoreMatch(ink, template, alignTemplate(ink, template, start)));
   });
   return matches;

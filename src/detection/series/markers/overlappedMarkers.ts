@@ -19,7 +19,7 @@ export function* matchOverlappedMarkers(
   markers: readonly MarkerMatch[],
 ): Task<MarkerMatch[]> {
   const { ink } = plot;
-  const filled = markers.filter(({ template }) => template.isFilled);
+  const filled = markers.filter(({ template }) => template.isFilled && template.isResolved);
   if (!filled.some(({ excess }) => excess > MAX_EXCESS)) return [];
 
   const data = ink.data.slice();

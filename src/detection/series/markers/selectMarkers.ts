@@ -12,15 +12,16 @@ import {
   type MarkerMatch,
 } from "@/detection/series/markers/scoreMatch";
 import { processItems } from "@/detection/series/processItems";
-import { getDistance } from "@/detection/series/vectors";
+import { getDistance } from "@/geometry/pixels";
 import type { Task } from "@/tasks/task";
 
 /** The share of its ink that a match may lack, at sensitivity 0 and 1. */
 const MAX_MISSING = { insensitive: 0.03, sensitive: 0.13 };
 const MAX_EXCESS = { resolved: 0.62, unresolved: 0.3 };
-/** The share of a marker's body that no other marker may cover. Markers of strokes hide little
- * of each other, and a passing line could supply a small share of one. */
-const MIN_EXCLUSIVE_SHARE = { filled: 0.15, stroked: 0.42 };
+/** The share of a marker's body that no other marker may cover. */
+const MIN_EXCLUSIVE_SHARE = { usual: 0.15, doubtful: 0.42 };
+/** A worse match of strokes is doubtful, because a passing line could supply a part of it. */
+const MIN_TRUSTED_SCORE = 0.55;
 const MAX_TINT_DISTANCE = 0.45;
 /** Markers that are closer than this share of their size are one marker. */
 const MIN_SEPARATION_RATIO = 0.28;
@@ -43,7 +44,9 @@ function hasExclusiveInk(coverage: Uint8Array, ink: InkMap, match: MarkerMatch, 
       exclusive.push(index);
   }
   return (
-    exclusive.length >= body.length * MIN_EXCLUSIVE_SHARE[isFilled ? "filled" : "stroked"] &&
+    exclusive.length >=
+      body.length *
+        MIN_EXCLUSIVE_SHARE[isFilled || match.score >= MIN_TRUSTED_SCORE ? "usual" : "doubtful"] &&
     getTintDistance(tint, measureTint(ink, exclusive)) <= MAX_TINT_DISTANCE
   );
 }
