@@ -1,4 +1,5 @@
 import { Stack } from "expo-router";
+import { Platform } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { AppFrame } from "@/ui/AppFrame";
@@ -19,6 +20,9 @@ function createSheetOptions(sheetAllowedDetents: number[]) {
 
 const HALF_SHEET = createSheetOptions([0.6, 1]);
 const FULL_SHEET = createSheetOptions([1]);
+/** The Compose form has no nested scrolling, so an Android sheet would take its downward drags. */
+const SETTINGS_SHEET =
+  Platform.OS === "android" ? ({ presentation: "modal" } as const) : FULL_SHEET;
 /** Swipe-back covers the whole screen from iOS 26, where it would compete with a pan. */
 const CANVAS_SCREEN = { gestureEnabled: false };
 
@@ -29,7 +33,7 @@ export default function RootLayout() {
       <Stack screenOptions={{ headerShown: false, animation }}>
         <Stack.Screen name="index" />
         <Stack.Screen name="new-project" options={HALF_SHEET} />
-        <Stack.Screen name="settings" options={FULL_SHEET} />
+        <Stack.Screen name="settings" options={SETTINGS_SHEET} />
         <Stack.Screen name="about/privacy" options={FULL_SHEET} />
         <Stack.Screen name="about/licences" options={FULL_SHEET} />
         <Stack.Screen name="import/review" options={CANVAS_SCREEN} />

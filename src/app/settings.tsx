@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { ScrollView, StyleSheet } from "react-native";
 
 import { ClearLogSheet } from "@/crash-log/components/ClearLogSheet";
 import { useCrashLogSection } from "@/crash-log/hooks/useCrashLogSection";
@@ -18,9 +19,17 @@ export default function SettingsRoute() {
   const aboutSection = useAboutSection();
   return (
     <SheetScreen title="Settings" isScrollable={false}>
-      <SyncNotice style={{ marginHorizontal: SCREEN_MARGIN, marginBottom: 4 }} />
+      <ScrollView style={styles.noticeArea}>
+        <SyncNotice style={styles.notice} />
+      </ScrollView>
       <NativeForm sections={[syncSection, numbersSection, crashLogSection, aboutSection]} />
       {isClearingLog && <ClearLogSheet onClose={() => setIsClearingLog(false)} />}
     </SheetScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  // A message from Google can be long enough to push the form off a small screen.
+  noticeArea: { flexGrow: 0, maxHeight: "35%" },
+  notice: { marginHorizontal: SCREEN_MARGIN, marginBottom: 4 },
+});

@@ -1,7 +1,8 @@
 /** The rows of a `NativeForm`. Each has its title as its test id. */
 import { Button, Column, ListItem, Picker, Row, Spacer, Switch, Text } from "@expo/ui";
-import { Platform } from "react-native";
+import { Platform, useWindowDimensions } from "react-native";
 
+import { DISABLED_ROW_MODIFIERS } from "@/ui/formModifiers";
 import type { Option } from "@/ui/SegmentedControl";
 import { useTheme, type ColorToken } from "@/ui/theme";
 
@@ -24,11 +25,24 @@ export function FormSwitch({ title, value, isDisabled, onChange }: FormSwitchPro
   );
 }
 
+/** From this text size, a value beside its title would break in the middle of a word or number. */
+const STACKED_FONT_SCALE = 1.35;
+
 export function FormValue({ title, value }: { title: string; value: string }) {
   const theme = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const label = <Text textStyle={{ color: theme.text }}>{title}</Text>;
+  if (fontScale >= STACKED_FONT_SCALE) {
+    return (
+      <Column testID={title}>
+        {label}
+        <Text textStyle={{ color: theme.secondaryText }}>{value}</Text>
+      </Column>
+    );
+  }
   return (
     <Row testID={title} alignment="center" spacing={8}>
-      <Text textStyle={{ color: theme.text }}>{title}</Text>
+      {label}
       <Spacer flexible />
       <Text textStyle={{ color: theme.secondaryText, textAlign: "right" }}>{value}</Text>
     </Row>
@@ -50,7 +64,11 @@ export function FormButton({ title, color = "accent", isDisabled, onPress }: For
   // A SwiftUI text button responds on its text only, whereas a list item responds on the whole row.
   if (Platform.OS === "ios") {
     return (
-      <ListItem testID={title} onPress={isDisabled ? undefined : onPress}>
+      <ListItem
+        testID={title}
+        modifiers={isDisabled ? DISABLED_ROW_MODIFIERS : []}
+        onPress={onPress}
+      >
         {label}
       </ListItem>
     );
