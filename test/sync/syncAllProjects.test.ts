@@ -126,6 +126,30 @@ describe("a file that is missing", () => {
   });
 });
 
+describe("a download that ends early", () => {
+  async function syncWithTruncatedDownload(kind: "image" | "project") {
+    const { drive } = await createSyncedPair();
+    const device = await createSyncDevice(drive);
+    async function download(fileId: string) {
+      const { label, bytes } = drive.files.get(fileId);
+      return label.kind === kind ? bytes.slice(0, -4) : bytes;
+    }
+    return { device, ...(await device.sync({ download })) };
+  }
+
+  it("is not stored as the image", async () => {
+    const { device } = await syncWithTruncatedDownload("image");
+
+    expect(device.device.files.hasFile(getImagePath(IMAGE))).toBe(false);
+  });
+
+  it("is a failure to retry, and not a corrupt file", async () => {
+    const { problems } = await syncWithTruncatedDownload("project");
+
+    expect(problems).toMatchObject([{ kind: "failed" }]);
+  });
+});
+
 describe.each([
   ["corrupt", '[{"format":"unplot-project","formatVersion":1},\n{"proj'],
   ["newerFormat", '[{"format":"unplot-project","formatVersion":2},\n{"new":true}]\n'],

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { isCloudError } from "@/services/cloud/cloudError";
+import { CloudError, isCloudError } from "@/services/cloud/cloudError";
 import { encodeParameters, requireBody, type SendRequest } from "@/services/cloud/http";
 
 export interface DriveApi {
@@ -39,24 +39,35 @@ export function getFileUrl(baseUrl: string, fileId: string): string {
   return `${baseUrl}/files/${encodeURIComponent(fileId)}`;
 }
 
+async function fetchPage(api: DriveApi, filter: string, pageToken: string | undefined) {
+  const query = encodeParameters({
+    q: filter,
+    spaces: "drive",
+    pageSize: String(MAX_PAGE_SIZE),
+    fields: `nextPageToken,files(${FILE_FIELDS})`,
+    ...(pageToken ? { pageToken } : {}),
+  });
+  const url = `${api.apiUrl}/files?${query}`;
+  try {
+    return requireBody(await api.sendAuthorizedRequest({ method: "GET", url }), pageSchema);
+  } catch (error) {
+    if (!pageToken || !isCloudError(error, "refused")) throw error;
+    // Drive accepted the same query for the first page, so a retry restarts the listing.
+    throw new CloudError("unreachable", "Drive refused the listing's pageToken");
+  }
+}
+
 /** Finds files by tag and not by parent, because the user can move them and folders can repeat. */
 export async function listTaggedFiles(
   api: DriveApi,
   tag: "data" | "folder",
   { isTrashed = false } = {},
 ): Promise<DriveFile[]> {
+  const filter = `appProperties has { key='unplot' and value='${tag}' } and trashed = ${isTrashed}`;
   const files: DriveFile[] = [];
   let pageToken: string | undefined;
   do {
-    const query = encodeParameters({
-      q: `appProperties has { key='unplot' and value='${tag}' } and trashed = ${isTrashed}`,
-      spaces: "drive",
-      pageSize: String(MAX_PAGE_SIZE),
-      fields: `nextPageToken,files(${FILE_FIELDS})`,
-      ...(pageToken ? { pageToken } : {}),
-    });
-    const url = `${api.apiUrl}/files?${query}`;
-    const page = requireBody(await api.sendAuthorizedRequest({ method: "GET", url }), pageSchema);
+    const page = await fetchPage(api, filter, pageToken);
     files.push(...page.files);
     // A page can be empty before the end.
     pageToken = page.nextPageToken;

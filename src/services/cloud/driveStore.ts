@@ -56,9 +56,11 @@ export function createDriveStore(api: DriveApi, resolveFolderId: FolderResolver)
     },
     async upload(upload) {
       const { id, name, label } = upload;
+      // Drive defines null, which clears a property, for an update only.
+      const imageId = label.imageId ?? (upload.isNew ? undefined : null);
       const response = await uploadContent(api, upload, {
         name,
-        appProperties: { unplot: "data", ...label },
+        appProperties: { unplot: "data", ...label, imageId },
         // Drive refuses `parents` in an update.
         ...(upload.isNew ? { id, parents: [await getFolderId()] } : {}),
       });

@@ -36,6 +36,16 @@ function getReceivedByteCount(response: HttpResponse): number {
   return match ? Number(match[1]) + 1 : 0;
 }
 
+/**
+ * A chunk has no access token to refresh. Any status but 403, which can report a full Drive, means
+ * that the session is over and that the next sync must start another.
+ */
+function checkLastChunkResponse(response: HttpResponse): HttpResponse {
+  const { status } = response;
+  if (status < 400 || status === 403) return checkDriveResponse(response);
+  throw new CloudError("unreachable", `The upload session ended with status ${status}`);
+}
+
 async function uploadResumable(api: DriveApi, upload: FileUpload, metadataJson: string) {
   const { bytes, mimeType } = upload;
   const startResponse = await api.sendAuthorizedRequest({
@@ -63,7 +73,7 @@ async function uploadResumable(api: DriveApi, upload: FileUpload, metadataJson: 
       body: chunk,
       redirect: "manual",
     });
-    if (response.status !== RESUME_INCOMPLETE_STATUS) return checkDriveResponse(response);
+    if (response.status !== RESUME_INCOMPLETE_STATUS) return checkLastChunkResponse(response);
     const receivedByteCount = getReceivedByteCount(response);
     if (receivedByteCount <= offset || receivedByteCount >= bytes.length) {
       throw new CloudError("unreachable", `The upload did not advance from offset ${offset}`);

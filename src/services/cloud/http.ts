@@ -33,28 +33,52 @@ async function readBody(response: Response, onChunk: () => void): Promise<Uint8A
   return concatenateBytes(chunks);
 }
 
+async function fetchResponse(
+  { url, headers, ...options }: HttpRequest,
+  onChunk: () => void,
+): Promise<HttpResponse> {
+  const response = await fetch(url, {
+    ...options,
+    // A phone's HTTP cache is on disk, and on iOS it also keeps the request's access token.
+    headers: { ...headers, "Cache-Control": "no-store" },
+    credentials: "omit",
+  });
+  const body = await readBody(response, onChunk);
+  return { status: response.status, headers: response.headers, body };
+}
+
+/**
+ * On iOS, if the connection fails between the headers and the first read, expo/fetch neither ends
+ * the body's stream nor listens to its signal. The timeout therefore rejects by itself.
+ */
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_resolve, reject) => signal.addEventListener("abort", reject));
+}
+
 /**
  * A request fails after `timeoutMs` without a response or without more of its body, so a large
  * download completes on a slow connection. Every HTTP status resolves.
  */
 export function createRequestSender(timeoutMs = REQUEST_TIMEOUT_MS): SendRequest {
-  return async ({ url, signal, ...options }) => {
+  return async ({ signal, ...request }) => {
     if (signal?.aborted) throw new CloudError("unreachable", "The request's signal has aborted");
     const controller = new AbortController();
     const abortRequest = () => controller.abort();
     let timer = setTimeout(abortRequest, timeoutMs);
+    function restartTimer(): void {
+      clearTimeout(timer);
+      timer = setTimeout(abortRequest, timeoutMs);
+    }
     signal?.addEventListener("abort", abortRequest);
     try {
-      const response = await fetch(url, { ...options, signal: controller.signal });
-      const body = await readBody(response, () => {
-        clearTimeout(timer);
-        timer = setTimeout(abortRequest, timeoutMs);
-      });
-      return { status: response.status, headers: response.headers, body };
+      return await Promise.race([
+        fetchResponse({ ...request, signal: controller.signal }, restartTimer),
+        rejectOnAbort(controller.signal),
+      ]);
     } catch {
       // expo/fetch rejects with a plain Error in both cases.
       const outcome = controller.signal.aborted ? "timed out or was aborted" : "failed";
-      throw new CloudError("unreachable", `A ${options.method} request ${outcome}`);
+      throw new CloudError("unreachable", `A ${request.method} request ${outcome}`);
     } finally {
       clearTimeout(timer);
       signal?.removeEventListener("abort", abortRequest);

@@ -2,7 +2,7 @@ import { applyRemoteVersion } from "@/projects/sync/applyRemoteVersion";
 import { mergeVersions } from "@/projects/sync/versions";
 import type { RemoteFile } from "@/services/cloud/types";
 import { syncImage } from "@/sync/engine/syncImage";
-import { MAX_DOWNLOAD_SIZE, type SyncRun } from "@/sync/engine/syncRun";
+import { checkDownloadSize, MAX_DOWNLOAD_SIZE, type SyncRun } from "@/sync/engine/syncRun";
 import { ProjectFileError, type ProjectFile } from "@/sync/format/projectFile";
 import { readProjectFile } from "@/sync/format/readProjectFile";
 
@@ -10,7 +10,12 @@ async function downloadProjectFile(run: SyncRun, file: RemoteFile): Promise<Proj
   if (file.byteCount > MAX_DOWNLOAD_SIZE) {
     throw new ProjectFileError("corrupt", `The file's size is ${file.byteCount} bytes`);
   }
-  const projectFile = await run.runTask(readProjectFile(await run.remote.download(file.id)));
+  const bytes = await run.remote.download(file.id);
+  const projectFile = await run.runTask(readProjectFile(bytes)).catch((error: unknown) => {
+    // The user is told to delete a corrupt file, so an incomplete download must not count as one.
+    checkDownloadSize(file, bytes);
+    throw error;
+  });
   if (projectFile.projectId !== file.label.key) {
     throw new ProjectFileError("corrupt", "The file's projectId differs from its label");
   }

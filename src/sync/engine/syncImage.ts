@@ -4,6 +4,7 @@ import type { ProjectImage } from "@/projects/types";
 import type { RemoteFile } from "@/services/cloud/types";
 import {
   addUnlistedFile,
+  checkDownloadSize,
   getFiles,
   MAX_DOWNLOAD_SIZE,
   putFile,
@@ -46,7 +47,10 @@ async function uploadImage(run: SyncRun, image: ImageKey): Promise<void> {
 async function downloadImage(run: SyncRun, image: ImageKey, file: RemoteFile): Promise<boolean> {
   if (file.byteCount > MAX_DOWNLOAD_SIZE) return false;
   const { services } = run.journal.projects;
-  await services.files.writeFile(getImagePath(image), await run.remote.download(file.id));
+  const bytes = await run.remote.download(file.id);
+  // A decoder accepts the first part of an image.
+  checkDownloadSize(file, bytes);
+  await services.files.writeFile(getImagePath(image), bytes);
   try {
     await saveThumbnail(services, image);
     return true;

@@ -1,4 +1,5 @@
 import type { SyncJournal } from "@/projects/sync/syncJournal";
+import { CloudError } from "@/services/cloud/cloudError";
 import type { FileLabel, RemoteFile, SyncStore } from "@/services/cloud/types";
 import type { Task } from "@/tasks/task";
 
@@ -44,6 +45,18 @@ export function putFile(run: SyncRun, file: RemoteFile): void {
 export async function addUnlistedFile(run: SyncRun, fileId: string): Promise<void> {
   const file = await run.remote.find(fileId);
   if (file) putFile(run, file);
+}
+
+/**
+ * On Android, expo/fetch can end a body early without an error. The listed size is that of the
+ * listed revision, so a project file that has changed since can also fail this check.
+ */
+export function checkDownloadSize(file: RemoteFile, bytes: Uint8Array): void {
+  if (bytes.length === file.byteCount) return;
+  throw new CloudError(
+    "fileUnavailable",
+    `The download has ${bytes.length} bytes, expected ${file.byteCount}`,
+  );
 }
 
 export async function trashFile(run: SyncRun, file: RemoteFile): Promise<void> {

@@ -53,6 +53,12 @@ describe("tokens", () => {
     expect(countRefreshes()).toBe(1);
   });
 
+  it("keeps requests out of the HTTP cache", async () => {
+    await store.list();
+
+    expect(server.requests[0].headers["cache-control"]).toBe("no-store");
+  });
+
   it("keeps the refresh token for the next expiry", async () => {
     server.accessTokens.clear();
     await store.list();
@@ -115,6 +121,37 @@ describe("errors", () => {
     await expect(openStore(client.cloud).list()).rejects.toMatchObject({ kind: "unreachable" });
   });
 
+  it("times out when a body's stream neither ends nor follows its signal", async () => {
+    const client = server.createClient(50);
+    client.secret.value = secret.value;
+    jest.spyOn(globalThis, "fetch").mockResolvedValueOnce(new Response(new ReadableStream()));
+
+    await expect(openStore(client.cloud).list()).rejects.toMatchObject({ kind: "unreachable" });
+  });
+
+  it("treats a refused page token as a failure to retry", async () => {
+    server.drive.hasEmptyFirstPage = true;
+    await createFile(store);
+    server.intercept = ({ url }, handle) =>
+      url.searchParams.has("pageToken") ? createErrorResponse(400, "invalid") : handle();
+
+    await expect(store.list()).rejects.toMatchObject({ kind: "unreachable" });
+  });
+
+  it.each([
+    [400, "badRequest", "unreachable"],
+    [401, "authError", "unreachable"],
+    [410, "gone", "unreachable"],
+    [403, "storageQuotaExceeded", "storageFull"],
+  ])("classifies status %i with reason %s of a chunk as %s", async (status, reason, kind) => {
+    server.intercept = ({ method }, handle) =>
+      method === "PUT" ? createErrorResponse(status, reason) : handle();
+
+    await expect(createFile(store, { bytes: createBytes(1_500_000) })).rejects.toMatchObject({
+      kind,
+    });
+  });
+
   it("is unreachable when the connection is refused", async () => {
     await server.close();
 
@@ -134,6 +171,12 @@ describe("files", () => {
     Object.assign(server.drive, { hasEmptyFirstPage: true, maxPageSize: 2 });
 
     expect(await store.list()).toHaveLength(5);
+  });
+
+  it("creates a file without a null property", async () => {
+    await createFile(store, { label: { kind: "project", key: "project-1", imageId: null } });
+
+    expect(server.requests.at(-1).body.toString()).not.toContain("imageId");
   });
 
   it("continues a resumable upload from the range that the server confirms", async () => {
