@@ -3,11 +3,12 @@ import { useState } from "react";
 
 import { CurveExport } from "@/export/components/CurveExport";
 import { DataExport } from "@/export/components/DataExport";
-import { getFitKey, useExportableFits } from "@/export/hooks/useExportableFits";
+import { useExportableFits } from "@/export/hooks/useExportableFits";
 import { countPoints } from "@/projects/content";
+import { useIsHashing } from "@/projects/fits/useIsHashing";
 import { useActiveSeries, useProject } from "@/projects/hooks/useSession";
 import { Button } from "@/ui/Button";
-import { EmptyState } from "@/ui/EmptyState";
+import { EmptyState, LoadingState } from "@/ui/EmptyState";
 import { navigateBack } from "@/ui/navigation";
 import { SegmentedControl } from "@/ui/SegmentedControl";
 import { SheetScreen } from "@/ui/SheetScreen";
@@ -17,14 +18,26 @@ const SOURCE_OPTIONS = [
   { value: "curve", label: "Fitted curve" },
 ] as const;
 
-/** The route parameters `seriesId` and `modelId` preselect a fitted curve. */
 export function ExportSheet() {
+  const isHashing = useIsHashing();
+  if (!isHashing) return <ExportChoices />;
+  return (
+    <SheetScreen title="Export CSV" isScrollable={false}>
+      <LoadingState message="Preparing the data…" />
+    </SheetScreen>
+  );
+}
+
+/** The route parameters `seriesId` and `modelId` preselect a fitted curve. */
+function ExportChoices() {
   const { seriesId, modelId } = useLocalSearchParams<{ seriesId?: string; modelId?: string }>();
   const { content, image } = useProject();
   const activeSeries = useActiveSeries();
   const fits = useExportableFits();
-  const requestedKey = modelId && getFitKey(seriesId ?? activeSeries.id, modelId);
-  const requestedFit = fits.find(({ key }) => key === requestedKey);
+  const requestedFit = fits.find(
+    ({ savedFit }) =>
+      savedFit.seriesId === (seriesId ?? activeSeries.id) && savedFit.result.modelId === modelId,
+  );
   const [source, setSource] = useState<"data" | "curve">(requestedFit ? "curve" : "data");
 
   if (countPoints(content) === 0) {

@@ -1,6 +1,7 @@
 import { getModel } from "@/fitting/catalog";
 import { getDataHash } from "@/projects/fits/fitDataCache";
 import { listFits } from "@/projects/fits/fitList";
+import { getFitKey } from "@/projects/fits/savedFits";
 import { useProject, useSession } from "@/projects/hooks/useSession";
 import type { SavedFit } from "@/projects/types";
 
@@ -10,10 +11,6 @@ export interface ExportableFit {
   readonly name: string;
   readonly savedFit: SavedFit;
   readonly isStale: boolean;
-}
-
-export function getFitKey(seriesId: string, modelId: string): string {
-  return `${seriesId}/${modelId}`;
 }
 
 /** Returns the converged fits of every series, the best first and the stale ones last. */
@@ -26,7 +23,7 @@ export function useExportableFits(): ExportableFit[] {
     const prefix = content.series.length > 1 ? `${series.name}, ` : "";
     const entries = listFits(seriesFits, getDataHash(fitDataCache, content, series), "aicc");
     return entries.map(({ fit, savedFit, isStale }) => ({
-      key: getFitKey(series.id, fit.modelId),
+      key: getFitKey(savedFit),
       name: prefix + getModel(fit.modelId).name,
       savedFit,
       isStale,
