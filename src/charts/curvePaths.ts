@@ -4,15 +4,24 @@ import type { ChartAxis, ChartLayout } from "@/charts/types";
 import { sampleConfidenceBand, sampleCurve } from "@/fitting/curve";
 import type { FitResult, SampleRange } from "@/fitting/types";
 
-const CURVE_SAMPLE_COUNT = 500;
-const BAND_SAMPLE_COUNT = 120;
+const MIN_SAMPLE_COUNT = 500;
+const MAX_SAMPLE_COUNT = 4000;
+/** A curve can have detail as fine as its data, such as one line of a long spectrum. */
+const SAMPLES_PER_POINT = 4;
+/** A sample of the band also needs the gradient, so it has fewer. */
+const BAND_SAMPLE_FRACTION = 0.25;
+
+function getSampleCount({ pointCount }: FitResult): number {
+  return Math.min(Math.max(SAMPLES_PER_POINT * pointCount, MIN_SAMPLE_COUNT), MAX_SAMPLE_COUNT);
+}
 
 /** Returns the part of the fitted X range that `xAxis` shows, or null if it shows none. */
 export function getVisibleRange(
-  { curve }: FitResult,
+  fit: FitResult,
   { scale, start, end }: Pick<ChartAxis, "scale" | "start" | "end">,
-  sampleCount = CURVE_SAMPLE_COUNT,
+  sampleCount = getSampleCount(fit),
 ): SampleRange | null {
+  const { curve } = fit;
   if (!curve) return null;
   const xMin = Math.max(curve.xMin, convertToValue(start, scale));
   const xMax = Math.min(curve.xMax, convertToValue(end, scale));
@@ -32,7 +41,7 @@ export function createCurvePath(fit: FitResult, { xAxis, yAxis }: ChartLayout): 
 
 /** Returns the outline of the 95% confidence band, or "" if it cannot be estimated. */
 export function createBandPath(fit: FitResult, { xAxis, yAxis, size }: ChartLayout): string {
-  const range = getVisibleRange(fit, xAxis, BAND_SAMPLE_COUNT);
+  const range = getVisibleRange(fit, xAxis, Math.ceil(BAND_SAMPLE_FRACTION * getSampleCount(fit)));
   const band = range && sampleConfidenceBand(fit, range);
   if (!band) return "";
   const upperEdge: string[] = [];

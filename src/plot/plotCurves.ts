@@ -1,16 +1,13 @@
 import { getCurveColorIndex } from "@/charts/curveStyle";
 import type { ChartCurve } from "@/charts/types";
 import { findModel } from "@/fitting/catalog";
+import { getFitKey } from "@/projects/fits/savedFits";
 import type { SavedFit, Series } from "@/projects/types";
 
 /** A row of the legend. Its curve is drawn while `savedFit.isShownOnGraph`. */
 export interface PlotCurve extends ChartCurve {
   readonly savedFit: SavedFit;
   readonly series: Series;
-}
-
-export function getFitKey({ seriesId, result }: SavedFit): string {
-  return `${seriesId}/${result.modelId}`;
 }
 
 /**

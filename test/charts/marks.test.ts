@@ -87,6 +87,17 @@ describe("curves", () => {
     expect(createBandPath(fit, layout)).toMatch(/^M[-\d. L]+z$/);
   });
 
+  it("draws a narrow peak of a long spectrum at its full height", () => {
+    const spectrum = samplePairs(1000, [0, 999], (x) => Math.exp(-((x - 501) ** 2) / 2));
+    const peakFit = addFits(buildProject(spectrum), ["gaussian"]).fits[0].result;
+    const { layout } = buildChart(convertPairs(spectrum));
+
+    const path = createCurvePath(peakFit, layout);
+
+    const top = Math.min(...path.match(/ [\d.]+/g).map(Number));
+    expect(top - layout.plotArea.y).toBeLessThan(0.02 * layout.plotArea.height);
+  });
+
   it("draws nothing outside the fitted X range", () => {
     const { layout } = buildChart(
       convertPairs([

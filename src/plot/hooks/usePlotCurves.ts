@@ -1,7 +1,7 @@
 import { useState } from "react";
 
-import { getFitKey, listPlotCurves } from "@/plot/plotCurves";
-import { setFitShown } from "@/projects/fits/savedFits";
+import { listPlotCurves } from "@/plot/plotCurves";
+import { getFitKey, setFitShown } from "@/projects/fits/savedFits";
 import { useFitStaleness } from "@/projects/fits/useFitStaleness";
 import { useProject, useSession } from "@/projects/hooks/useSession";
 import type { SavedFit } from "@/projects/types";

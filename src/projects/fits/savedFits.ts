@@ -4,6 +4,10 @@ import type { ProjectSession } from "@/projects/session";
 import { updateProject } from "@/projects/sessionActions";
 import type { SavedFit } from "@/projects/types";
 
+export function getFitKey({ seriesId, result }: SavedFit): string {
+  return `${seriesId}/${result.modelId}`;
+}
+
 export function findFit(fits: readonly SavedFit[], seriesId: string, modelId: string) {
   return fits.find((fit) => fit.seriesId === seriesId && fit.result.modelId === modelId);
 }
