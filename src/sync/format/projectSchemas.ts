@@ -2,12 +2,17 @@
 import { z } from "zod";
 
 import { fitResultSchema } from "@/fitting/fitResultSchema";
-import type { Calibration } from "@/geometry/types";
-import type { ProjectVersion } from "@/projects/sync/versions";
-import { MAX_NAME_LENGTH, type DataPoint, type SavedFit } from "@/projects/types";
+import { MAX_NAME_LENGTH } from "@/projects/types";
 
 export const FORMAT_NAME = "unplot-project";
 export const FORMAT_VERSION = 1;
+
+/**
+ * Parsing drops every field that a schema lacks. The reader and the writer convert between the
+ * schemas and `Project` through this type, so that a new field, even an optional one, or a new
+ * member of a union fails to compile until the schema has it.
+ */
+export type DeepRequired<Value> = { readonly [Key in keyof Value]-?: DeepRequired<Value[Key]> };
 
 /** Project and image ids become file paths and routes, so they have no separator or period. */
 const idSchema = z.string().regex(/^[A-Za-z0-9-]{1,100}$/);
@@ -46,7 +51,7 @@ const calibrationSchema = z.discriminatedUnion("kind", [
       })
       .nullable(),
   }),
-]) satisfies z.ZodType<Calibration>;
+]);
 
 const axisSettingsSchema = z.object({ title: z.string(), scale: scaleSchema });
 
@@ -105,7 +110,7 @@ const versionSchema = z.object({
   edit: editIdSchema,
   seenEdits: z.array(editIdSchema),
   updatedAt: z.int().nullable(),
-}) satisfies z.ZodType<ProjectVersion>;
+});
 
 export const preambleSchema = z.object({ format: z.literal(FORMAT_NAME), formatVersion: z.int() });
 
@@ -125,7 +130,7 @@ const pointSchema = z.object({
     .nullable()
     .default(null),
   isExcluded: z.boolean().default(false),
-}) satisfies z.ZodType<DataPoint>;
+});
 
 const savedFitSchema = z.object({
   seriesId: z.string(),
@@ -133,9 +138,13 @@ const savedFitSchema = z.object({
   fittedAt: z.number(),
   isShownOnGraph: z.boolean(),
   result: fitResultSchema,
-}) satisfies z.ZodType<SavedFit>;
+});
 
 export const bodyRecordSchema = z.discriminatedUnion("type", [
   z.object({ type: z.literal("points"), seriesId: z.string(), points: z.array(pointSchema) }),
   z.object({ type: z.literal("fit"), fit: savedFitSchema }),
 ]);
+
+export type ProjectOutline = DeepRequired<z.output<typeof projectOutlineSchema>>;
+export type PointRecord = DeepRequired<z.output<typeof pointSchema>>;
+export type BodyRecord = DeepRequired<z.output<typeof bodyRecordSchema>>;

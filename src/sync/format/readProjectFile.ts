@@ -1,12 +1,14 @@
 import type { z } from "zod";
 
-import type { DataPoint, SavedFit } from "@/projects/types";
+import type { SavedFit } from "@/projects/types";
 import { ProjectFileError, type ProjectFile } from "@/sync/format/projectFile";
 import {
   bodyRecordSchema,
   FORMAT_VERSION,
   headerSchema,
   preambleSchema,
+  type DeepRequired,
+  type PointRecord,
 } from "@/sync/format/projectSchemas";
 import type { Task } from "@/tasks/task";
 
@@ -47,7 +49,7 @@ function createRecordReader(bytes: Uint8Array) {
   };
 }
 
-function appendPoints(pointsById: Map<number, DataPoint>, points: readonly DataPoint[]): void {
+function appendPoints(pointsById: Map<number, PointRecord>, points: readonly PointRecord[]): void {
   for (const point of points) {
     if (pointsById.has(point.id)) throw createCorruptError(`point id ${point.id} is repeated`);
     pointsById.set(point.id, point);
@@ -55,7 +57,7 @@ function appendPoints(pointsById: Map<number, DataPoint>, points: readonly DataP
 }
 
 /** Throws `ProjectFileError`, and no other error, for any bytes that are not a valid file. */
-export function* readProjectFile(bytes: Uint8Array): Task<ProjectFile> {
+export function* readProjectFile(bytes: Uint8Array): Task<DeepRequired<ProjectFile>> {
   const reader = createRecordReader(bytes);
   const { formatVersion } = reader.readRecord(preambleSchema);
   if (formatVersion !== FORMAT_VERSION) {
@@ -72,9 +74,9 @@ export function* readProjectFile(bytes: Uint8Array): Task<ProjectFile> {
 
   const seriesList = outline.content.series.map((series) => ({
     series,
-    pointsById: new Map<number, DataPoint>(),
+    pointsById: new Map<number, PointRecord>(),
   }));
-  const fits: SavedFit[] = [];
+  const fits: DeepRequired<SavedFit>[] = [];
   while (reader.hasRecord()) {
     const record = reader.readRecord(bodyRecordSchema);
     if (record.type === "fit") {

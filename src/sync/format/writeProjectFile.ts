@@ -1,7 +1,13 @@
-import type { DataPoint, Project } from "@/projects/types";
+import type { Project } from "@/projects/types";
 import { concatenateBytes } from "@/services/concatenateBytes";
 import type { ProjectFile } from "@/sync/format/projectFile";
-import { FORMAT_NAME, FORMAT_VERSION } from "@/sync/format/projectSchemas";
+import {
+  FORMAT_NAME,
+  FORMAT_VERSION,
+  type BodyRecord,
+  type PointRecord,
+  type ProjectOutline,
+} from "@/sync/format/projectSchemas";
 import type { Task } from "@/tasks/task";
 
 const POINTS_PER_RECORD = 200;
@@ -19,7 +25,9 @@ function stringifyExactly(value: unknown): string {
 }
 
 /** Leaves out the fields that have their default value. */
-function stringifyPoint({ id, x, y, label, value, pixel, bin, isExcluded }: DataPoint): string {
+function stringifyPoint(point: PointRecord): string {
+  const { id, x, y, label, value, pixel, bin, isExcluded, ...unwrittenFields } = point;
+  unwrittenFields satisfies Record<string, never>;
   let json = `{"id":${id},"x":${stringifyExactly(x)},"y":${stringifyExactly(y)}`;
   if (label !== "") json += `,"label":${JSON.stringify(label)}`;
   if (value !== null) json += `,"value":${stringifyExactly(value)}`;
@@ -29,9 +37,9 @@ function stringifyPoint({ id, x, y, label, value, pixel, bin, isExcluded }: Data
   return `${json}}`;
 }
 
-function createOutline(project: Project) {
-  const series = project.content.series.map((series) => ({ ...series, points: undefined }));
-  return { ...project, id: undefined, content: { ...project.content, series }, fits: undefined };
+function createOutline({ id, fits, ...project }: Project): ProjectOutline {
+  const series = project.content.series.map(({ points, ...series }) => series);
+  return { ...project, content: { ...project.content, series } };
 }
 
 function* generateRecords({ projectId, version, project }: ProjectFile): Generator<string> {
@@ -46,7 +54,7 @@ function* generateRecords({ projectId, version, project }: ProjectFile): Generat
       yield `{"type":"points","seriesId":${JSON.stringify(id)},"points":[${pointsJson.join(",")}]}`;
     }
   }
-  for (const fit of project.fits) yield stringifyExactly({ type: "fit", fit });
+  for (const fit of project.fits) yield stringifyExactly({ type: "fit", fit } satisfies BodyRecord);
 }
 
 export function* writeProjectFile(file: ProjectFile): Task<Uint8Array> {
