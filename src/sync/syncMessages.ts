@@ -1,3 +1,4 @@
+import type { SessionReplacement } from "@/projects/sync/syncJournal";
 import type { ProblemKind, ProjectProblem } from "@/sync/engine/syncAllProjects";
 import type { SyncFailure } from "@/sync/syncController";
 
@@ -16,7 +17,7 @@ const FAILURE_MESSAGES: Record<SyncFailure["kind"], string> = {
   fileUnavailable: `Google Drive didn’t return your files. ${RETRY_MESSAGE}`,
   signInRequired: "Sign in again to keep syncing. Your work is safe on this device.",
   storageFull: "Your Google Drive is full. Free up some space there, then sync again.",
-  refused: "Google Drive refused to sync. Your work is safe on this device.",
+  refused: "Google Drive refused to sync. Your work is safe on this device, so try again later.",
   device: "Sync couldn’t save on this device. Free up some space, then tap Sync now.",
 };
 
@@ -55,8 +56,10 @@ export function describeProblems([first, ...others]: readonly ProjectProblem[]):
   return `${message} ${others.length} more ${others.length === 1 ? "project is" : "projects are"} not synced.`;
 }
 
-export function describePendingCount(pendingCount: number): string {
-  return `${pendingCount} ${pendingCount === 1 ? "change" : "changes"} waiting`;
+export function describeReplacement({ isConflict }: SessionReplacement): string {
+  return isConflict
+    ? "Another device has a newer version, shown here. Yours is in Projects, marked “(conflict)”."
+    : "Updated from another device.";
 }
 
 /** Returns text such as "Today, 14:05" or "6 Jan, 14:05", in the device's locale. */

@@ -1,5 +1,6 @@
 import { subscribeKey } from "valtio/vanilla/utils";
 
+import { hasUnsavedChanges } from "@/projects/autosave";
 import { findLocalChanges, loadRecords } from "@/projects/sync/syncJournal";
 import {
   requestSync,
@@ -11,7 +12,9 @@ import {
 } from "@/sync/syncController";
 
 function hasUnsyncedEdits({ preferences, journal }: SyncController): boolean {
-  return preferences.state.isSyncEnabled && findLocalChanges(journal).length > 0;
+  if (!preferences.state.isSyncEnabled) return false;
+  const sessions = [...journal.projects.sessions.values()];
+  return sessions.some(hasUnsavedChanges) || findLocalChanges(journal).length > 0;
 }
 
 /**

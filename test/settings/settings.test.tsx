@@ -1,7 +1,9 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
 
 import * as numberFormatting from "@/numbers/formatNumber";
-import { editContent } from "@/projects/sessionActions";
+import { AUTOSAVE_DELAY_MS } from "@/projects/autosave";
+import { editContent, updateProject } from "@/projects/sessionActions";
 import { SETTLE_DELAY_MS } from "@/sync/syncController";
 
 import { createFakeDevice } from "../fakes/fakeDevice";
@@ -109,6 +111,49 @@ describe("Cloud Sync", () => {
   });
 });
 
+describe("a download of the open project", () => {
+  async function renderOpenTable() {
+    const app = await renderSyncedApp();
+    await press("Close");
+    act(() => router.push("/project/project-1?view=table"));
+    await advanceTime(SYNC_DURATION_MS);
+    async function downloadRemoteEdit() {
+      await advanceTime(1);
+      editOnOtherDevice(app.device.cloud.drive, (project) => ({ ...project, name: "Theirs" }));
+      act(() => app.device.setForeground(true));
+      await advanceTime(SYNC_DURATION_MS);
+    }
+    return { ...app, downloadRemoteEdit };
+  }
+
+  it("is announced", async () => {
+    const { downloadRemoteEdit } = await renderOpenTable();
+    await downloadRemoteEdit();
+
+    expect(screen.getByText("Updated from another device.")).toBeOnTheScreen();
+  });
+
+  it("says where the user's version is after a conflict", async () => {
+    const { stores, downloadRemoteEdit } = await renderOpenTable();
+    act(() => updateProject(stores.projects.sessions.get("project-1"), { name: "Mine" }));
+    await downloadRemoteEdit();
+
+    expect(screen.getByText(/Yours is in Projects/)).toBeOnTheScreen();
+  });
+
+  it("keeps what is typed in the row editor, and saves it to the new version", async () => {
+    const { readSavedProject, downloadRemoteEdit } = await renderOpenTable();
+    await press(/^Row 1/);
+    await typeText("Label", "Typed");
+    await downloadRemoteEdit();
+    await press("Save");
+    await advanceTime(AUTOSAVE_DELAY_MS);
+
+    const { name, content } = await readSavedProject();
+    expect([name, content.series[0].points[0].label]).toEqual(["Theirs", "Typed"]);
+  });
+});
+
 it("keeps the chosen decimals and their example after a restart", async () => {
   const { device } = await renderApp({ url: "/settings" });
   await changeRow("Decimals", 2);
@@ -187,10 +232,10 @@ describe("a render error", () => {
   });
 
   it("leads back to the project list", async () => {
-    const { router } = await renderCrashedApp();
+    const app = await renderCrashedApp();
     await press("Back to projects");
 
-    expect(router.getPathname()).toBe("/");
+    expect(app.router.getPathname()).toBe("/");
     expect(screen.getByRole("button", { name: /^Actions for/ })).toBeOnTheScreen();
   });
 });

@@ -1,6 +1,8 @@
 import { createPreferencesStore, loadPreferences } from "@/preferences/preferencesStore";
 import { createProject, renameProject } from "@/projects/projectActions";
 import { createProjectStore, loadProjectList } from "@/projects/projectStore";
+import { openSession } from "@/projects/session";
+import { updateProject } from "@/projects/sessionActions";
 import { disableSync, enableSync, signIn, signOut } from "@/sync/accountActions";
 import { getProjectSyncState } from "@/sync/projectSyncState";
 import {
@@ -114,6 +116,15 @@ describe("triggers", () => {
     stopSync();
 
     expect((await launchApp(device)).getSyncState()).toBe("synced");
+  });
+
+  it("uploads an edit that is not yet saved on leaving the app", async () => {
+    const { device, cloud, projects } = await launchSyncedApp();
+    updateProject(await openSession(projects, projects.state.summaries[0].id), { name: "Edited" });
+    device.setForeground(false);
+    await advanceTime();
+
+    expect(listProjectFiles(cloud.drive)[0].name).toBe("Edited.json");
   });
 
   it("downloads on returning to the foreground", async () => {

@@ -1,3 +1,5 @@
+import { ref } from "valtio/vanilla";
+
 import { hasUnsavedChanges } from "@/projects/autosave";
 import { discardDeletedProject } from "@/projects/projectActions";
 import { publishSummary, type ProjectStore } from "@/projects/projectStore";
@@ -121,10 +123,10 @@ export async function applyRemoteVersion(
     if (copy) publishSummary(store, copy.summary);
     if (summary) publishSummary(store, summary);
     if (isReplaced && !summary) publishDeletion(store, remote.projectId);
+    const isOpen = store.sessions.has(remote.projectId);
+    if (summary && isOpen) journal.state.lastReplacement = ref({ isConflict: merge.isConflict });
     // The undo steps of a closed project apply to the content that was replaced.
-    if (isReplaced && !store.sessions.has(remote.projectId)) {
-      store.histories.delete(remote.projectId);
-    }
+    if (isReplaced && !isOpen) store.histories.delete(remote.projectId);
   }
 
   try {

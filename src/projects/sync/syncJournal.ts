@@ -19,10 +19,19 @@ import type { SqlConnection } from "@/services/sqlite";
 
 export type SyncRecords = ReadonlyMap<string, SyncRecord>;
 
+/** A download that has replaced a project which the user has open. */
+export interface SessionReplacement {
+  /** True if the replaced version was kept as a conflict copy. */
+  readonly isConflict: boolean;
+}
+
 export interface SyncJournal {
   readonly projects: ProjectStore;
-  /** Mirrors the committed records, by project id. */
-  readonly state: { records: SyncRecords };
+  readonly state: {
+    /** Mirrors the committed records, by project id. */
+    records: SyncRecords;
+    lastReplacement: SessionReplacement | null;
+  };
   readonly writerId: string;
   editCount: number;
 }
@@ -38,7 +47,7 @@ export class ProjectChangedError extends Error {
 export function createSyncJournal(projects: ProjectStore): SyncJournal {
   return {
     projects,
-    state: proxy({ records: ref(new Map()) }),
+    state: proxy({ records: ref(new Map()), lastReplacement: null }),
     writerId: projects.services.generateId(),
     editCount: 0,
   };

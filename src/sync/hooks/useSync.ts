@@ -6,7 +6,6 @@ import type { ProjectSummary } from "@/projects/types";
 import { createRequiredContext } from "@/services/createRequiredContext";
 import { getProjectSyncState, type ProjectSyncState } from "@/sync/projectSyncState";
 import type { SyncController } from "@/sync/syncController";
-import { PROJECT_STATE_LABELS } from "@/sync/syncMessages";
 
 export const [SyncContext, useSync] = createRequiredContext<SyncController>("SyncContext");
 
@@ -22,10 +21,4 @@ export function useProjectSyncState(summary: ProjectSummary): ProjectSyncState {
   if (!isSyncEnabled || !services.cloud) return "local";
   const hasProblem = problems.some(({ projectId }) => projectId === summary.id);
   return hasProblem ? "failed" : getProjectSyncState(summary, records);
-}
-
-/** Returns the project's sync state in the user's words, or null while sync is off. */
-export function useSyncLabel(summary: ProjectSummary): string | null {
-  const syncState = useProjectSyncState(summary);
-  return syncState === "local" ? null : PROJECT_STATE_LABELS[syncState];
 }

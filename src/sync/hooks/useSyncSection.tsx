@@ -1,11 +1,12 @@
 import { useSnapshot } from "valtio";
 
+import { describeCount } from "@/numbers/describeCount";
 import { usePreferences } from "@/preferences/usePreferences";
 import { disableSync, enableSync, signIn, signOut } from "@/sync/accountActions";
 import { useSync, useSyncRecords } from "@/sync/hooks/useSync";
 import { countPendingChanges } from "@/sync/projectSyncState";
 import { requestSync } from "@/sync/syncController";
-import { describePendingCount, describeSyncTime } from "@/sync/syncMessages";
+import { describeSyncTime } from "@/sync/syncMessages";
 import type { FormSection } from "@/ui/NativeForm";
 import { FormButton, FormSwitch, FormValue } from "@/ui/NativeFormRows";
 import { useAnnouncement } from "@/ui/useAnnouncement";
@@ -13,8 +14,8 @@ import { useAnnouncement } from "@/ui/useAnnouncement";
 const FOOTERS = {
   unavailable: "Sync isn’t available in this version of Unplot. Your projects stay on this device.",
   signedOut:
-    "Sign in with Google to find your projects on all your devices. Unplot sees only the files that it creates in your Drive.",
-  off: "Sync is off. Your projects stay on this device, and their copies stay in Google Drive.",
+    "Sign in to copy the projects on this device to your Google Drive, and find them on your other devices. Unplot sees only the files that it creates there.",
+  off: "Sync is off. Your projects stay on this device, and their copies stay in Google Drive. Edits and deletions catch up when you turn it back on.",
   on: "Turning sync off or signing out keeps your projects, both here and in Google Drive.",
 };
 
@@ -24,7 +25,7 @@ function useSyncStatus(): string {
   const { summaries } = useSnapshot(journal.projects.state);
   const pendingCount = countPendingChanges(summaries, useSyncRecords());
   if (isSyncing) return pendingCount > 0 ? `Syncing, ${pendingCount} left` : "Syncing…";
-  if (pendingCount > 0) return describePendingCount(pendingCount);
+  if (pendingCount > 0) return `${describeCount(pendingCount, "change")} waiting`;
   return failure || problems.length > 0 ? "Not up to date" : "Up to date";
 }
 
@@ -83,6 +84,7 @@ export function useSyncSection(): FormSection {
           key="signOut"
           title="Sign out"
           color="error"
+          isDisabled={isSigningIn}
           onPress={() => signOut(controller)}
         />
       ),
