@@ -1,8 +1,10 @@
 import type { ReactNode } from "react";
-import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Modal, Pressable, StyleSheet, View } from "react-native";
 import Animated, { FadeInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { DoubleTapShield } from "@/ui/DoubleTapShield";
+import { FormScrollView } from "@/ui/FormScrollView";
 import { SheetTitle } from "@/ui/SheetTitle";
 import { SCREEN_MARGIN, useTheme } from "@/ui/theme";
 import { useBottomInset } from "@/ui/useBottomInset";
@@ -46,10 +48,9 @@ export function ModalSheet({ title, subtitle, onClose, children }: ModalSheetPro
           ]}
         >
           <SheetTitle title={title} subtitle={subtitle} onClose={onClose} />
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
         </Animated.View>
+        <DoubleTapShield />
       </View>
     </Modal>
   );

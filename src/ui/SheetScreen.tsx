@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { SafeAreaProvider, SafeAreaView } from "react-native-safe-area-context";
 
+import { FormScrollView } from "@/ui/FormScrollView";
 import { navigateBack } from "@/ui/navigation";
 import { Screen } from "@/ui/Screen";
 import { SheetTitle } from "@/ui/SheetTitle";
@@ -37,13 +38,9 @@ function SheetLayout({ title, subtitle, children, footer, isScrollable = true }:
       <View style={[styles.column, { paddingBottom }]}>
         <SheetTitle title={title} subtitle={subtitle} onClose={navigateBack} />
         {isScrollable ? (
-          <ScrollView
-            nestedScrollEnabled
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
+          <FormScrollView nestedScrollEnabled contentContainerStyle={styles.content}>
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           children
         )}

@@ -16,10 +16,6 @@ import { applyCalibration } from "@/projects/edits/applyCalibration";
 import { useProject } from "@/projects/hooks/useSession";
 import type { ProjectContent, ProjectImage } from "@/projects/types";
 import { useServices } from "@/services/useServices";
-import { useDebouncedValue } from "@/ui/useDebouncedValue";
-
-/** "Done" appears where "Use corners" was, and a double tap must not confirm unchecked values. */
-const DONE_DELAY_MS = 500;
 
 function setAxisTitles(content: ProjectContent, xTitle: string, yTitle: string): ProjectContent {
   const { xAxis, yAxis } = content;
@@ -37,7 +33,6 @@ export function AxesCalibrator({ image }: { image: ProjectImage }) {
   );
   const { confirmCalibration, isConfirmed } = useConfirmCalibration();
   const cornerStep = useCornerStep(draft, editDraft);
-  const wasEditingCorners = useDebouncedValue(draft.isEditingCorners, DONE_DELAY_MS);
   // A focused field or a held finger is not in the draft yet, but must not be filled in either.
   const [hasStarted, setHasStarted] = useState(false);
   const isReadingImage = useAutomaticCalibration(image, ({ axes }) => {
@@ -70,11 +65,7 @@ export function AxesCalibrator({ image }: { image: ProjectImage }) {
       {draft.isEditingCorners ? (
         <CornerStep {...stepProps} />
       ) : (
-        <ReferenceStep
-          {...stepProps}
-          onOpenCorners={cornerStep.open}
-          onDone={wasEditingCorners ? undefined : applyDraft}
-        />
+        <ReferenceStep {...stepProps} onOpenCorners={cornerStep.open} onDone={applyDraft} />
       )}
       <DiscardGuard hasChanges={isEdited && !isConfirmed && !cornerStep.isCancellable} />
     </>

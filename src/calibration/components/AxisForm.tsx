@@ -41,6 +41,8 @@ interface AxisFormProps {
   onEdit: (edit: (draft: AxesDraft) => AxesDraft) => void;
   onFocus: (id: ReferenceId) => void;
   onBlur: (id: ReferenceId) => void;
+  /** Called once the message of a problem has been laid out. */
+  onShowProblem: () => void;
 }
 
 export function AxisForm(props: AxisFormProps) {
@@ -102,7 +104,12 @@ export function AxisForm(props: AxisFormProps) {
         })}
       </View>
       {errorMessage && (
-        <Text variant="callout" color="error">
+        <Text
+          variant="callout"
+          color="error"
+          maxFontSizeMultiplier={1.5}
+          onLayout={props.onShowProblem}
+        >
           {errorMessage}
         </Text>
       )}

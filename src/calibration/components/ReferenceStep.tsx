@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { useWindowDimensions, View, type ScrollView } from "react-native";
 
 import {
   getReference,
@@ -30,6 +30,7 @@ import { useImageSnap } from "@/canvas/hooks/useImageSnap";
 import type { CanvasCommands } from "@/canvas/types";
 import { snapToAxis } from "@/detection/snap/snapToAxis";
 import type { AxesCalibration, Pixel } from "@/geometry/types";
+import type { AxisName } from "@/geometry/validation";
 import { countPoints, getChartType } from "@/projects/content";
 import { useProject } from "@/projects/hooks/useSession";
 import type { ProjectImage } from "@/projects/types";
@@ -63,8 +64,7 @@ interface ReferenceStepProps {
   onStart: () => void;
   onEdit: (edit: (draft: AxesDraft) => AxesDraft) => void;
   onOpenCorners: () => void;
-  /** Undefined disables "Done". */
-  onDone?: (calibration: AxesCalibration) => void;
+  onDone: (calibration: AxesCalibration) => void;
 }
 
 /** The user taps each reference on the image and types its value. */
@@ -86,6 +86,7 @@ export function ReferenceStep({
   const freeHeight = useWindowDimensions().height - keyboardHeight;
   const isPromptHidden = isKeyboardOpen && freeHeight < MIN_HEIGHT_FOR_PROMPT;
   const canvasRef = useRef<CanvasCommands>(null);
+  const scrollRef = useRef<ScrollView>(null);
   const [focusedId, setFocusedId] = useState<ReferenceId | null>(null);
   const [isEditingTitles, setIsEditingTitles] = useState(false);
 
@@ -116,6 +117,11 @@ export function ReferenceStep({
     if (getReference(draft, unplacedId).text === "") setFocusedId(unplacedId);
   }
 
+  /** The message of the last visible axis ends the panel, which a short screen cuts off. */
+  function revealProblem(axisName: AxisName) {
+    if (axisName === (soleAxisName ?? "y")) scrollRef.current?.scrollToEnd();
+  }
+
   function focusReference(id: ReferenceId) {
     onStart();
     setFocusedId(id);
@@ -123,6 +129,7 @@ export function ReferenceStep({
 
   return (
     <PanelLayout
+      scrollRef={scrollRef}
       header={
         <ScreenHeader
           isFloating
@@ -156,8 +163,8 @@ export function ReferenceStep({
           <Button title="Titles" variant="secondary" onPress={() => setIsEditingTitles(true)} />
           <Button
             title="Done"
-            disabled={!calibration || !onDone}
-            onPress={() => calibration && onDone?.(calibration)}
+            disabled={!calibration}
+            onPress={() => calibration && onDone(calibration)}
             style={{ flex: 1 }}
           />
         </>
@@ -201,6 +208,7 @@ export function ReferenceStep({
             <AxisForm
               {...{ draft, axisName, problems, focusedId, requestedId, onEdit }}
               onFocus={focusReference}
+              onShowProblem={() => revealProblem(axisName)}
               onBlur={(id) =>
                 setFocusedId((current) => (isSameReference(current, id) ? null : current))
               }

@@ -1,14 +1,18 @@
-import { useState, type ReactNode } from "react";
-import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { useState, type ReactNode, type RefObject } from "react";
+import { StyleSheet, useWindowDimensions, View, type ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { CanvasInsets } from "@/canvas/types";
+import { DoubleTapShield } from "@/ui/DoubleTapShield";
+import { FormScrollView } from "@/ui/FormScrollView";
 import { Screen } from "@/ui/Screen";
 import { useHeaderHeight } from "@/ui/ScreenHeader";
 import { SCREEN_MARGIN, useTheme } from "@/ui/theme";
 import { useBottomInset, useKeyboardHeight } from "@/ui/useBottomInset";
 
 const SIDE_PANEL_WIDTH = 340;
+/** Outside the scroll view, so that scrolled content stays clear of the rounded corners. */
+const TOP_PADDING = 14;
 /** The share of the height under the header, and above the keyboard, that the panel may cover. */
 const MAX_PANEL_FRACTION = 0.6;
 
@@ -21,10 +25,17 @@ interface PanelLayoutProps {
   children: ReactNode;
   /** The panel's row of buttons. It makes way for the keyboard. */
   footer?: ReactNode;
+  scrollRef?: RefObject<ScrollView | null>;
 }
 
 /** A screen with a canvas and a panel: under the image, or beside it in landscape. */
-export function PanelLayout({ header, renderCanvas, children, footer }: PanelLayoutProps) {
+export function PanelLayout({
+  header,
+  renderCanvas,
+  children,
+  footer,
+  scrollRef,
+}: PanelLayoutProps) {
   const theme = useTheme();
   const { width, height } = useWindowDimensions();
   const safeArea = useSafeAreaInsets();
@@ -36,7 +47,7 @@ export function PanelLayout({ header, renderCanvas, children, footer }: PanelLay
   const maxHeight = (height - headerHeight - keyboardHeight) * MAX_PANEL_FRACTION + paddingBottom;
   const sideStyle = {
     width: SIDE_PANEL_WIDTH + safeArea.right,
-    paddingTop: safeArea.top,
+    paddingTop: safeArea.top + TOP_PADDING,
     paddingRight: safeArea.right,
   };
   const bottom = isBeside ? Math.max(keyboardHeight, safeArea.bottom) : panelHeight;
@@ -55,10 +66,15 @@ export function PanelLayout({ header, renderCanvas, children, footer }: PanelLay
             isBeside ? sideStyle : [styles.bottomPanel, { maxHeight, borderColor: theme.divider }],
           ]}
         >
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <FormScrollView ref={scrollRef} contentContainerStyle={styles.content}>
             {children}
-          </ScrollView>
-          {footer && keyboardHeight === 0 && <View style={styles.footer}>{footer}</View>}
+          </FormScrollView>
+          {footer && keyboardHeight === 0 && (
+            <View style={styles.footer}>
+              {footer}
+              <DoubleTapShield />
+            </View>
+          )}
         </View>
       </View>
     </Screen>
@@ -73,10 +89,11 @@ const styles = StyleSheet.create({
     left: 0,
     right: 0,
     bottom: 0,
+    paddingTop: TOP_PADDING,
     borderTopWidth: 1,
     borderTopLeftRadius: 28,
     borderTopRightRadius: 28,
   },
-  content: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 14, gap: 10 },
+  content: { paddingHorizontal: SCREEN_MARGIN, gap: 10 },
   footer: { flexDirection: "row", paddingHorizontal: SCREEN_MARGIN, paddingTop: 12, gap: 10 },
 });
