@@ -4,7 +4,7 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 
 import { computeResiduals } from "@/fitting/curve";
-import { getFitData, isFitStale } from "@/projects/fits/fitDataCache";
+import { isFitStale, loadFitData } from "@/projects/fits/fitDataCache";
 import { loadRecords } from "@/projects/sync/syncJournal";
 import type { Project } from "@/projects/types";
 import { readProjectFile } from "@/sync/format/readProjectFile";
@@ -55,7 +55,8 @@ describe("a version 1 project file", () => {
     "has a $modelId fit whose curve still gives its RMSE",
     ({ content, fit, rmse }) => {
       const series = content.series.find(({ id }) => id === fit.seriesId);
-      const residuals = computeResiduals(fit.result, getFitData(new WeakMap(), content, series));
+      const data = runTaskSync(loadFitData(new WeakMap(), content, series));
+      const residuals = computeResiduals(fit.result, data);
 
       expect(Math.hypot(...residuals) / Math.sqrt(residuals.length) / rmse).toBeCloseTo(1, 8);
     },

@@ -64,11 +64,6 @@ export function* loadFitData(
   return { ...entry.sorted, weighting: getWeighting(content, series), dataHash };
 }
 
-/** `loadFitData` without pausing, for data that is known to be small. */
-export function getFitData(cache: FitDataCache, content: ProjectContent, series: Series): FitData {
-  return runTaskSync(loadFitData(cache, content, series));
-}
-
 /** A fit is stale when its series was deleted, or its points or fit options have changed. */
 export function isFitStale(
   cache: FitDataCache,
