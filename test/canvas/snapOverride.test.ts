@@ -17,6 +17,13 @@ describe("advanceSlide", () => {
     expect(slideRight(start, 8, 0.5).isSnapOverridden).toBe(true);
   });
 
+  it("continues a slow slide when two events arrive almost at once", () => {
+    const slide = slideRight(start, 4, 0.5);
+    const delayed = advanceSlide(slide, { x: 4.5, y: 0 }, slide.timeMs + 1, true);
+
+    expect(slideRight(delayed, 2, 0.5).isSnapOverridden).toBe(true);
+  });
+
   it("keeps the snap through the tremor of a resting finger", () => {
     expect(slideRight(start, 2, 0.5).isSnapOverridden).toBe(false);
   });

@@ -3,6 +3,7 @@ import { expect, type Page, test } from "@playwright/test";
 import {
   BAR_HEIGHTS,
   drawBarChart,
+  type DrawnChart,
   drawPieChart,
   drawScatterChart,
   locateOnPie,
@@ -10,7 +11,7 @@ import {
   MARKER_VALUES,
   PIE_BOUNDARIES,
 } from "../digitize/support/charts";
-import { readSharedFile, tap } from "./support/app";
+import { openApp, pickFile, readSharedFile, tap } from "./support/app";
 import {
   holdPixel,
   locatePixel,
@@ -19,7 +20,7 @@ import {
   swipeFromPixel,
   tapPixel,
 } from "./support/canvas";
-import { openChart } from "./support/drawnChart";
+import { openChart, waitForSnap } from "./support/drawnChart";
 
 const marker = MARKER_VALUES[3];
 const markerPixel = locateValues(marker.x, marker.y);
@@ -28,6 +29,14 @@ async function exportRows(page: Page): Promise<string[][]> {
   await tap(page, "Share");
   const lines = (await readSharedFile(page, "Export")).trim().split(/\r?\n/);
   return lines.slice(1).map((line) => line.split(","));
+}
+
+async function importChart(page: Page, { imageBytes }: DrawnChart, chartType: RegExp) {
+  await openApp(page, { preferences: { hasDismissedHoldHint: true } });
+  const file = { name: "chart.png", mimeType: "image/png", buffer: Buffer.from(imageBytes) };
+  await pickFile(page, /^Gallery/, file);
+  await tap(page, "Next");
+  await tap(page, chartType);
 }
 
 async function readValue(page: Page, axis: "X" | "Y"): Promise<number> {
@@ -61,6 +70,22 @@ test("a hold shows the loupe and the snapped values, and lifting adds the point"
 
   await expect(page.getByRole("button", { name: /1 point$/ })).toBeVisible();
   await expect(page.getByTestId("canvas-loupe")).toHaveCSS("opacity", "0");
+});
+
+test("a slow slide overrides the snap", async ({ page }) => {
+  await openChart(page, drawScatterChart());
+  const start = await locatePixel(page, markerPixel);
+  const finger = await pressFingers(page, [start]);
+  await expect.poll(() => readValue(page, "X")).toBeCloseTo(marker.x, 1);
+
+  for (let distance = 0.5; distance <= 10; distance += 0.5) {
+    await finger.slideTo([{ x: start.x + distance, y: start.y }], 1);
+    await page.waitForTimeout(30);
+  }
+  await finger.lift();
+
+  await expect(page.getByRole("button", { name: /1 point$/ })).toBeVisible();
+  expect(await readValue(page, "X")).toBeGreaterThan(marker.x + 0.2);
 });
 
 test("a drag in Move mode moves the point instead of the image", async ({ page }) => {
@@ -108,8 +133,16 @@ test("two fingers that rest before they spread zoom, and add nothing", async ({ 
   await expect(page.getByRole("button", { name: "Undo" })).toBeDisabled();
 });
 
-test("a histogram is tapped and exported", async ({ page }) => {
-  await openChart(page, drawBarChart("bins"));
+test("a histogram is imported, calibrated, tapped and exported", async ({ page }) => {
+  await importChart(page, drawBarChart("bins"), /^Histogram/);
+  const references = { X1: [0, 0], X2: [10, 0], Y1: [10, 50], Y2: [10, 100] };
+  for (const [label, [x, y]] of Object.entries(references)) {
+    await tapPixel(page, locateValues(x, y));
+    await expect(page.getByRole("textbox", { name: label })).toBeFocused();
+    await page.keyboard.type(String(label.startsWith("X") ? x : y));
+  }
+  await tap(page, "Done");
+  await waitForSnap(page);
 
   for (const [index, height] of BAR_HEIGHTS.entries()) {
     await tapPixel(page, locateValues(1.1 + 2 * index, height + 1));
@@ -125,8 +158,14 @@ test("a histogram is tapped and exported", async ({ page }) => {
   );
 });
 
-test("a pie is tapped, given a total and exported", async ({ page }) => {
-  await openChart(page, drawPieChart());
+test("a pie is imported, calibrated, tapped, given a total and exported", async ({ page }) => {
+  await importChart(page, drawPieChart(), /^Pie/);
+  await tap(page, "Start over");
+  await tapPixel(page, locateOnPie(0, 0));
+  await page.getByText("Tap a point on the outer rim.").waitFor();
+  await tapPixel(page, locateOnPie(0));
+  await tap(page, "Done");
+  await waitForSnap(page);
 
   for (const boundary of PIE_BOUNDARIES) await tapPixel(page, locateOnPie(boundary + 0.005, 120));
   await tap(page, /Names and total/);

@@ -5,6 +5,10 @@ import type { Preferences } from "@/preferences/preferencesStore";
 import type { DrawnChart } from "../../digitize/support/charts";
 import { openApp } from "./app";
 
+export async function waitForSnap(page: Page): Promise<void> {
+  await expect(page.getByRole("switch", { name: "Snap" })).toHaveAttribute("aria-busy", "false");
+}
+
 /** Opens the Image view of a drawn chart's project, without the first-use hint and ready to snap. */
 export async function openChart(
   page: Page,
@@ -17,5 +21,5 @@ export async function openChart(
     images: { [project.image.id]: imageBytes },
     preferences: { hasDismissedHoldHint: true, ...preferences },
   });
-  await expect(page.getByRole("switch", { name: "Snap" })).toHaveAttribute("aria-busy", "false");
+  await waitForSnap(page);
 }
