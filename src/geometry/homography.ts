@@ -3,8 +3,6 @@ import type { Corners, Pixel } from "@/geometry/types";
 /** A perspective transform as a row-major 3 × 3 matrix. */
 export type Homography = readonly number[];
 
-export const IDENTITY_HOMOGRAPHY: Homography = [1, 0, 0, 0, 1, 0, 0, 0, 1];
-
 export function applyHomography(matrix: Homography, { px, py }: Pixel): Pixel {
   "worklet";
   const weight = matrix[6] * px + matrix[7] * py + matrix[8];

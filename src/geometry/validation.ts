@@ -17,7 +17,7 @@ import type {
   PieCalibration,
 } from "@/geometry/types";
 
-export const MIN_REFERENCE_DISTANCE_PX = 10;
+const MIN_REFERENCE_DISTANCE_PX = 10;
 /** Axes further than this from perpendicular are a misplaced reference, not perspective. */
 const MAX_PERSPECTIVE_SKEW = Math.PI / 3;
 /** Corners and references both carry tap error, and straightening can magnify it. */

@@ -1,13 +1,11 @@
-import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { CanvasInsets } from "@/canvas/types";
 import { useHeaderHeight } from "@/ui/ScreenHeader";
 import { SCREEN_MARGIN } from "@/ui/theme";
 import { useContentPadding, usePaneWidth } from "@/ui/useContentPadding";
+import { useIsShortWindow } from "@/ui/useIsShortWindow";
 
-/** In a window lower than this, a phone on its side, the controls sit beside the image. */
-const MIN_STACKED_HEIGHT = 500;
 const SIDE_COLUMN_WIDTH = 320;
 const MAX_COLUMN_WIDTH = 480;
 
@@ -18,7 +16,7 @@ export function useControlsLayout(topHeight: number, bottomHeight: number) {
   const top = useHeaderHeight();
   const bottom = Math.max(safeArea.bottom + 4, SCREEN_MARGIN);
   const { paddingHorizontal } = useContentPadding(MAX_COLUMN_WIDTH);
-  const isBeside = useWindowDimensions().height < MIN_STACKED_HEIGHT;
+  const isBeside = useIsShortWindow();
   const right = isBeside ? Math.max(safeArea.right, SCREEN_MARGIN) : paddingHorizontal;
   const width = isBeside ? SIDE_COLUMN_WIDTH : paneWidth - 2 * paddingHorizontal;
   const canvasInsets: CanvasInsets = isBeside

@@ -10,7 +10,7 @@ import { createPoint, getNextPointId } from "@/projects/content";
 import { getPlotTransform, replacePoint, updatePoints } from "@/projects/edits/pointEdits";
 import type { DataPoint, ProjectContent } from "@/projects/types";
 
-export const MIN_BAR_WIDTH_PX = 1;
+const MIN_BAR_WIDTH_PX = 1;
 /** An edge never snaps by more than this fraction of its bar's width. */
 const MAX_SNAP_FRACTION = 0.25;
 

@@ -36,18 +36,17 @@ export function measureSlices(projection: PieProjection, slices: readonly DataPo
   return [...measuredSlices, ...slices.filter((slice) => !slice.pixel)];
 }
 
-/** Returns whether one of `slices` starts within `maxAngle` radians of the direction of `pixel`. */
-export function hasBoundaryNear(
+/** Returns whether one of `slices` starts in the direction of `pixel`. */
+function hasBoundaryNear(
   projection: PieProjection,
   slices: readonly DataPoint[],
   pixel: Pixel,
-  maxAngle = MIN_SLICE_ANGLE,
 ): boolean {
   const angle = getPieAngle(projection, pixel);
   return slices.some((slice) => {
     if (!slice.pixel) return false;
     const difference = normalizeAngle(getPieAngle(projection, slice.pixel) - angle);
-    return Math.min(difference, FULL_TURN - difference) < maxAngle;
+    return Math.min(difference, FULL_TURN - difference) < MIN_SLICE_ANGLE;
   });
 }
 
