@@ -26,6 +26,8 @@ const MAX_SIDE_DISTANCE = 0.003;
 /** In pixels. */
 const MIN_TEXT_HEIGHT = 7;
 const MIN_AXIS_LENGTH = 150;
+/** A side that is not drawn is about a pixel off, which must be a small part of the axis. */
+const MIN_OPEN_AXIS_LENGTH = 280;
 
 /** A second Y axis has this many labels, over this fraction of the height, within text heights. */
 const MIN_SECOND_AXIS_LABEL_COUNT = 3;
@@ -82,6 +84,7 @@ export function isGeometryCertain(plot: LocatedPlot, { row, ticks, chosen }: Axi
     (hasMarks || isAnchored) &&
     isPerspectiveCertain &&
     row.textHeight >= MIN_TEXT_HEIGHT &&
-    getAxisLength(plot.view, name) >= MIN_AXIS_LENGTH
+    getAxisLength(plot.view, name) >=
+      (plot.perspective[name] === "measured" ? MIN_AXIS_LENGTH : MIN_OPEN_AXIS_LENGTH)
   );
 }

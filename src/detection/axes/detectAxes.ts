@@ -3,7 +3,7 @@
  * whether the result is certain enough to need no correction. See docs/automatic-calibration.md.
  */
 import { hasSecondYAxis, isGeometryCertain } from "@/detection/axes/confidence";
-import { type AxisModifier, parseLabel, roundValue } from "@/detection/axes/labels/parseLabel";
+import { type AxisModifier, roundValue } from "@/detection/axes/labels/parseLabel";
 import { readModifier } from "@/detection/axes/labels/readModifier";
 import type { Word } from "@/detection/axes/labels/words";
 import { locatePlot } from "@/detection/axes/locatePlot";
@@ -17,15 +17,20 @@ import { applyHomography } from "@/geometry/homography";
 import type { Corners, Pixel } from "@/geometry/types";
 import { scaleProgress, type Task } from "@/tasks/task";
 
+/** Starts with a digit, perhaps after a sign or a currency symbol. */
+const NUMERIC_LABEL = /^\D?\d/;
+
 function getTickPixel(view: PlotView, { row }: AxisReading, fraction: number): Pixel {
   const position = convertToPosition(view, row.axis.name, fraction);
   return applyHomography(view.toImage, getAxisPoint(row.axis, position));
 }
 
-/** Any row of blots passes for labels, but an axis has tick marks or numbers. */
-function isPlausibleAxis(axis: AxisReading | null): boolean {
-  const ticks = axis?.ticks.filter(({ isMarked, text }) => isMarked || parseLabel(text) !== null);
-  return ticks !== undefined && ticks.length >= 2;
+/** Any row of words passes for labels, but every chart has an axis whose labels have digits. */
+function isValueAxis(axis: AxisReading | null): boolean {
+  const ticks = axis?.ticks ?? [];
+  return (
+    ticks.filter(({ text }) => NUMERIC_LABEL.test(text)).length > Math.max(1, ticks.length / 2)
+  );
 }
 
 /** Returns the words that are tick labels, as opposed to a multiplier in line with them. */
@@ -93,7 +98,7 @@ export function* detectAxes(image: RgbImage): Task<DetectedAxes | null> {
   const x = yield* searchAxis(reader, plot, "x");
   yield 0.82;
   const y = yield* searchAxis(reader, plot, "y");
-  if (!isPlausibleAxis(x) && !isPlausibleAxis(y)) return null;
+  if (!isValueAxis(x) && !isValueAxis(y)) return null;
   yield 0.94;
   const tickLabels = [x, y].flatMap(getTickLabels);
   const xAxis = yield* completeAxis(reader, plot.view, x, tickLabels);

@@ -71,6 +71,7 @@ export function* locatePlot(image: RgbImage): Task<LocatedPlot | null> {
     const view = createPlotView(luminance, candidate.corners);
     if (best && isFragmentOf(view, best.plot)) continue;
     const x = yield* findLabels(view, { name: "x", offset: view.height });
+    if (best && countLabels(x) + CONVINCING_LABEL_COUNT <= best.labelCount) continue;
     const y = yield* findLabels(view, { name: "y", offset: 0 });
     const labelCount = countLabels(x) + countLabels(y);
     if (!best || labelCount > best.labelCount) {

@@ -8,6 +8,8 @@ import { sampleGray } from "@/detection/image/sampling";
 import { createRectangleHomography, type Homography } from "@/geometry/homography";
 import type { Corners, Pixel } from "@/geometry/types";
 
+const PIXEL_CENTRE_TOLERANCE = 0.05;
+
 export type AxisName = "x" | "y";
 
 export interface PlotView {
@@ -53,6 +55,33 @@ export function getAxisDirection({ name }: AxisLine): Pixel {
   return name === "x" ? { px: 1, py: 0 } : { px: 0, py: 1 };
 }
 
+/** Copies the samples if they fall on the pixel centres of one row, as in an upright image. */
+function copyPixelRow(
+  image: GrayImage,
+  first: Pixel,
+  afterLast: Pixel,
+  levels: Uint8Array | Float32Array,
+): boolean {
+  const [column, row] = [Math.floor(first.px), Math.floor(first.py)];
+  const isAtCentre = ({ px, py }: Pixel, expectedColumn: number) =>
+    Math.hypot(px - expectedColumn - 0.5, py - row - 0.5) < PIXEL_CENTRE_TOLERANCE;
+  const endColumn = column + levels.length;
+  if (
+    row < 0 ||
+    row >= image.height ||
+    !isAtCentre(first, column) ||
+    !isAtCentre(afterLast, endColumn)
+  )
+    return false;
+  const pixels = image.data.subarray(row * image.width, (row + 1) * image.width);
+  if (column >= image.width || endColumn <= 0) return false;
+  const inside = pixels.subarray(Math.max(0, column), endColumn);
+  const insideStart = Math.max(0, -column);
+  levels.fill(inside[0], 0, insideStart).fill(inside[inside.length - 1], insideStart);
+  levels.set(inside, insideStart);
+  return true;
+}
+
 /** Fills `levels` with samples one plot pixel apart, from `start` in the unit `direction`. */
 export function samplePlotLine(
   { luminance, toImage }: PlotView,
@@ -67,7 +96,12 @@ export function samplePlotLine(
   let x = scaleX * start.px + shearX * start.py + shiftX;
   let y = shearY * start.px + scaleY * start.py + shiftY;
   let weight = tiltX * start.px + tiltY * start.py + shiftWeight;
-  for (let index = 0, count = levels.length; index < count; index++) {
+  const count = levels.length;
+  const endWeight = weight + count * stepWeight;
+  const first = { px: x / weight, py: y / weight };
+  const afterLast = { px: (x + count * stepX) / endWeight, py: (y + count * stepY) / endWeight };
+  if (copyPixelRow(luminance, first, afterLast, levels)) return;
+  for (let index = 0; index < count; index++) {
     levels[index] = sampleGray(luminance, x / weight, y / weight);
     x += stepX;
     y += stepY;

@@ -1,4 +1,5 @@
 import { detectAxes } from "@/detection/axes/detectAxes";
+import { cropImage } from "@/detection/image/rectify";
 import type { DetectedAxis, RgbImage } from "@/detection/types";
 import { applyHomography } from "@/geometry/homography";
 import { getDistance } from "@/geometry/pixels";
@@ -102,6 +103,14 @@ describe("detectAxes", () => {
     expect(getValues(yAxis)).toEqual([0.01, 0.02, 0.03, 0.04, 0.05]);
   });
 
+  it("applies a multiplier whose first stroke continues an open Y axis", () => {
+    const image = drawLabelledChart({ frame: "twoAxes", yLabels: ["1", "2", "3"] });
+    const anchor = { px: PLOT.left - 4, py: PLOT.top - 5 };
+    drawText(image, "1e6", anchor, { digitHeight: 15, color: BLACK, alignment: [0, 1] });
+
+    expect(getValues(detectInImage(image).yAxis)).toEqual([1e6, 2e6, 3e6]);
+  });
+
   it("applies an offset", () => {
     const { xAxis } = detectInChart({ xModifier: "+2e3" });
 
@@ -110,6 +119,29 @@ describe("detectAxes", () => {
 
   it("gives no reading when the text at the end of the axis is not understood", () => {
     expect(detectInChart({ yModifier: "4×7" }).yAxis.reading).toBeNull();
+  });
+
+  it("applies a dark multiplier on a dark ground", () => {
+    const image = drawLabelledChart({ isDark: true, yLabels: ["1", "2", "3"] });
+    const anchor = { px: PLOT.left, py: PLOT.top - 7 };
+    drawText(image, "1e6", anchor, { digitHeight: DIGIT_HEIGHT, color: BLACK, alignment: [0, 1] });
+
+    expect(getValues(detectInImage(image).yAxis)).toEqual([1e6, 2e6, 3e6]);
+  });
+
+  it("gives no reading when a title is printed over the multiplier", () => {
+    const image = drawLabelledChart({ yLabels: ["1", "2", "3"], yModifier: "1e6" });
+    const anchor = { px: PLOT.left, py: PLOT.top - 8 };
+    drawText(image, "Measured", anchor, { digitHeight: 15, color: BLACK, alignment: [0, 1] });
+
+    expect(detectInImage(image).yAxis.reading).toBeNull();
+  });
+
+  it("gives no reading when the image is cropped through the first digit of each label", () => {
+    const image = drawLabelledChart({ yLabels: ["2100", "2200", "2300", "2400"] });
+    const cropped = cropImage(image, { px: 83, py: 0 }, { px: image.width, py: image.height });
+
+    expect(detectInImage(cropped.image).yAxis.reading).toBeNull();
   });
 
   it("outvotes one wrong label", () => {

@@ -1,14 +1,13 @@
 /**
  * The long lines of an image. Two close, parallel edges of opposite sign are the sides of a stroke,
- * whose centre line is returned; an edge on its own bounds a panel, a bar or the page. The ends of
- * each line are then located to a pixel, where its contrast falls to half.
+ * whose centre line is returned; an edge on its own bounds a panel, a bar or the page.
  */
-import { findEdgePoints, STRENGTH_PER_LEVEL, STRIP_WIDTH } from "@/detection/axes/frame/edgePoints";
-import { createPixel, type Line, type Orientation } from "@/detection/axes/frame/line";
+import { findEdgePoints } from "@/detection/axes/frame/edgePoints";
+import type { Line, Orientation } from "@/detection/axes/frame/line";
+import { locateEdgeEnd, trimGlyphsFromStroke } from "@/detection/axes/frame/lineEnds";
 import { findStraightEdges, type StraightEdge } from "@/detection/axes/frame/straightEdges";
 import { evaluateLinear } from "@/detection/axes/linearFit";
 import type { GrayImage } from "@/detection/image/grayImage";
-import { sampleGray } from "@/detection/image/sampling";
 import type { Task } from "@/tasks/task";
 
 /** The largest distance between the sides of a stroke: in pixels, and relative to the image. */
@@ -17,32 +16,11 @@ const STROKE_REACH = 0.0045;
 /** The second side of a stroke has at least this fraction of the first's support and strength. */
 const MIN_SIDE_RATIO = 0.25;
 const MAX_LINE_COUNT = 64;
-const CONTRAST_OFFSET = 1.5;
 
 function isAlongside(edge: StraightEdge, other: StraightEdge, reach: number): boolean {
   if (other.start > edge.end || other.end < edge.start) return false;
   const getGap = (along: number) => evaluateLinear(other, along) - evaluateLinear(edge, along);
   return Math.abs(getGap(other.start)) < reach && Math.abs(getGap(other.end)) < reach;
-}
-
-function locateEnd(image: GrayImage, orientation: Orientation, edge: StraightEdge, sign: 1 | -1) {
-  const getLevel = (along: number, offset: number) => {
-    const { px, py } = createPixel(orientation, along, evaluateLinear(edge, along) + offset);
-    return sampleGray(image, px, py);
-  };
-  const first = (sign > 0 ? edge.end : edge.start) - sign * 2 * STRIP_WIDTH;
-  let end = first;
-  let sum = 0;
-  let bestSum = 0;
-  for (let step = 0.5; step < 3 * STRIP_WIDTH; step++) {
-    const along = first + sign * step;
-    const contrast = getLevel(along, CONTRAST_OFFSET) - getLevel(along, -CONTRAST_OFFSET);
-    sum += Math.max(0, Math.min(1, (contrast * STRENGTH_PER_LEVEL) / edge.strength)) - 0.5;
-    if (sum <= bestSum) continue;
-    bestSum = sum;
-    end = along + sign * 0.5;
-  }
-  return end;
 }
 
 /** `group` holds edges that run alongside its first, which is the best supported. */
@@ -59,8 +37,8 @@ function mergeEdges(image: GrayImage, orientation: Orientation, group: StraightE
   return {
     intercept: edge.intercept + width / 2,
     slope: edge.slope,
-    start: locateEnd(image, orientation, first, -1),
-    end: locateEnd(image, orientation, last, 1),
+    start: locateEdgeEnd(image, orientation, first, -1),
+    end: locateEdgeEnd(image, orientation, last, 1),
     support: edge.support,
     strength: Math.abs(edge.strength),
     isStroke,
@@ -78,5 +56,10 @@ export function* findLines(image: GrayImage, orientation: Orientation): Task<Lin
     else if (groups.length < MAX_LINE_COUNT) groups.push([edge]);
     yield;
   }
-  return groups.map((group) => mergeEdges(image, orientation, group));
+  const lines: Line[] = [];
+  for (const group of groups) {
+    lines.push(trimGlyphsFromStroke(image, orientation, mergeEdges(image, orientation, group)));
+    yield;
+  }
+  return lines;
 }

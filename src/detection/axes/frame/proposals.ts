@@ -156,7 +156,7 @@ export function* rankProposals(
     for (const column of columns) {
       const proposal = createProposal(row, column, tolerance);
       if (!proposal) continue;
-      const votes = proposal.weight * (isSpannedByData(proposal, tolerance) ? DATA_WEIGHT : 1);
+      const votes = proposal.weight * (isSpannedByData(proposal, 2 * tolerance) ? DATA_WEIGHT : 1);
       const key = proposal.bounds.map((bound) => Math.round(bound / tolerance)).join();
       const tally = tallies.get(key) ?? { proposal, votes: 0 };
       tallies.set(key, { proposal: tally.proposal, votes: Math.hypot(tally.votes, votes) });

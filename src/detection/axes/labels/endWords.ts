@@ -14,6 +14,7 @@ import {
   findGlyphs,
   getHeight,
   getPlotBounds,
+  getWidth,
   groupWords,
   type Word,
 } from "@/detection/axes/labels/words";
@@ -31,6 +32,8 @@ const MIN_RELATIVE_HEIGHT = 0.5;
 const MAX_RELATIVE_HEIGHT = 3;
 /** Half the width of an axis line with its blur. */
 const LINE_MARGIN = 0.15;
+/** A fraction of the area where a multiplier usually is. */
+const MAX_UNEXPLAINED_INK = 0.1;
 /** Faint ink exceeds this many gray levels, and this multiple of the median deviation. */
 const MIN_FAINT_LEVEL = 4;
 const MIN_FAINT_SIGNAL_TO_NOISE = 3;
@@ -64,7 +67,7 @@ function getUsualPosition(view: PlotView, { axis, labels, textHeight }: LabelRow
   if (axis.name === "y")
     return { left: axis.offset, top: -size, right: axis.offset + size, bottom: 0 };
   const top = axis.offset + labels[labels.length - 1].farDistance;
-  return { left: view.width - size, top, right: view.width, bottom: top + 2 * size };
+  return { left: view.width - 3 * size, top, right: view.width, bottom: top + 2 * size };
 }
 
 /** Where only grid lines are drawn, the axis may go on for up to one tick interval. */
@@ -115,12 +118,30 @@ function* findWords(
   return (yield* groupWords(band, glyphs)).filter((word) => getHeight(word) >= minHeight);
 }
 
+/** Returns whether `area` holds ink that is in none of `words`, such as text joined to a border. */
+function hasUnexplainedInk(band: InkBand, area: PixelRectangle, words: readonly Word[]): boolean {
+  const { ink, origin, threshold } = band;
+  let inkCount = 0;
+  for (let row = Math.round(area.top - origin.py); row < area.bottom - origin.py; row++) {
+    for (
+      let column = Math.round(area.left - origin.px);
+      column < area.right - origin.px;
+      column++
+    ) {
+      const pixel = { left: column, top: row, right: column + 1, bottom: row + 1 };
+      const isInk = ink.data[row * ink.width + column] >= threshold;
+      if (isInk && !words.some((word) => isOverlapping(word, pixel))) inkCount++;
+    }
+  }
+  return inkCount > MAX_UNEXPLAINED_INK * getWidth(area) * getHeight(area);
+}
+
 /** `tickLabels` are the words that the two axes account for. */
 export function* findEndWords(
   view: PlotView,
   row: LabelRow,
   tickLabels: readonly Word[],
-): Task<EndWord[]> {
+): Task<{ endWords: EndWord[]; isObstructed: boolean }> {
   const { axis, labels, textHeight } = row;
   const searchArea = getSearchArea(view, row);
   const bandArea = expandRectangle(
@@ -141,11 +162,8 @@ export function* findEndWords(
   ];
   // The end of an axis may be empty or hold other ink, so the labels set the sign and threshold.
   const { sign, threshold } = labels[0].word.band;
-  const words = yield* findWords(
-    yield* selectInk(contrast, sign, threshold),
-    textHeight,
-    erasedAreas,
-  );
+  const band = yield* selectInk(contrast, sign, threshold);
+  const words = yield* findWords(band, textHeight, erasedAreas);
   const faintThreshold = Math.max(
     MIN_FAINT_LEVEL,
     MIN_FAINT_SIGNAL_TO_NOISE * measureNoise(contrast),
@@ -156,11 +174,13 @@ export function* findEndWords(
     expandRectangle(area, LINE_MARGIN * textHeight),
   );
   const invertedWords = yield* findWords(invertedBand, textHeight, haloAreas);
-  return [...words, ...invertedWords]
+  const usualPosition = getUsualPosition(view, row);
+  const endWords = [...words, ...invertedWords]
     .filter((word) => isOverlapping(getPlotBounds(word), searchArea))
     .map((word) => ({
       word,
-      isAtUsualPosition: isOverlapping(getPlotBounds(word), getUsualPosition(view, row)),
+      isAtUsualPosition: isOverlapping(getPlotBounds(word), usualPosition),
       isInverted: word.band === invertedBand,
     }));
+  return { endWords, isObstructed: hasUnexplainedInk(band, usualPosition, words) };
 }

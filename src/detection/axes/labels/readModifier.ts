@@ -29,8 +29,6 @@ const MIN_TITLE_LETTER_COUNT = 3;
 const MIN_MODIFIER_LENGTH = 1.5;
 const MAX_MODIFIER_LENGTH = 12;
 
-/** A title that is read less surely may be printed over other text. */
-const MIN_TITLE_CONFIDENCE = 0.5;
 /** Programs choose a multiplier that leaves the labels at most this large. */
 const MAX_MANTISSA = 10;
 /** A number that lies this near its position on the scale, in text heights, is a tick label. */
@@ -92,12 +90,9 @@ export function* readModifier(
   tickLabels: readonly Word[],
 ): Task<AxisModifier | null> {
   let modifier: AxisModifier | null = null;
-  let isPositionCovered = false;
-  for (const { word, isAtUsualPosition, isInverted } of yield* findEndWords(
-    view,
-    axis.row,
-    tickLabels,
-  )) {
+  const { endWords, isObstructed } = yield* findEndWords(view, axis.row, tickLabels);
+  let isPositionCovered = isObstructed;
+  for (const { word, isAtUsualPosition, isInverted } of endWords) {
     const length = getWidth(word) / getHeight(word);
     const isModifierSized = length >= MIN_MODIFIER_LENGTH && length <= MAX_MODIFIER_LENGTH;
     if (isInverted && !(isAtUsualPosition && isModifierSized)) continue;
@@ -106,8 +101,7 @@ export function* readModifier(
     const isWide = getWidth(word) > axis.row.textHeight;
     if (isInverted && !MULTIPLIER_FRAGMENT.test(text)) continue;
     if (isTitle(text)) {
-      const isGarbled = /\d|^$/.test(text) || reading.confidence < MIN_TITLE_CONFIDENCE;
-      isPositionCovered ||= isAtUsualPosition && isGarbled && isWide;
+      isPositionCovered ||= isAtUsualPosition && isWide;
     } else if (!isWide || (PLAIN_NUMBER.test(text) && !isAtUsualPosition)) {
       if (isContinuation(view, axis, word, text)) return null;
     } else {
@@ -116,7 +110,7 @@ export function* readModifier(
       if (!modifier) return null;
     }
   }
-  // A title may be printed over a multiplier.
+  // A title or a shadow may lie over a multiplier.
   const hasSmallLabels = axis.chosen?.values.every((value) => Math.abs(value ?? 0) <= MAX_MANTISSA);
   const mayBeHidden = isPositionCovered && hasSmallLabels && axis.chosen?.fit.scale === "linear";
   return modifier ?? (mayBeHidden ? null : { factor: 1, offset: 0 });
