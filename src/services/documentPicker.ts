@@ -1,6 +1,8 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { File } from "expo-file-system";
 
+import { waitForPickerDismissal } from "@/services/pickerDismissal";
+
 export interface PickedDocument {
   readonly fileName: string;
   readonly byteCount: number;
@@ -20,6 +22,7 @@ export const deviceDocumentPicker: DocumentPicker = {
     const { assets } = await getDocumentAsync({ type: "*/*", copyToCacheDirectory: true });
     const asset = assets?.[0];
     if (!asset) return null;
+    await waitForPickerDismissal();
     const file = new File(asset.uri);
     return {
       fileName: asset.name,

@@ -1,5 +1,7 @@
 import * as ExpoImagePicker from "expo-image-picker";
 
+import { waitForPickerDismissal } from "@/services/pickerDismissal";
+
 export type ImageSource = "gallery" | "camera";
 
 export interface PickedImage {
@@ -42,11 +44,13 @@ export const deviceImagePicker: ImagePicker = {
     return granted;
   },
   async pickImage(source) {
-    return convertResult(
+    const pickedImage = convertResult(
       await (source === "camera"
         ? ExpoImagePicker.launchCameraAsync(PICKER_OPTIONS)
         : ExpoImagePicker.launchImageLibraryAsync(PICKER_OPTIONS)),
     );
+    if (pickedImage) await waitForPickerDismissal();
+    return pickedImage;
   },
   async recoverPendingImage() {
     const result = await ExpoImagePicker.getPendingResultAsync();

@@ -1,7 +1,6 @@
 import { randomUUID } from "expo-crypto";
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
-import { Dimensions } from "react-native";
 
 export interface SharedTextFile {
   /** Without path separators or other characters that a file system rejects. */
@@ -36,13 +35,11 @@ export const deviceSharing: Sharing = {
     );
     file.create();
     file.write(text);
-    const { width, height } = Dimensions.get("window");
+    // Without an `anchor`, an iPad points the popover at the bottom of the sheet that opened it.
     await shareAsync(file.uri, {
       mimeType,
       UTI: TYPE_IDENTIFIERS[mimeType],
       dialogTitle: fileName,
-      // An iPad shows the sheet as a popover, which needs an anchor.
-      anchor: { x: width / 2, y: height / 2, width: 1, height: 1 },
     });
   },
   deleteSharedFiles() {

@@ -108,6 +108,20 @@ describe("imagePicker", () => {
     expect(await imagePicker.pickImage("camera")).toBeNull();
   });
 
+  it("holds a photo back on iOS until the camera has closed", async () => {
+    jest.useFakeTimers();
+    ExpoImagePicker.launchCameraAsync.mockResolvedValue({ assets: [{ uri: "file:///photo" }] });
+    const onPick = jest.fn();
+
+    void imagePicker.pickImage("camera").then(onPick);
+
+    await jest.advanceTimersByTimeAsync(100);
+    expect(onPick).toHaveBeenCalledTimes(Platform.OS === "ios" ? 0 : 1);
+    await jest.runAllTimersAsync();
+    expect(onPick).toHaveBeenCalledTimes(1);
+    jest.useRealTimers();
+  });
+
   it("returns null when the pending result is an error", async () => {
     ExpoImagePicker.getPendingResultAsync.mockResolvedValue({ code: "E_FAILED", message: "" });
 
