@@ -66,6 +66,16 @@ describe("Projects", () => {
     expect(await app.readSavedProject("csv")).toBeNull();
   });
 
+  it("warns that a deletion also reaches the other devices of an account", async () => {
+    const { stores } = await renderApp({ projects: [buildSampleProject()] });
+    stores.preferences.state.accountEmail = "user@example.com";
+
+    await press(/^Actions for/);
+    await press("Delete");
+
+    expect(screen.getByText(/here and on your other devices/)).toBeOnTheScreen();
+  });
+
   it("explains a link to a deleted project", async () => {
     await renderApp({ url: "/project/deleted" });
 

@@ -1,5 +1,6 @@
 import { useState } from "react";
 
+import { usePreferences } from "@/preferences/usePreferences";
 import { useProjectStore } from "@/projects/hooks/useProjectStore";
 import { deleteProject, duplicateProject, renameProject } from "@/projects/projectActions";
 import { MAX_NAME_LENGTH, type ProjectSummary } from "@/projects/types";
@@ -19,6 +20,8 @@ export function ProjectMenu({
   onClose: () => void;
 }) {
   const store = useProjectStore();
+  // A deletion that is made while sync is paused is sent later.
+  const isSynced = usePreferences().accountEmail !== null;
   const [step, setStep] = useState<"menu" | "rename" | "delete">("menu");
   const [hasFailed, setHasFailed] = useState(false);
   const titles = { menu: summary.name, rename: "Rename project", delete: "Delete this project?" };
@@ -64,7 +67,7 @@ export function ProjectMenu({
       )}
       {step === "delete" && (
         <ConfirmForm
-          message={`“${summary.name}” will be deleted with its data and fits. This can’t be undone.`}
+          message={`“${summary.name}” will be deleted with its data and fits${isSynced ? ", here and on your other devices" : ""}. This can’t be undone.`}
           confirmTitle="Delete project"
           onConfirm={() => closeAfter(deleteProject(store, summary.id))}
           onCancel={onClose}
