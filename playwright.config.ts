@@ -1,3 +1,5 @@
+import path from "node:path";
+
 import { defineConfig } from "@playwright/test";
 
 import { getChromiumLaunchOptions } from "./scripts/support/findChromium";
@@ -14,6 +16,7 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 30_000 },
   reporter: "list",
+  outputDir: path.join(__dirname, "test-results"),
   use: {
     baseURL: previewUrl ?? `http://127.0.0.1:${EXPORT_PORT}`,
     launchOptions: getChromiumLaunchOptions(),
@@ -29,6 +32,7 @@ export default defineConfig({
     ? undefined
     : {
         command: `npx tsx scripts/servePreview.ts ${EXPORT_PORT}`,
+        cwd: __dirname,
         port: EXPORT_PORT,
         timeout: 900_000,
       },

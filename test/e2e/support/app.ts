@@ -9,6 +9,8 @@ import type { PreviewSetup } from "../../../dev/browser/previewSetup";
 import type { ForcedState } from "../../../dev/devControls";
 import { readSampleImage, SAMPLE_IMAGE } from "../../support/projects";
 
+export type Role = Parameters<Page["getByRole"]>[0];
+
 interface OpenAppOptions {
   url?: string;
   projects?: readonly Project[];
@@ -47,7 +49,7 @@ export async function runDevAction(page: Page, label: string): Promise<void> {
 }
 
 /** Taps the control with this accessible name. A string must match whole. */
-export async function tap(page: Page, name: string | RegExp, role = "button"): Promise<void> {
+export async function tap(page: Page, name: string | RegExp, role: Role = "button"): Promise<void> {
   await page.getByRole(role, { name, exact: true }).last().tap();
 }
 
