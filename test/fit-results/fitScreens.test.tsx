@@ -316,6 +316,15 @@ describe("Model Detail", () => {
     expect(await screen.findAllByRole("switch", { name: /^Straight line/ })).toHaveLength(2);
   });
 
+  it("plots only the X range of the fit", async () => {
+    const fitOptions = { minX: 5, maxX: null, residuals: null };
+    const project = changeFirstSeries(buildSampleProject(), () => ({ fitOptions }));
+
+    await renderRoute(addFits(project, ["linear"]), "/fit/linear");
+
+    expect(await screen.findByLabelText(/^Plot of 16 points/)).toBeOnTheScreen();
+  });
+
   it("says that a value is read from a stale fit", async () => {
     await renderRoute(removeLastPoint(noisyLineProject), "/fit/linear");
 

@@ -15,6 +15,7 @@ import { computeLargestDeviation } from "@/fitting/deviation";
 import type { FitData, FitResult } from "@/fitting/types";
 import { getFitPoints } from "@/projects/fits/fitDataCache";
 import type { FitListEntry } from "@/projects/fits/fitList";
+import { cropToFitRange } from "@/projects/fits/fitSelection";
 import { useProject, useSession } from "@/projects/hooks/useSession";
 import type { Series } from "@/projects/types";
 import { Card } from "@/ui/Card";
@@ -62,6 +63,8 @@ export function FitReport({ series, entry, actions }: FitReportProps) {
   // The point count of a traced curve is arbitrary, and its standard errors would be too.
   const isTraced = series.tracedLineWidth !== null;
   const hasBand = !isTraced && !isStale && fit.standardErrors.some(Boolean);
+  // A narrow X range would otherwise leave its curve and residuals a sliver of the chart.
+  const chartSeries = isStale ? series : cropToFitRange(series);
   const caption = describeChart(fit, residuals?.y ?? null, hasBand);
   return (
     <>
@@ -73,7 +76,7 @@ export function FitReport({ series, entry, actions }: FitReportProps) {
           </Text>
         )}
         <FitChart
-          series={series}
+          series={chartSeries}
           entry={entry}
           height={CHART_HEIGHT}
           hasBand={hasBand}

@@ -11,6 +11,14 @@ export function isPointFitted(point: DataPoint, { minX, maxX }: FitOptions): boo
   return (minX === null || point.x >= minX) && (maxX === null || point.x <= maxX);
 }
 
+/** Returns `series` without the points outside its X range. Excluded points inside it stay. */
+export function cropToFitRange(series: Series): Series {
+  const { minX, maxX } = series.fitOptions;
+  if (minX === null && maxX === null) return series;
+  const points = series.points.filter(({ x }) => x >= (minX ?? x) && x <= (maxX ?? x));
+  return { ...series, points };
+}
+
 export function getWeighting(content: ProjectContent, series: Series): Weighting {
   return series.fitOptions.residuals ?? (content.yAxis.scale === "log" ? "relative" : "absolute");
 }
