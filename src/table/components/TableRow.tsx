@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { formatNumber } from "@/numbers/formatNumber";
@@ -32,7 +33,8 @@ function isNote(column: TableColumn): boolean {
   return column.field === "label" && column.isNote;
 }
 
-export function TableRow(props: TableRowProps) {
+/** The list creates its elements anew on every render, so only `memo` lets unchanged rows skip it. */
+export const TableRow = memo(function TableRow(props: TableRowProps) {
   const { point, index, layout, decimals, isChecked, isHighlighted, isOverlapping } = props;
   const theme = useTheme();
   const cells = layout.columns.map((column) => ({
@@ -75,7 +77,7 @@ export function TableRow(props: TableRowProps) {
       ))}
     </Touchable>
   );
-}
+});
 
 function RowMarker({ index, isChecked, isOverlapping }: TableRowProps) {
   if (isChecked !== undefined) {

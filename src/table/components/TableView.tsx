@@ -23,7 +23,7 @@ import { useIsShortWindow } from "@/ui/useIsShortWindow";
 import { ProjectTitle } from "@/workspace/components/ProjectTitle";
 import { SeriesPicker } from "@/workspace/components/SeriesPicker";
 
-const MISSING_ROW_MESSAGE = "This row was deleted meanwhile, so your changes weren’t saved.";
+const CHANGED_ROW_MESSAGE = "This row changed on another device, so your changes weren’t saved.";
 
 export function TableView() {
   // Point ids are unique only within a series, so the selection must not outlive it.
@@ -64,9 +64,14 @@ function SeriesTable() {
   }
 
   function saveRow(point: DataPoint | null, changes: RowChanges) {
+    // A sync can replace the project while the editor is open, and give the id to another point.
+    if (
+      point &&
+      !points.some(({ id, x, y }) => id === point.id && x === point.x && y === point.y)
+    ) {
+      return showToast(CHANGED_ROW_MESSAGE);
+    }
     if (!point) setHighlight({ id: getNextPointId(points), isNew: true });
-    // A sync can replace the project while the editor is open.
-    else if (!points.some(({ id }) => id === point.id)) showToast(MISSING_ROW_MESSAGE);
     editContent(session, (current) =>
       point ? updateRow(current, seriesId, point.id, changes) : addRow(current, seriesId, changes),
     );
