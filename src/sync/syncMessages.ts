@@ -58,7 +58,7 @@ export function describeProblems([first, ...others]: readonly ProjectProblem[]):
 
 export function describeReplacement({ isConflict }: SessionReplacement): string {
   return isConflict
-    ? "Another device has a newer version, shown here. Yours is in Projects, marked “(conflict)”."
+    ? "Updated from another device. Yours is in Projects, as a conflict copy."
     : "Updated from another device.";
 }
 

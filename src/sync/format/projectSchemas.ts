@@ -7,13 +7,6 @@ import { MAX_NAME_LENGTH } from "@/projects/types";
 export const FORMAT_NAME = "unplot-project";
 export const FORMAT_VERSION = 1;
 
-/**
- * Parsing drops every field that a schema lacks. The reader and the writer convert between the
- * schemas and `Project` through this type, so that a new field, even an optional one, or a new
- * member of a union fails to compile until the schema has it.
- */
-export type DeepRequired<Value> = { readonly [Key in keyof Value]-?: DeepRequired<Value[Key]> };
-
 /** Project and image ids become file paths and routes, so they have no separator or period. */
 const idSchema = z.string().regex(/^[A-Za-z0-9-]{1,100}$/);
 
@@ -145,6 +138,9 @@ export const bodyRecordSchema = z.discriminatedUnion("type", [
   z.object({ type: z.literal("fit"), fit: savedFitSchema }),
 ]);
 
-export type ProjectOutline = DeepRequired<z.output<typeof projectOutlineSchema>>;
-export type PointRecord = DeepRequired<z.output<typeof pointSchema>>;
-export type BodyRecord = DeepRequired<z.output<typeof bodyRecordSchema>>;
+type DeepReadonly<Value> = { readonly [Key in keyof Value]: DeepReadonly<Value[Key]> };
+
+/** The writer's inputs, so that a value which the schemas would reject fails to compile. */
+export type ProjectOutline = DeepReadonly<z.output<typeof projectOutlineSchema>>;
+export type PointRecord = DeepReadonly<z.output<typeof pointSchema>>;
+export type BodyRecord = DeepReadonly<z.output<typeof bodyRecordSchema>>;

@@ -7,10 +7,15 @@ import {
   FORMAT_VERSION,
   headerSchema,
   preambleSchema,
-  type DeepRequired,
   type PointRecord,
 } from "@/sync/format/projectSchemas";
 import type { Task } from "@/tasks/task";
+
+/**
+ * Parsing drops every field that a schema lacks. With this return type, a new field of `Project`,
+ * even an optional one, fails to compile until the schema has it.
+ */
+type DeepRequired<Value> = { [Key in keyof Value]-?: DeepRequired<Value[Key]> };
 
 const LINE_FEED = 0x0a;
 

@@ -27,6 +27,7 @@ function stringifyExactly(value: unknown): string {
 /** Leaves out the fields that have their default value. */
 function stringifyPoint(point: PointRecord): string {
   const { id, x, y, label, value, pixel, bin, isExcluded, ...unwrittenFields } = point;
+  // Fails to compile when the schema gains a field that is not written below.
   unwrittenFields satisfies Record<string, never>;
   let json = `{"id":${id},"x":${stringifyExactly(x)},"y":${stringifyExactly(y)}`;
   if (label !== "") json += `,"label":${JSON.stringify(label)}`;
