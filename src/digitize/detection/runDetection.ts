@@ -12,6 +12,9 @@ const STYLE_NOT_FOUND_MESSAGES = {
   curve: "No line was found through these markers.",
 };
 
+/** The same curve has up to this share more or fewer points when another area is searched. */
+const CURVE_TOLERANCE = 0.02;
+
 export interface DetectionResult {
   readonly input: DetectionInput;
   readonly settings: DetectionSettings;
@@ -31,8 +34,19 @@ function createTask(input: DetectionInput, { settings, previous, restyle }: Dete
     : refreshGroups(input, settings, groups);
 }
 
-function countProposals(groups: readonly ProposalGroup[]): number {
-  return groups.reduce((count, { proposals }) => count + proposals.length, 0);
+function countProposals(groups: readonly ProposalGroup[], style: SeriesStyle): number {
+  return groups
+    .filter((group) => group.style === style)
+    .reduce((count, { proposals }) => count + proposals.length, 0);
+}
+
+function isSameData(first: readonly ProposalGroup[], second: readonly ProposalGroup[]): boolean {
+  const curvePointCount = countProposals(first, "curve");
+  return (
+    first.length === second.length &&
+    countProposals(first, "markers") === countProposals(second, "markers") &&
+    Math.abs(countProposals(second, "curve") - curvePointCount) <= CURVE_TOLERANCE * curvePointCount
+  );
 }
 
 /** Returns the message for the user when a seed or a change of style had no effect. */
@@ -41,7 +55,7 @@ export function describeNoEffect(request: DetectionRequest, groups: readonly Pro
   if (!previous) return null;
   if (restyle) return groups === previous.groups ? STYLE_NOT_FOUND_MESSAGES[restyle.style] : null;
   const hasNewSeed = settings.seeds.length > previous.settings.seeds.length;
-  return hasNewSeed && countProposals(groups) === countProposals(previous.groups)
+  return hasNewSeed && isSameData(previous.groups, groups)
     ? "Nothing new was found there. You can add it by hand afterwards."
     : null;
 }
