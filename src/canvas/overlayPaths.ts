@@ -73,7 +73,9 @@ export function projectMarks(
     const py = positions[offset + 1];
     const x = originX + px * scale;
     const y = originY + py * scale;
-    if (minSpacing > 0 && Math.hypot(x - lastX, y - lastY) < minSpacing) continue;
+    // The last mark shows where a curve ends.
+    const isSkippable = minSpacing > 0 && offset < positions.length - 2;
+    if (isSkippable && Math.hypot(x - lastX, y - lastY) < minSpacing) continue;
     lastX = x;
     lastY = y;
     const paddedX = x + CULLING_MARGIN;

@@ -76,6 +76,12 @@ describe("overlay paths", () => {
     expect(projectMarks(positions, "z", viewport, size, 10)).toBe("M0 0M10 20zM22 20z");
   });
 
+  it("draws the last mark whatever the minimum spacing", () => {
+    const positions = packPixels([0, 3].map((px) => createPixel(px, 0)));
+
+    expect(projectMarks(positions, "z", viewport, size, 10)).toBe("M0 0M10 20zM16 20z");
+  });
+
   it("leaves a gap between lines", () => {
     const line = [createPixel(0, 0), createPixel(5, 0)];
 

@@ -14,9 +14,9 @@ import { Text } from "@/ui/Text";
 import { imageTheme } from "@/ui/theme";
 
 /** Sizes in points. */
-const RING_SIZE = 22;
+const RING_SIZE = 18;
 const CAPSULE_BOX = { width: 132, height: 24 };
-const LABEL_OFFSET = { x: 26, y: 22 };
+const LABEL_OFFSET = { x: 24, y: 20 };
 
 function Capsule({ text, color }: Pick<CanvasLabel, "text" | "color">) {
   return (
@@ -87,7 +87,8 @@ export function HandlePin(props: HandlePinProps) {
   });
   return (
     <>
-      <Animated.View style={[styles.halo, ringPlacement]}>
+      <Animated.View style={[styles.handle, ringPlacement]}>
+        <View style={styles.halo} />
         <View style={[styles.ring, { borderColor: color }]} />
         <View style={[styles.centreDot, { backgroundColor: color }]} />
       </Animated.View>
@@ -114,8 +115,11 @@ function centreOnOrigin(width: number, height: number) {
 }
 
 const styles = StyleSheet.create({
+  handle: centreOnOrigin(RING_SIZE + 2, RING_SIZE + 2),
+  /** Translucent, because it lies on the label of the tick, which the user has to read. */
   halo: {
-    ...centreOnOrigin(RING_SIZE + 2, RING_SIZE + 2),
+    ...StyleSheet.absoluteFill,
+    opacity: 0.5,
     borderRadius: RING_SIZE,
     borderWidth: 4,
     borderColor: imageTheme.card,
