@@ -4,7 +4,6 @@ import type { Corners, Pixel } from "@/geometry/types";
 export type Homography = readonly number[];
 
 export function applyHomography(matrix: Homography, { px, py }: Pixel): Pixel {
-  "worklet";
   const weight = matrix[6] * px + matrix[7] * py + matrix[8];
   return {
     px: (matrix[0] * px + matrix[1] * py + matrix[2]) / weight,

@@ -1,7 +1,6 @@
 import type { Pixel } from "@/geometry/types";
 
 export function getDistance(first: Pixel, second: Pixel): number {
-  "worklet";
   return Math.hypot(second.px - first.px, second.py - first.py);
 }
 
@@ -15,7 +14,6 @@ export function findNearestIndex(
   target: Pixel,
   maxDistance: number,
 ): number {
-  "worklet";
   let nearestIndex = -1;
   let nearestSquaredDistance = maxDistance * maxDistance;
   for (let index = 0; index < pixels.length; index++) {
