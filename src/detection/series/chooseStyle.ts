@@ -3,11 +3,16 @@
  * curve through them are its dots or dashes. Otherwise the markers are the data, and a curve that
  * runs through or among them is a connecting line or a fit.
  */
-import { getMedian, getQuantile } from "@/detection/image/statistics";
+import { getMedian } from "@/detection/image/statistics";
 import { isSmooth } from "@/detection/series/curves/curveFilters";
 import type { Curve } from "@/detection/series/curves/traceCurves";
 import { getTintDistance, isNeutral } from "@/detection/series/ink/inkColor";
 import type { MarkerSeries } from "@/detection/series/markers/detectMarkers";
+import {
+  areContiguous,
+  areEvenlyDotted,
+  MAX_DOT_SPACING,
+} from "@/detection/series/markers/markerSpacing";
 import { processItems } from "@/detection/series/processItems";
 import { getNearestDistance, sampleEvenly } from "@/detection/series/vectors";
 import type { Task } from "@/tasks/task";
@@ -16,11 +21,6 @@ import type { Task } from "@/tasks/task";
 const MAX_DOT_SIZE = 1.8;
 /** The largest dot, as a share of the plot's diagonal. */
 const MAX_DOT_SIZE_RATIO = { any: 0.007, round: 0.009, angular: 0.013 };
-const MIN_DOT_COUNT = 25;
-/** The largest distance between the centres of dots, in dot sizes. */
-const MAX_DOT_SPACING = 3.6;
-/** The largest ratio of the upper to the lower quartile of those distances. */
-const MAX_SPACING_SPREAD = 1.3;
 const MIN_SHARE_ON_CURVE = 0.6;
 const MAX_SAME_TINT_DISTANCE = 0.35;
 /** The median distance from markers to their fit, as a share of the plot's diagonal. */
@@ -32,23 +32,14 @@ const MAX_SAMPLE_COUNT = 24;
 
 /**
  * Tells whether the markers of `series` may be the dots or dashes of a curve, and so must be traced.
- * Dots are small. Those of a thick line are larger, but many, close and evenly spaced.
+ * Dots are small. Those of a thick line are larger, but many and close.
  */
 export function mayBeDots({ template, markers }: MarkerSeries, diagonal: number): boolean {
-  const { size, isFilled, model } = template;
+  const { size, model } = template;
   if (size <= diagonal * MAX_DOT_SIZE_RATIO.any) return true;
   const maxSize =
     diagonal * MAX_DOT_SIZE_RATIO[model.shape.name === "circle" ? "round" : "angular"];
-  if (size > maxSize || !isFilled) return false;
-  if (markers.length < MIN_DOT_COUNT) return false;
-  const spacings = sampleEvenly(markers, MAX_SAMPLE_COUNT).map((marker) =>
-    getNearestDistance(
-      markers.filter((other) => other !== marker),
-      marker,
-    ),
-  );
-  const [narrow, wide] = [getQuantile(spacings, 0.25), getQuantile(spacings, 0.75)];
-  return wide <= size * MAX_DOT_SPACING && wide <= narrow * MAX_SPACING_SPREAD;
+  return size <= maxSize && (areContiguous(markers) || areEvenlyDotted(markers));
 }
 
 function* isPartOfCurves(series: MarkerSeries, curves: readonly Curve[]): Task<boolean> {

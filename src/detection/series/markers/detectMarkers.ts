@@ -9,6 +9,7 @@ import { confirmText, isLetter } from "@/detection/series/markers/confirmText";
 import { groupBySeries } from "@/detection/series/markers/groupSeries";
 import { findMarkerMatches } from "@/detection/series/markers/learnTemplates";
 import { findLegendSymbols } from "@/detection/series/markers/legendSymbols";
+import { areContiguous } from "@/detection/series/markers/markerSpacing";
 import type { MarkerTemplate } from "@/detection/series/markers/markerTemplate";
 import { matchOverlappedMarkers } from "@/detection/series/markers/overlappedMarkers";
 import type { MarkerMatch } from "@/detection/series/markers/scoreMatch";
@@ -21,6 +22,7 @@ import type { Task } from "@/tasks/task";
 const MIN_CLEAR_COUNT = 3;
 const MIN_CLEAR_SHARE = 0.45;
 const CLEAR_SCORE = 0.6;
+const MIN_SEEDED_SCORE = 0.45;
 /** How far outside the plot area a marker's centre may be, in pixels. */
 const AREA_TOLERANCE = 4;
 /** How far outside a marker's outline a seed may be, in pixels. */
@@ -56,7 +58,8 @@ export function* detectMarkers(
   const supported = (yield* groupBySeries(ink, provisional.filter(isData))).filter(
     (group) =>
       isClearSeries(group) ||
-      group.some((marker) => isSeeded(marker) && marker.score >= CLEAR_SCORE),
+      (group.some((marker) => isSeeded(marker) && marker.score >= MIN_SEEDED_SCORE) &&
+        !areContiguous(group)),
   );
   const templates = new Set(supported.flat().map(({ template }) => template));
 

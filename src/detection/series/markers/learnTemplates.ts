@@ -30,6 +30,8 @@ const MAX_FAILURES_PER_GROUP = 2;
 /** Limits on how a model may differ from the site that it was fitted to. */
 const EXAMPLE_LIMITS = { missing: 0.04, excess: 0.3, filledMismatch: 0.08, strokedMismatch: 0.14 };
 const MAX_ISOLATED_EXCESS = 0.07;
+/** The user vouches for a seeded site, so its limits are this many times as wide. */
+const SEED_TOLERANCE = 1.6;
 /** A match explains a site if it is this good, or if its only fault is neighbouring ink. */
 const EXPLAINING_LIMITS = { tintDistance: 0.25, mismatch: 0.05, excess: 0.12 };
 /** Distances from a match, in its sizes. A site that only overlaps a match is a part of it. */
@@ -55,7 +57,7 @@ function explainsSite(match: MarkerMatch, site: MarkerSite): boolean {
 }
 
 /** Returns the matches of the template that `site` is an example of, or none if it is no marker. */
-function* matchExample(plot: PlotInk, site: MarkerSite): Task<MarkerMatch[]> {
+function* matchExample(plot: PlotInk, site: MarkerSite, tolerance: number): Task<MarkerMatch[]> {
   const model = yield* fitMarkerModel(plot.ink, site);
   const template = createTemplate(model, site.tint, plot.ink.width);
   yield;
@@ -63,9 +65,9 @@ function* matchExample(plot: PlotInk, site: MarkerSite): Task<MarkerMatch[]> {
   const { missing, excess, mismatch } = scoreMatch(plot.ink, template, model);
 
   const isMarker =
-    missing <= EXAMPLE_LIMITS.missing &&
-    excess <= (template.isResolved ? EXAMPLE_LIMITS.excess : MAX_ISOLATED_EXCESS) &&
-    mismatch <=
+    missing / tolerance <= EXAMPLE_LIMITS.missing &&
+    excess / tolerance <= (template.isResolved ? EXAMPLE_LIMITS.excess : MAX_ISOLATED_EXCESS) &&
+    mismatch / tolerance <=
       EXAMPLE_LIMITS[
         model.strokeWidth > 0 || model.shape.isStar ? "strokedMismatch" : "filledMismatch"
       ];
@@ -114,7 +116,7 @@ export function* findMarkerMatches(
       yield;
       if (matches.some((match) => explainsSite(match, site))) continue;
       fitCount++;
-      const candidates = yield* matchExample(plot, site);
+      const candidates = yield* matchExample(plot, site, isSeeded ? SEED_TOLERANCE : 1);
       for (const { template } of candidates) comparedPixelCount += template.body.length;
       if (candidates.length > 0) comparedPixelCount += plot.mask.pixels.length;
       const found = candidates.filter((match) => isPlausible(match, sensitivity));
