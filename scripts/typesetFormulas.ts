@@ -16,6 +16,7 @@ import { SVG } from "@mathjax/src/js/output/svg.js";
 
 import type { MathLayout } from "@/fitting/typeset";
 
+import { convertOutline } from "./typesetting/convertOutline";
 import { hashTexSources, listTexSources } from "./typesetting/formatTex";
 
 const OUTPUT_PATH = path.join(__dirname, "../src/fitting/formulas.generated.json");
@@ -55,7 +56,7 @@ function applyTransform(parent: Placement, transform: string): Placement {
   return placement;
 }
 
-/** Adds the glyphs and rules below `element` to `layout`, in absolute coordinates with y up. */
+/** Adds the glyphs and rules below `element` to `layout`. MathJax has its y axis pointing up. */
 function flattenElement(element: LiteElement, parent: Placement, layout: MathLayout): void {
   const { attributes, kind } = element;
   const placement = applyTransform(parent, attributes.transform ?? "");
@@ -64,19 +65,14 @@ function flattenElement(element: LiteElement, parent: Placement, layout: MathLay
     for (const child of element.children) flattenElement(child as LiteElement, placement, layout);
   } else if (kind === "path") {
     if (!attributes.d) return;
-    if (!outlines.includes(attributes.d)) outlines.push(attributes.d);
-    const roundedScale = Number(scale.toFixed(3));
-    layout.glyphs.push([
-      outlines.indexOf(attributes.d),
-      Math.round(x),
-      Math.round(y),
-      roundedScale,
-    ]);
+    const outline = convertOutline(attributes.d, scale);
+    if (!outlines.includes(outline)) outlines.push(outline);
+    layout.glyphs.push([outlines.indexOf(outline), Math.round(x), Math.round(-y)]);
   } else if (kind === "rect") {
     const [left, bottom, width, height] = ["x", "y", "width", "height"].map(
       (name) => scale * Number(attributes[name] ?? 0),
     );
-    layout.rules.push([x + left, y + bottom, width, height].map(Math.round));
+    layout.rules.push([x + left, -(y + bottom + height), width, height].map(Math.round));
   } else {
     throw new Error(`Unsupported SVG element <${kind}>`);
   }

@@ -19,6 +19,11 @@ export interface FitRun extends Omit<FitProgress, "result"> {
   readonly seriesId: string;
 }
 
+export function describeRun({ stage, completedCount, totalCount }: FitRun): string {
+  if (stage === "refining") return "Refining the leaders";
+  return completedCount === 0 ? "Preparing the data" : `Fitting ${completedCount} of ${totalCount}`;
+}
+
 export interface FitRunStore {
   readonly state: {
     /** By project id. */

@@ -102,8 +102,11 @@ export interface SampleRange {
 }
 
 export interface TypesetMath {
-  /** An SVG document drawn in `currentColor`. */
-  xml: string;
+  viewBox: string;
+  /** SVG path data of all glyphs, since each element of an SVG is a native view. */
+  glyphPath: string;
+  /** Fraction bars and overlines. In one path with a glyph, an overlap could become a hole. */
+  rulePath: string;
   /** Width divided by height. */
   aspectRatio: number;
   /** Multiply by a font size to get the height at which the glyphs have that size. */

@@ -2,6 +2,7 @@ import { MODELS } from "@/fitting/catalog";
 import generated from "@/fitting/formulas.generated.json";
 import { getTypesetFormula, getTypesetSymbol } from "@/fitting/typeset";
 
+import { convertOutline } from "../../scripts/typesetting/convertOutline";
 import { formatTex, hashTexSources } from "../../scripts/typesetting/formatTex";
 
 it("has generated layouts that are current (npm run typeset)", () => {
@@ -12,12 +13,16 @@ it("keeps the generated layouts under 500 KB", () => {
   expect(JSON.stringify(generated).length).toBeLessThan(500_000);
 });
 
-it("draws every formula in the current colour, with no missing outline", () => {
-  const documents = MODELS.map(({ id }) => getTypesetFormula(id).xml);
+it("draws the glyphs of every formula as one path, with no missing outline", () => {
+  const paths = MODELS.map(({ id }) => getTypesetFormula(id).glyphPath);
 
-  expect(
-    documents.filter((xml) => !xml.includes("currentColor") || xml.includes("undefined")),
-  ).toEqual([]);
+  expect(paths.filter((path) => !/^M[-\d Mmlc]+$/.test(path))).toEqual([]);
+});
+
+it("converts an outline to scaled relative commands with y pointing down", () => {
+  expect(convertOutline("M10 20L30 20C30 40 20 60 10-20Z", 0.5)).toBe(
+    "m5 -10l10 0c0 -10 -5 -20 -10 20",
+  );
 });
 
 it("gives every parameter symbol the same height", () => {

@@ -100,7 +100,8 @@ export function CatalogScreen() {
           />
         }
         stickySectionHeadersEnabled={false}
-        initialNumToRender={12}
+        initialNumToRender={9}
+        maxToRenderPerBatch={4}
         windowSize={5}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { TOP_FIT_COUNT } from "@/fit-results/components/RankingList";
-import type { FitRun } from "@/fit-results/fitRunStore";
+import { describeRun, type FitRun } from "@/fit-results/fitRunStore";
 import { useFitRun } from "@/fit-results/hooks/useFitRun";
 import { getModel, MODELS } from "@/fitting/catalog";
 import { isProvisional } from "@/projects/fits/fitList";
@@ -30,7 +30,7 @@ function RunProgress({ run, onCancel }: { run: FitRun; onCancel: () => void }) {
     const timer = setTimeout(() => setCanCancel(true), DOUBLE_TAP_INTERVAL_MS);
     return () => clearTimeout(timer);
   }, []);
-  const { stage, completedCount, totalCount } = run;
+  const { completedCount, totalCount } = run;
   const details = [
     leader ? `Leading: ${getModel(leader.fit.modelId).name}` : "No result yet",
     ...(content.series.length > 1 ? [series.name] : []),
@@ -40,9 +40,7 @@ function RunProgress({ run, onCancel }: { run: FitRun; onCancel: () => void }) {
     <FloatingSurface style={styles.progress}>
       <View style={styles.progressTexts}>
         <Text variant="headline" isTabular {...textProps}>
-          {stage === "refining"
-            ? "Refining the leaders"
-            : `Fitting ${completedCount} of ${totalCount}`}
+          {describeRun(run)}
         </Text>
         <ProgressBar label="Fitting" fraction={completedCount / Math.max(totalCount, 1)} />
         <Text variant="callout" color="secondaryText" {...textProps}>

@@ -1,5 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { SvgXml } from "react-native-svg";
+import Svg, { Path } from "react-native-svg";
 
 import type { TypesetMath } from "@/fitting/types";
 import { Text } from "@/ui/Text";
@@ -35,7 +35,10 @@ export function Formula({
   const size = { width, height: width / math.aspectRatio };
   return (
     <View aria-hidden style={size}>
-      <SvgXml xml={math.xml} {...size} color={theme[color]} />
+      <Svg viewBox={math.viewBox} {...size}>
+        <Path d={math.glyphPath} fill={theme[color]} />
+        {math.rulePath !== "" && <Path d={math.rulePath} fill={theme[color]} />}
+      </Svg>
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from "react";
+import { useDeferredValue, useEffect, useEffectEvent } from "react";
 
 import { LargeDataBoundary } from "@/charts/components/LargeDataBoundary";
 import { FitActions } from "@/fit-results/components/FitActions";
@@ -46,6 +46,9 @@ function ModelDetail({ modelId }: { modelId: string }) {
   const isFitting = singleFit.isFitting(series, modelId);
   const isConverged = entry?.fit.status === "converged";
 
+  // The sheet starts to open at once, and its report is rendered in the background.
+  const isReportVisible = useDeferredValue(true, false);
+
   const needsRefinement = isProvisional(entry);
   const refineFit = useEffectEvent(() => void singleFit.startFit(series, modelId));
   useEffect(() => {
@@ -85,20 +88,22 @@ function ModelDetail({ modelId }: { modelId: string }) {
         onCancel={cancelFit}
       />
       {isConverged ? (
-        <LargeDataBoundary>
-          <FitReport
-            series={series}
-            entry={entry}
-            actions={
-              <FitActions
-                savedFit={entry.savedFit}
-                canRefit={!blocker}
-                isFitting={isFitting}
-                onRefit={refit}
-              />
-            }
-          />
-        </LargeDataBoundary>
+        isReportVisible && (
+          <LargeDataBoundary>
+            <FitReport
+              series={series}
+              entry={entry}
+              actions={
+                <FitActions
+                  savedFit={entry.savedFit}
+                  canRefit={!blocker}
+                  isFitting={isFitting}
+                  onRefit={refit}
+                />
+              }
+            />
+          </LargeDataBoundary>
+        )
       ) : (
         <>
           <Card>

@@ -1,4 +1,5 @@
 import { RunNotice } from "@/fit-results/components/RunNotice";
+import { describeRun } from "@/fit-results/fitRunStore";
 import { useFitRun } from "@/fit-results/hooks/useFitRun";
 import type { Series } from "@/projects/types";
 import { Notice } from "@/ui/Notice";
@@ -7,6 +8,5 @@ import { Notice } from "@/ui/Notice";
 export function StaleCurveNotice({ series }: { series: Series }) {
   const { run } = useFitRun();
   if (!run) return <RunNotice series={series} />;
-  const message = `Fitting ${run.completedCount} of ${run.totalCount}…`;
-  return <Notice tone="info" icon="refresh" message={message} />;
+  return <Notice tone="info" icon="refresh" message={`${describeRun(run)}…`} />;
 }
