@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useDeferredValue, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SafeAreaProvider, SafeAreaView } from "react-native-safe-area-context";
 
@@ -21,12 +21,12 @@ interface SheetScreenProps {
 
 /** The root of a route that is presented as a form sheet. */
 export function SheetScreen(props: SheetScreenProps) {
+  // The content mounts in a background render, so the sheet starts to open at once.
+  const isLayoutMounted = useDeferredValue(true, false);
   // A provider of its own measures the insets of the sheet instead of those of the window.
   return (
     <SafeAreaProvider>
-      <Screen>
-        <SheetLayout {...props} />
-      </Screen>
+      <Screen>{isLayoutMounted && <SheetLayout {...props} />}</Screen>
     </SafeAreaProvider>
   );
 }

@@ -23,7 +23,7 @@ import { useIsShortWindow } from "@/ui/useIsShortWindow";
 import { ProjectTitle } from "@/workspace/components/ProjectTitle";
 import { SeriesPicker } from "@/workspace/components/SeriesPicker";
 
-const CHANGED_ROW_MESSAGE = "This row changed on another device, so your changes weren’t saved.";
+const CHANGED_ROW_MESSAGE = "This row was deleted or changed meanwhile, so your edit wasn’t saved.";
 
 export function TableView() {
   // Point ids are unique only within a series, so the selection must not outlive it.

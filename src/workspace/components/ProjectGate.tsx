@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
+import { useDeferredValue, useEffect, useState, type ReactNode } from "react";
 import { useSnapshot } from "valtio";
 
 import { SessionContext } from "@/projects/hooks/useSession";
@@ -8,7 +8,9 @@ import { Button } from "@/ui/Button";
 import { EmptyState, LoadingState } from "@/ui/EmptyState";
 import { Screen } from "@/ui/Screen";
 import { ScreenHeader } from "@/ui/ScreenHeader";
-import { useOpenedSession } from "@/workspace/hooks/useOpenedSession";
+import { useOpenedSession, type SessionResult } from "@/workspace/hooks/useOpenedSession";
+
+const SPINNER_DELAY_MS = 400;
 
 const UNAVAILABLE_TEXTS = {
   missing: {
@@ -32,7 +34,9 @@ export function ProjectGate({ children }: { children: ReactNode }) {
 }
 
 function SessionLoader({ projectId, children }: { projectId: string; children: ReactNode }) {
-  const result = useOpenedSession(projectId);
+  // The screen's content mounts in a background render, so the tap that opens it is answered first.
+  const result = useDeferredValue<SessionResult>(useOpenedSession(projectId), "loading");
+  if (result === "loading") return <LoadingScreen />;
   if (typeof result === "string") return <UnavailableScreen reason={result} />;
   return <SessionProvider session={result}>{children}</SessionProvider>;
 }
@@ -43,17 +47,28 @@ function SessionProvider({ session, children }: { session: ProjectSession; child
   return <SessionContext value={session}>{children}</SessionContext>;
 }
 
-function UnavailableScreen({ reason }: { reason: "loading" | "missing" | "failed" }) {
+/** Stays blank at first, because most projects open too quickly for a spinner to be more than a flash. */
+function LoadingScreen() {
+  const [isSlow, setIsSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsSlow(true), SPINNER_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    <Screen>
+      {isSlow && <ScreenHeader />}
+      {isSlow && <LoadingState message="Opening…" />}
+    </Screen>
+  );
+}
+
+function UnavailableScreen({ reason }: { reason: keyof typeof UNAVAILABLE_TEXTS }) {
   return (
     <Screen>
       <ScreenHeader />
-      {reason === "loading" ? (
-        <LoadingState message="Opening…" />
-      ) : (
-        <EmptyState icon="error" {...UNAVAILABLE_TEXTS[reason]}>
-          <Button title="Back to projects" onPress={() => router.dismissTo("/")} />
-        </EmptyState>
-      )}
+      <EmptyState icon="error" {...UNAVAILABLE_TEXTS[reason]}>
+        <Button title="Back to projects" onPress={() => router.dismissTo("/")} />
+      </EmptyState>
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { Redirect, useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
+import { useDeferredValue, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useProject } from "@/projects/hooks/useSession";
@@ -19,7 +19,9 @@ const TABLE_PANE_WIDTH = 380;
 export function ProjectScreen({ views }: { views: Record<ProjectView, ReactNode> }) {
   const theme = useTheme();
   const project = useProject();
-  const view = resolveView(project, useLocalSearchParams<{ view?: string }>().view);
+  const selectedView = resolveView(project, useLocalSearchParams<{ view?: string }>().view);
+  // The header shows the selection at once, and the view follows in a background render.
+  const view = useDeferredValue(selectedView);
   const { width, height } = useWindowDimensions();
   const headerHeight = useHeaderHeight();
   const isSplit = view === "image" && width >= MIN_SPLIT_WIDTH && height >= MIN_SPLIT_HEIGHT;
@@ -29,7 +31,7 @@ export function ProjectScreen({ views }: { views: Record<ProjectView, ReactNode>
   }
   return (
     <Screen backgroundColor={view === "image" ? "canvasBackground" : "background"}>
-      <ProjectHeader view={view} />
+      <ProjectHeader view={selectedView} />
       {/* Every view keeps the header's height clear, so the notice takes that gap's lower end. */}
       <SaveFailureNotice style={{ top: headerHeight, zIndex: 1 }} />
       <View style={styles.panes}>
