@@ -12,7 +12,7 @@ import { findLegendSymbols } from "@/detection/series/markers/legendSymbols";
 import { areContiguous } from "@/detection/series/markers/markerSpacing";
 import type { MarkerTemplate } from "@/detection/series/markers/markerTemplate";
 import { matchOverlappedMarkers } from "@/detection/series/markers/overlappedMarkers";
-import type { MarkerMatch } from "@/detection/series/markers/scoreMatch";
+import { CLEAR_SCORE, type MarkerMatch } from "@/detection/series/markers/scoreMatch";
 import { selectMarkers } from "@/detection/series/markers/selectMarkers";
 import { getDistance } from "@/geometry/pixels";
 import type { Pixel } from "@/geometry/types";
@@ -21,7 +21,6 @@ import type { Task } from "@/tasks/task";
 /** Without a seed, a series needs this many markers, and this share of them, to be clear. */
 const MIN_CLEAR_COUNT = 3;
 const MIN_CLEAR_SHARE = 0.45;
-const CLEAR_SCORE = 0.6;
 const MIN_SEEDED_SCORE = 0.45;
 /** How far outside the plot area a marker's centre may be, in pixels. */
 const AREA_TOLERANCE = 4;
@@ -42,6 +41,22 @@ function isClearSeries(markers: readonly MarkerMatch[]): boolean {
   return clearCount >= Math.max(MIN_CLEAR_COUNT, markers.length * MIN_CLEAR_SHARE);
 }
 
+/** A seed vouches for an unclear group only if it is not on a marker of a clear one. */
+function selectSupported(
+  groups: readonly MarkerMatch[][],
+  seeds: readonly Pixel[],
+): MarkerMatch[][] {
+  const clearMarkers = groups.filter(isClearSeries).flat();
+  const unmatchedSeeds = seeds.filter(
+    (seed) => !clearMarkers.some((marker) => isSeedOnMarker(seed, marker)),
+  );
+  const isVouchedFor = (marker: MarkerMatch) =>
+    marker.score >= MIN_SEEDED_SCORE && unmatchedSeeds.some((seed) => isSeedOnMarker(seed, marker));
+  return groups.filter(
+    (group) => isClearSeries(group) || (group.some(isVouchedFor) && !areContiguous(group)),
+  );
+}
+
 export function* detectMarkers(
   plot: PlotInk,
   seeds: readonly Pixel[],
@@ -55,12 +70,7 @@ export function* detectMarkers(
   const provisional = yield* selectMarkers(ink, matches);
   const textRows = yield* confirmText(plot, provisional);
   const isData = (marker: MarkerMatch) => isSeeded(marker) || !isLetter(marker, textRows);
-  const supported = (yield* groupBySeries(ink, provisional.filter(isData))).filter(
-    (group) =>
-      isClearSeries(group) ||
-      (group.some((marker) => isSeeded(marker) && marker.score >= MIN_SEEDED_SCORE) &&
-        !areContiguous(group)),
-  );
+  const supported = selectSupported(yield* groupBySeries(ink, provisional.filter(isData)), seeds);
   const templates = new Set(supported.flat().map(({ template }) => template));
 
   const visible = yield* selectMarkers(

@@ -12,7 +12,7 @@ import {
 } from "@/detection/series/markers/markerSites";
 import { createTemplate } from "@/detection/series/markers/markerTemplate";
 import { matchTemplate } from "@/detection/series/markers/matchTemplate";
-import { type MarkerMatch, scoreMatch } from "@/detection/series/markers/scoreMatch";
+import { CLEAR_SCORE, type MarkerMatch, scoreMatch } from "@/detection/series/markers/scoreMatch";
 import { isPlausible } from "@/detection/series/markers/selectMarkers";
 import { getDistance } from "@/geometry/pixels";
 import type { Pixel } from "@/geometry/types";
@@ -54,6 +54,10 @@ function explainsSite(match: MarkerMatch, site: MarkerSite): boolean {
         match.template.exampleMismatch + EXPLAINING_LIMITS.mismatch + site.clutter / 2 &&
       match.excess <= EXPLAINING_LIMITS.excess + site.clutter * 2)
   );
+}
+
+function isClearMatchAt(match: MarkerMatch, site: MarkerSite): boolean {
+  return match.score >= CLEAR_SCORE && getDistance(match, site) <= match.template.size / 2;
 }
 
 /** Returns the matches of the template that `site` is an example of, or none if it is no marker. */
@@ -106,17 +110,23 @@ export function* findMarkerMatches(
   let matches: MarkerMatch[] = [];
   let fitCount = 0;
   let comparedPixelCount = 0;
-  for (const group of [...repeatedGroups, ...seedGroups]) {
+  for (const group of [...repeatedGroups, ...seedGroups.filter(({ length }) => length > 0)]) {
     const isSeeded = seedGroups.includes(group);
     let failureCount = 0;
-    for (const site of group) {
+    // Only the largest site at a seed may correct a match, since the others are parts of it.
+    const isMatched = isSeeded && matches.some((match) => isClearMatchAt(match, group[0]));
+    for (const site of isMatched ? group.slice(0, 1) : group) {
       const isOverBudget =
         fitCount >= MAX_FIT_COUNT || comparedPixelCount >= MAX_COMPARED_PIXEL_COUNT;
       if (failureCount >= MAX_FAILURES_PER_GROUP || (isOverBudget && !isSeeded)) break;
       yield;
       if (matches.some((match) => explainsSite(match, site))) continue;
       fitCount++;
-      const candidates = yield* matchExample(plot, site, isSeeded ? SEED_TOLERANCE : 1);
+      const candidates = yield* matchExample(
+        plot,
+        site,
+        isSeeded && !isMatched ? SEED_TOLERANCE : 1,
+      );
       for (const { template } of candidates) comparedPixelCount += template.body.length;
       if (candidates.length > 0) comparedPixelCount += plot.mask.pixels.length;
       const found = candidates.filter((match) => isPlausible(match, sensitivity));

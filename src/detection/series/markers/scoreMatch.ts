@@ -18,6 +18,9 @@ const ALIGNMENT_TOLERANCE = 0.03;
 /** During alignment, excess ink above this share of the peak counts as another object. */
 const OUTLIER_RATIO = 0.25;
 
+/** A match with at least this score is a marker beyond doubt. */
+export const CLEAR_SCORE = 0.6;
+
 export interface MarkerMatch extends Pixel {
   readonly template: MarkerTemplate;
   /** The share of the template's ink that the image lacks. */
