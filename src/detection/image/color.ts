@@ -21,10 +21,17 @@ function getMedianOfThree(first: number, second: number, third: number): number 
 
 /** Returns the median of each channel. `colors` must not be empty. */
 export function getMedianColor(colors: readonly Color[]): Color {
-  const getChannelMedian = (channel: number) =>
-    colors.length === 3
-      ? getMedianOfThree(colors[0][channel], colors[1][channel], colors[2][channel])
-      : getMedian(colors.map((color) => color[channel]));
+  if (colors.length === 3) {
+    const first = colors[0];
+    const second = colors[1];
+    const third = colors[2];
+    return [
+      getMedianOfThree(first[0], second[0], third[0]),
+      getMedianOfThree(first[1], second[1], third[1]),
+      getMedianOfThree(first[2], second[2], third[2]),
+    ];
+  }
+  const getChannelMedian = (channel: number) => getMedian(colors.map((color) => color[channel]));
   return [getChannelMedian(0), getChannelMedian(1), getChannelMedian(2)];
 }
 

@@ -53,11 +53,14 @@ export function sampleMedianProfile(
   direction: Direction,
   length: number,
 ): Color[] {
-  return Array.from({ length }, (_, index) =>
-    getMedianColor(
-      starts.map(({ px, py }) =>
-        getPixelColor(image, px + direction.px * index, py + direction.py * index),
-      ),
-    ),
-  );
+  const profile: Color[] = [];
+  const colors: Color[] = [];
+  for (let index = 0; index < length; index++) {
+    for (let line = 0; line < starts.length; line++) {
+      const { px, py } = starts[line];
+      colors[line] = getPixelColor(image, px + direction.px * index, py + direction.py * index);
+    }
+    profile.push(getMedianColor(colors));
+  }
+  return profile;
 }

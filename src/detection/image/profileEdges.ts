@@ -11,6 +11,7 @@ const MAX_STROKE_CORE_LENGTH = 3;
 const MIN_OUTLINE_TO_STEP_RATIO = 0.2;
 /** A change this much weaker than another within this many samples is its ringing, or a shadow. */
 const MASKING = { ratio: 0.15, reach: 10 };
+const MAX_COLOR_DISTANCE = 255;
 
 export interface ProfileEdge {
   /** A fractional sample index. */
@@ -76,8 +77,10 @@ export function getEdgeContrast({ stepContrast, strokeContrast }: ProfileEdge): 
 
 function isMasked(changes: readonly number[], index: number): boolean {
   const end = Math.min(changes.length, index + MASKING.reach + 1);
+  const maxChange = changes[index] / MASKING.ratio;
+  if (maxChange >= MAX_COLOR_DISTANCE) return false;
   for (let other = Math.max(0, index - MASKING.reach); other < end; other++) {
-    if (changes[index] < MASKING.ratio * changes[other]) return true;
+    if (changes[other] > maxChange) return true;
   }
   return false;
 }

@@ -141,11 +141,19 @@ function findTicks(image: RgbImage, line: AxisLine, radius: number): Pixel[] {
     .filter((foot) => isUnbrokenTo(image, line, foot));
 }
 
+/** Returns the level and the upright line at `tap`, without the side of a bar that stands on one. */
+function findLines(image: RgbImage, tap: Pixel, radius: number): AxisLine[] {
+  const lines = [DOWN, RIGHT].flatMap(
+    (direction) => findAxisLine(image, tap, direction, radius) ?? [],
+  );
+  const isBarEdge = ({ edge }: AxisLine) =>
+    edge.strokeContrast === 0 && edge.stepContrast > MAX_PANEL_CONTRAST;
+  return lines.every(isBarEdge) ? lines : lines.filter((line) => !isBarEdge(line));
+}
+
 export function snapToAxis(image: RgbImage, pixel: Pixel, searchRadius: number): Pixel | null {
   const radius = Math.min(MAX_TICK_DISTANCE, searchRadius);
-  const lines = [DOWN, RIGHT].flatMap(
-    (direction) => findAxisLine(image, pixel, direction, radius) ?? [],
-  );
+  const lines = findLines(image, pixel, radius);
   const findNearest = (candidates: Pixel[]) =>
     findMinimum(
       candidates.filter((candidate) => getDistance(candidate, pixel) <= radius),

@@ -238,6 +238,14 @@ describe("snapToAxis", () => {
     );
   });
 
+  it("passes the foot of a bar for a tick", () => {
+    const image = createPlot();
+    drawTick(image, tick, 7);
+    fillRectangle(image, { left: 162, right: 220, top: 100, bottom: PLOT.bottom - 1 }, BLUE);
+
+    expect(snapToAxis(image, shiftPixel(tick, 8, -6), RADIUS)).toEqual(matchPixel(tick));
+  });
+
   it("takes the crossing of two grid lines for no tick", () => {
     const image = createImage(100, 100);
     drawPolyline(
