@@ -26,7 +26,7 @@ const MAX_SIDE_DISTANCE = 0.003;
 /** In pixels. */
 const MIN_TEXT_HEIGHT = 7;
 const MIN_AXIS_LENGTH = 150;
-/** A side that is not drawn is about a pixel off, which must be a small part of the axis. */
+/** An inferred side is about a pixel off, which must be a small part of the axis. */
 const MIN_OPEN_AXIS_LENGTH = 280;
 
 /** A second Y axis has this many labels, over this fraction of the height, within text heights. */

@@ -16,6 +16,8 @@ const MIN_VOTER_DISTANCE = 0.05;
 const MIN_VOTER_COUNT = 2;
 /** In axis lengths. */
 const MIN_TOTAL_WEIGHT = 1.2;
+const MIN_GRID_LINE_SUPPORT = 0.8;
+const MIN_GRID_LINE_COUNT = 3;
 
 function getMiddle({ start, end }: Line): number {
   return (start + end) / 2;
@@ -25,19 +27,31 @@ function getDistanceFromAxis(axis: Line, line: LinearFunction): number {
   return evaluateLinear(line, getMiddle(axis)) - evaluateLinear(axis, getMiddle(axis));
 }
 
-/** Returns the change of slope per pixel of distance from `axis`, or null without evidence. */
-export function estimateConvergence(axis: Line, lines: readonly Line[]): number | null {
+export interface ConvergenceEstimate {
+  /** The change of slope per pixel of distance from the axis. */
+  readonly convergence: number;
+  /** True if grid lines agree on it, which is as good as a drawn side. */
+  readonly isFromGrid: boolean;
+}
+
+/** Returns null without enough evidence. */
+export function estimateConvergence(
+  axis: Line,
+  lines: readonly Line[],
+): ConvergenceEstimate | null {
   const axisLength = getLineLength(axis);
   const voters = lines
     .filter((line) => line.start < axis.end && line.end > axis.start)
     .map((line) => ({
       distance: getDistanceFromAxis(axis, line),
+      isGridLine: line.isStroke && line.support > MIN_GRID_LINE_SUPPORT * axisLength,
       slopeChange: line.slope - axis.slope,
       tolerance: SLOPE_TOLERANCE + END_TOLERANCE / getLineLength(line),
       weight: Math.min(line.support, axisLength) ** 2 / axisLength,
     }))
     .filter(({ distance }) => Math.abs(distance) > MIN_VOTER_DISTANCE * axisLength);
-  let best = { convergence: null as number | null, weight: MIN_TOTAL_WEIGHT * axisLength };
+  let best: ConvergenceEstimate | null = null;
+  let bestWeight = MIN_TOTAL_WEIGHT * axisLength;
   for (const proposer of voters) {
     const proposal = proposer.slopeChange / proposer.distance;
     if (Math.abs(proposal) * axisLength > MAX_CONVERGENCE) continue;
@@ -48,13 +62,15 @@ export function estimateConvergence(axis: Line, lines: readonly Line[]): number 
     const sumOver = (getTerm: (voter: typeof proposer) => number) =>
       inliers.reduce((sum, voter) => sum + voter.weight * getTerm(voter), 0);
     const weight = sumOver(() => 1);
-    if (inliers.length < MIN_VOTER_COUNT || weight <= best.weight) continue;
+    if (inliers.length < MIN_VOTER_COUNT || weight <= bestWeight) continue;
     const convergence =
       sumOver(({ distance, slopeChange }) => distance * slopeChange) /
       sumOver(({ distance }) => distance * distance);
-    best = { convergence, weight };
+    const gridLineCount = inliers.filter(({ isGridLine }) => isGridLine).length;
+    best = { convergence, isFromGrid: gridLineCount >= MIN_GRID_LINE_COUNT };
+    bestWeight = weight;
   }
-  return best.convergence;
+  return best;
 }
 
 /** Returns the line through (`along`, `across`) that is parallel to `axis` on the page. */

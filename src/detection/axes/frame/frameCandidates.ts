@@ -23,8 +23,8 @@ import type { Task } from "@/tasks/task";
 const STACK_AREA_RATIO = 0.92;
 
 /**
- * What is known of the perspective along an axis: `measured` from drawn sides or in an upright
- * image, `estimated` from other lines or from a right angle between the axes, or `unknown`.
+ * What is known of the perspective along an axis: `measured` from drawn sides, from a grid or in an
+ * upright image, `estimated` from other lines or from a right angle between the axes, or `unknown`.
  */
 export type PerspectiveEvidence = "measured" | "estimated" | "unknown";
 
@@ -37,15 +37,16 @@ export interface FrameCandidate {
 function completeSides(span: Span, partner: Line, parallelLines: readonly Line[]) {
   const { line, startSide, endSide } = span;
   const isPerpendicular = Math.abs(line.slope + partner.slope) < MAX_UPRIGHT_SLOPE;
-  const isMeasured = isUpright(line, partner) || (startSide !== undefined && endSide !== undefined);
-  const convergence = isMeasured ? 0 : estimateConvergence(partner, parallelLines);
+  const isFixed = isUpright(line, partner) || (startSide !== undefined && endSide !== undefined);
+  const estimate = isFixed ? null : estimateConvergence(partner, parallelLines);
   const createSide = (end: number): LinearFunction =>
-    createParallelLine(partner, convergence ?? 0, evaluateLinear(line, end), end);
-  const estimate: PerspectiveEvidence =
-    convergence !== null || isPerpendicular ? "estimated" : "unknown";
+    createParallelLine(partner, estimate?.convergence ?? 0, evaluateLinear(line, end), end);
+  let evidence: PerspectiveEvidence = "unknown";
+  if (isFixed || estimate?.isFromGrid) evidence = "measured";
+  else if (estimate || isPerpendicular) evidence = "estimated";
   return {
     sides: [startSide ?? createSide(line.start), endSide ?? createSide(line.end)],
-    evidence: isMeasured ? ("measured" as const) : estimate,
+    evidence,
   };
 }
 

@@ -104,6 +104,8 @@ export function* readModifier(
       isPositionCovered ||= isAtUsualPosition && isWide;
     } else if (!isWide || (PLAIN_NUMBER.test(text) && !isAtUsualPosition)) {
       if (isContinuation(view, axis, word, text)) return null;
+      // It may also be the exponent of a multiplier whose other glyphs were not found.
+      isPositionCovered ||= isWide;
     } else {
       if (modifier) return null;
       modifier = yield* verifyModifier(reader, word, reading);

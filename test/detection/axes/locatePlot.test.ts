@@ -1,4 +1,4 @@
-import { detectPlotFrame } from "@/detection/axes/detectPlotFrame";
+import { locatePlot } from "@/detection/axes/locatePlot";
 import type { RgbImage } from "@/detection/types";
 import { applyHomography } from "@/geometry/homography";
 import { getDistance } from "@/geometry/pixels";
@@ -10,12 +10,12 @@ import { BLACK, BLUE, createImage, fillCircle, fillRectangle } from "../support/
 import { drawLabelledChart, drawStroke, PLOT, PLOT_CORNERS } from "../support/labelledChart";
 
 function measureCornerError(image: RgbImage, expected: readonly Pixel[] = PLOT_CORNERS): number {
-  const corners = runTaskSync(detectPlotFrame(image));
+  const corners = runTaskSync(locatePlot(image))?.corners;
   if (!corners) return Infinity;
   return Math.max(...corners.map((corner, index) => getDistance(corner, expected[index])));
 }
 
-describe("detectPlotFrame", () => {
+describe("locatePlot", () => {
   it.each(["box", "twoAxes", "panel", "grid", "horizontalGrid"] as const)(
     "finds the corners of the %s style",
     (frame) => {
@@ -52,16 +52,16 @@ describe("detectPlotFrame", () => {
     expect(measureCornerError(image)).toBeLessThan(2.5);
   });
 
-  it("returns null for a box without labels", () => {
+  it("finds a box without labels", () => {
     const image = drawLabelledChart({ xLabels: ["", ""], yLabels: ["", ""] });
 
-    expect(runTaskSync(detectPlotFrame(image))).toBeNull();
+    expect(measureCornerError(image)).toBeLessThan(1);
   });
 
   it("returns null for a disc", () => {
     const image = createImage(300, 300);
     fillCircle(image, { px: 150, py: 150 }, 110, BLUE);
 
-    expect(runTaskSync(detectPlotFrame(image))).toBeNull();
+    expect(runTaskSync(locatePlot(image))).toBeNull();
   });
 });
