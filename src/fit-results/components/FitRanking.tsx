@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { useDeferredValue, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { FitBar } from "@/fit-results/components/FitBar";
@@ -41,7 +41,9 @@ function NoFits({ isRunning }: { isRunning: boolean }) {
 
 export function FitRanking({ series, isBlocked }: { series: Series; isBlocked: boolean }) {
   const { id: projectId } = useProject();
-  const [metric, setMetric] = useState<RankingMetric>("aicc");
+  const [selectedMetric, setMetric] = useState<RankingMetric>("aicc");
+  // The control responds at once, and the rows and the chart follow.
+  const metric = useDeferredValue(selectedMetric);
   const [isEditingOptions, setIsEditingOptions] = useState(false);
   const entries = useFitList(series, metric);
   const isRunning = useFitRun().run?.seriesId === series.id;
@@ -88,6 +90,7 @@ export function FitRanking({ series, isBlocked }: { series: Series; isBlocked: b
         entries={entries}
         getMark={getMark}
         metric={metric}
+        selectedMetric={selectedMetric}
         onMetricChange={setMetric}
         emptyState={isBlocked ? null : <NoFits isRunning={isRunning} />}
       />

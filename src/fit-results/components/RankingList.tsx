@@ -24,13 +24,15 @@ interface RankingListProps {
   overview: ReactElement | null;
   entries: readonly FitListEntry[];
   getMark: (entry: FitListEntry) => FitMark | null;
+  /** The metric that `entries` are ranked by, which can lag behind `selectedMetric`. */
   metric: RankingMetric;
+  selectedMetric: RankingMetric;
   onMetricChange: (metric: RankingMetric) => void;
   emptyState: ReactElement | null;
 }
 
 export function RankingList(props: RankingListProps) {
-  const { overview, entries, getMark, metric, onMetricChange, emptyState } = props;
+  const { overview, entries, getMark, metric, selectedMetric, onMetricChange, emptyState } = props;
   const { id: projectId, content } = useProject();
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleEntries = isExpanded ? entries : entries.slice(0, TOP_FIT_COUNT);
@@ -45,7 +47,7 @@ export function RankingList(props: RankingListProps) {
           <SegmentedControl
             label="Rank by"
             options={METRIC_OPTIONS}
-            value={metric}
+            value={selectedMetric}
             onChange={onMetricChange}
             style={styles.metrics}
           />
