@@ -46,7 +46,8 @@ function getTickLabels(axis: AxisReading | null): Word[] {
 function createReading(view: PlotView, axis: AxisReading, { factor, offset }: AxisModifier) {
   if (!axis.chosen) return null;
   const { fit, values } = axis.chosen;
-  if (fit.scale === "log" && offset !== 0) return null;
+  // A power of ten at the end of a log axis is one more label, beyond the side that was found.
+  if (fit.scale === "log" && (factor !== 1 || offset !== 0)) return null;
   const ticks = fit.inlierIndices
     .flatMap((index) => values[index] ?? [])
     .map((value) => ({

@@ -98,6 +98,10 @@ describe("findDoubt", () => {
     expect(findDoubtInTexts("30 20 10", { hasStrokeBefore: true })).toBe("lostMinusSign");
   });
 
+  it("rejects a reversed axis without signs unless it is read surely", () => {
+    expect(findDoubtInTexts("10² 10¹ 10⁰", { confidence: 0.85 })).toBe("lostMinusSign");
+  });
+
   it("rejects integers that all have room for a decimal point", () => {
     expect(findDoubtInTexts("10 15 20", { hasRoomForPoint: true })).toBe("lostDecimalPoint");
   });

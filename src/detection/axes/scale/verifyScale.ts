@@ -94,14 +94,18 @@ export function findDoubt(labels: readonly LabelEvidence[], chosen: ChosenScale)
   if (!hasEnoughLabels(inliers, outliers)) return "tooFewLabels";
   if (scale === "log" && isNarrowRange(chosen) && inliers.length < MIN_NARROW_LOG_COUNT)
     return "tooFewLabels";
-  if (getMedian(inliers.map(({ confidence }) => confidence)) < MIN_MEDIAN_CONFIDENCE) {
-    return "unclearText";
-  }
+  const medianConfidence = getMedian(inliers.map(({ confidence }) => confidence));
+  if (medianConfidence < MIN_MEDIAN_CONFIDENCE) return "unclearText";
   const hasLetters = ({ text, confidence, isAtTick }: LabelEvidence) =>
     isAtTick && confidence >= SURE_CONFIDENCE && /\d/.test(text) && text.endsWith(OTHER_SYMBOL);
   if (outliers.some(hasLetters)) return "lettersInLabels";
   if (isBroken(labels, chosen)) return "brokenAxis";
   if (isMajority(inliers, (label) => label.isClipped)) return "clippedLabels";
+  // Negative values or exponents that all lose their sign look like a reversed axis.
+  const isReversed = chosen.fit.mapping.slope < 0 && !inliers.some(({ text }) => /^-|⁻/.test(text));
+  const hasSignedOutlier = outliers.some(({ text }) => /[-⁻]/.test(text));
+  if (isReversed && (medianConfidence < SURE_CONFIDENCE || hasSignedOutlier))
+    return "lostMinusSign";
   const unsigned = inliers.filter(({ text }) => !text.startsWith("-") && parseLabel(text) !== 0);
   if (hasOnlyOutliersWith(/^-|⁻/) || isMajority(unsigned, (label) => label.hasStrokeBefore)) {
     return "lostMinusSign";
