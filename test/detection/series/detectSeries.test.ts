@@ -2,6 +2,7 @@ import type { Corners } from "@/geometry/types";
 
 import { addNoise } from "../support/degradation";
 import { BLUE, createImage, drawPolyline, LIGHT_GRAY, RED } from "../support/drawing";
+import { drawLandscape } from "../support/scenes";
 import {
   CHART_SIZE,
   createChart,
@@ -138,6 +139,10 @@ describe("images without data", () => {
     expect(
       detect(addNoise(createImage(CHART_SIZE.width, CHART_SIZE.height, [128, 128, 128]), 127)),
     ).toEqual([]);
+  });
+
+  it("returns nothing for a picture", () => {
+    expect(detect(drawLandscape(CHART_SIZE.width, CHART_SIZE.height))).toEqual([]);
   });
 
   it("returns nothing for a page of text", () => {

@@ -9,7 +9,7 @@ import {
 import type { PlotView } from "@/detection/series/ink/plotView";
 import { removeRulings } from "@/detection/series/ink/rulings";
 import { findTextRows, type TextRow } from "@/detection/series/ink/textRows";
-import { measureTexture } from "@/detection/series/ink/texture";
+import { isMulticolored, measureTexture } from "@/detection/series/ink/texture";
 import { removeTicks } from "@/detection/series/ink/ticks";
 import { processItems } from "@/detection/series/processItems";
 import type { DetectionOptions, PixelRectangle } from "@/detection/types";
@@ -126,7 +126,7 @@ export function* extractInk(
   { sensitivity, seeds, ignoredArea }: Required<DetectionOptions>,
 ): Task<PlotInk | null> {
   const texture = yield* measureTexture(view.image);
-  if (texture > MAX_TEXTURE) return null;
+  if (texture > MAX_TEXTURE || isMulticolored(view.image)) return null;
   const ink = yield* computeInkMap(view);
   const { data } = ink;
   yield* eraseSurround(ink);
