@@ -18,9 +18,9 @@ export const MIN_LINE_CONTRAST = 12;
 /** An axis is looked for at these distances along itself; ticks and glyphs are shorter. */
 const PROBE_DISTANCES = [11, 23, 37];
 const MAX_BEND = 0.8;
-/** Lines are sought at the tap and this far beside it, in case the tap is level with a tick. */
-const SIDE_STEPS = [-4, 4, 10];
-const MAX_LINE_CANDIDATE_COUNT = 6;
+/** Lines are sought this far beside the tap, which may be level with a tick or past a line's end. */
+const SIDE_STEPS = [-8, -3, 3, 8];
+const MAX_LINE_CANDIDATE_COUNT = 7;
 /** In pixels. Among lines this near to the tap, the stronger one is preferred to the nearer one. */
 const TAP_ERROR = 10;
 /** A line is sampled at this interval in pixels, and keeps this share of its contrast throughout. */

@@ -2,6 +2,7 @@ import { snapToAxis } from "@/detection/snap/snapToAxis";
 import { snapToBarCorner } from "@/detection/snap/snapToBarCorner";
 import { snapToBarEnd } from "@/detection/snap/snapToBarEnd";
 import { snapToDataPoint } from "@/detection/snap/snapToDataPoint";
+import { snapToPlotCorner } from "@/detection/snap/snapToPlotCorner";
 import { snapToSliceBoundary } from "@/detection/snap/snapToSliceBoundary";
 import type { RgbImage } from "@/detection/types";
 import type { Pixel } from "@/geometry/types";
@@ -199,6 +200,31 @@ describe("snapToSliceBoundary", () => {
 
   it("ignores the rim between boundaries", () => {
     expect(snapToSliceBoundary(image, getPiePoint(0.5), RADIUS, PIE_CENTRE)).toBeNull();
+  });
+});
+
+describe("snapToPlotCorner", () => {
+  const corner = { px: 100.3, py: 90.6 };
+  const tap = shiftPixel(corner, 3, 2);
+
+  it("lands where two tilted sides meet", () => {
+    const image = createImage(200, 200);
+    drawPolyline(
+      image,
+      [shiftPixel(corner, -80, 6), corner, shiftPixel(corner, -5, -80)],
+      2,
+      BLACK,
+    );
+
+    expect(snapToPlotCorner(image, tap, RADIUS)).toEqual(matchPixel(corner));
+  });
+
+  it("ignores a grid line that ends on an axis", () => {
+    const image = createImage(200, 200);
+    drawPolyline(image, [shiftPixel(corner, 0, -80), shiftPixel(corner, 0, 80)], 2, BLACK);
+    drawPolyline(image, [corner, shiftPixel(corner, 80, 0)], 2, LIGHT_GRAY);
+
+    expect(snapToPlotCorner(image, tap, RADIUS)).toBeNull();
   });
 });
 
