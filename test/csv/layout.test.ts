@@ -147,4 +147,16 @@ describe("ways of saving the same table", () => {
 
     expect(points.filter((point) => point.label === label)).toHaveLength(8000);
   });
+
+  it("reads a file over 1 MB in which most line ends are inside quotes", () => {
+    const label = `${"a\n".repeat(60)}b`;
+
+    const { points } = importText(`x,y,label\n${`1,2,"${label}"\n`.repeat(10_000)}`);
+
+    expect(points.filter((point) => point.label === label)).toHaveLength(10_000);
+  });
+
+  it("keeps an unnamed last column that has only missing-value markers", () => {
+    expect(importText("x,y,\n1,2,n/a\n3,4,n/a").xValues).toEqual([1, 3]);
+  });
 });

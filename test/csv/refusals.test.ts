@@ -18,6 +18,7 @@ it.each([
   ["only a header", Buffer.from("x,y\n"), "noNumbers"],
   ["over 20 MB", Buffer.alloc(MAX_BYTE_COUNT + 1, "1"), "tooLarge"],
   ["over 100,000 rows", Buffer.from("1,2\n".repeat(MAX_ROW_COUNT + 1)), "tooManyRows"],
+  ["20 MB of line ends", Buffer.alloc(MAX_BYTE_COUNT, "\n"), "tooManyRows"],
   ["over 1,000 columns", Buffer.from(`${"1.5,".repeat(1001)}\n`.repeat(2)), "tooManyColumns"],
   ["one endless line", Buffer.alloc(3_000_000, "1,"), "tooManyColumns"],
 ])("refuses %s", (_description, bytes, code) => {
@@ -28,7 +29,11 @@ it("accepts 100,000 rows below a header", () => {
   expect(importText(`x,y\n${"1,2\n".repeat(MAX_ROW_COUNT)}`).importedRowCount).toBe(MAX_ROW_COUNT);
 });
 
-it("names the line of a quote that would swallow later rows", () => {
+it("accepts the blank rows of a whole spreadsheet below the data", () => {
+  expect(importText(`x,y\n1,2\n${",\n".repeat(1_048_574)}`).pairs).toEqual([[1, 2]]);
+});
+
+it("names the line of a quote that is never closed", () => {
   expect(() => importText('x,y,label\n1,2,a\n3,4,"b\n5,6,c\n')).toThrow(
     expect.objectContaining({ title: "A quotation mark has no partner on line 3" }),
   );

@@ -5,7 +5,7 @@ function createRows(rowCount: number, formatRow: (index: number) => string): str
   return Array.from({ length: rowCount }, (_, index) => formatRow(index)).join("\n");
 }
 
-describe("a comma in every row and no other clue", () => {
+describe("a comma in every row and no other evidence", () => {
   it("is a decimal comma when it is always followed by 5", () => {
     expect(importText("1,5\n2,5\n3,5").yValues).toEqual([1.5, 2.5, 3.5]);
   });

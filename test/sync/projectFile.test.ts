@@ -87,6 +87,7 @@ it.each([
   ["a repeated point id", '{"id":2,', '{"id":1,'],
   ["points of an unknown series", '"seriesId":"series-1"', '"seriesId":"other"'],
   ["a number beyond the double range", '{"id":1,"x":', '{"id":1,"value":1e999,"x":'],
+  ["a record above 4 MiB", '{"id":1,"x":', `{"id":1,"label":"${"a".repeat(2 ** 22)}","x":`],
   ["a name above 80 characters", "Yeast growth", "x".repeat(80)],
 ])("rejects %s", (_description, validText, invalidText) => {
   expect(() => decodeText(sampleText.replace(validText, invalidText))).toThrow(ProjectFileError);

@@ -7,7 +7,7 @@ import { classifyRow, SAMPLE_ROW_COUNT } from "@/csv/read/sample";
 import { isSplitSingleColumn } from "@/csv/read/singleColumn";
 import { splitRows } from "@/csv/read/splitRows";
 import type { Delimiter, Row } from "@/csv/types";
-import { runTaskSync, type Task } from "@/tasks/task";
+import { scaleProgress, type Task } from "@/tasks/task";
 
 /** In order of preference. */
 export const DELIMITERS: readonly Delimiter[] = [",", ";", "\t", " "];
@@ -54,7 +54,7 @@ function hasMatchingHeader(rows: readonly Row[]): boolean {
 export function* detectDelimiter(text: string): Task<Delimiter> {
   let best: Candidate = { delimiter: ",", rows: [], score: 0 };
   for (const delimiter of DELIMITERS) {
-    const { rows } = runTaskSync(splitRows(text, delimiter, SAMPLE_ROW_COUNT));
+    const { rows } = yield* scaleProgress(splitRows(text, delimiter, SAMPLE_ROW_COUNT), 0, 0);
     let score = 0;
     for (const row of rows) {
       score += scoreRow(row, delimiter);

@@ -35,6 +35,18 @@ function detectColumnKind(rows: readonly Row[], columnIndex: number): CsvColumn[
   return new Set(cells.number).size > new Set(cells.text).size ? "number" : "text";
 }
 
+/** Leaves out the last columns that have no name and no cell, which trailing delimiters add. */
+function countUsedColumns(names: Row, rows: readonly Row[]): number {
+  let usedCount = 1;
+  for (const row of [names, ...rows]) {
+    for (let index = usedCount; index < Math.min(row.length, names.length); index++) {
+      if (row[index] !== "") usedCount = index + 1;
+    }
+    if (usedCount === names.length) break;
+  }
+  return usedCount;
+}
+
 /** Joins "Wavelength" and "(nm)", and drops the comment sign that NumPy or MATLAB puts first. */
 function joinSpacedNames(words: Row): string[] {
   return words
@@ -80,13 +92,10 @@ export function* readTable(text: string, options: TableOptions = {}): Task<CsvTa
     ? getColumnNames(allRows[headerIndex], rows[0], delimiter)
     : new Array<string>(bodyWidth).fill("");
   const columns: CsvColumn[] = [];
-  for (const name of names) {
+  for (const name of names.slice(0, countUsedColumns(names, rows))) {
     columns.push({ name, kind: detectColumnKind(rows, columns.length) });
     yield;
   }
-  // A trailing delimiter adds a column without a name or a cell.
-  const isUnused = (index: number) => !columns[index].name && !rows.some((row) => row[index]);
-  while (columns.length > 1 && isUnused(columns.length - 1)) columns.pop();
   const preambleRowCount = firstDataIndex - (hasHeader ? 1 : 0);
   return { delimiter, hasHeader, columns, rows, preambleRowCount };
 }

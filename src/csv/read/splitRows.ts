@@ -7,6 +7,8 @@ import type { Task } from "@/tasks/task";
 const CHUNK_LENGTH = 16_384;
 /** The longest record, which bounds the search for a line end or a closing quote. */
 const MAX_CHUNK_LENGTH = 1_048_576;
+/** Above the 1,048,576 rows of a spreadsheet, which can save all of them below its data. */
+const MAX_BLANK_ROW_COUNT = 1_100_000;
 
 export interface SplitResult {
   readonly rows: Row[];
@@ -14,18 +16,24 @@ export interface SplitResult {
   readonly refusal: CsvRefusalError | null;
 }
 
-/** Parses the whole lines from `start`, extending the chunk while it ends inside a quoted cell. */
+/**
+ * Parses whole records from `start`. A chunk that ends inside a quoted cell is cut before that
+ * record, or extended if that record is its first.
+ */
 function parseChunk(text: string, start: number, delimiter: Delimiter) {
+  const options = { delimiter, newline: "\n" } as const;
   for (let length = CHUNK_LENGTH; ; length *= 2) {
     const end = text.indexOf("\n", start + length) + 1 || text.length;
     if (end - start > 2 * MAX_CHUNK_LENGTH) return null;
-    const { data, errors } = Papa.parse<string[]>(text.slice(start, end), {
-      delimiter,
-      newline: "\n",
-    });
-    const isInsideQuotes = errors[0]?.code === "MissingQuotes";
-    if (!isInsideQuotes || end === text.length || length >= MAX_CHUNK_LENGTH) {
-      return { records: data, error: errors.at(0), end };
+    const chunkText = text.slice(start, end);
+    const { data, errors } = Papa.parse<string[]>(chunkText, options);
+    const error = errors.at(0);
+    if (error?.code !== "MissingQuotes" || end === text.length || length >= MAX_CHUNK_LENGTH) {
+      return { records: data, error, end };
+    }
+    if (error.row) {
+      const complete = Papa.parse<string[]>(chunkText, { ...options, preview: error.row });
+      return { records: complete.data, error: undefined, end: start + complete.meta.cursor };
     }
   }
 }
@@ -63,6 +71,7 @@ export function* splitRows(
   maxRowCount: number,
 ): Task<SplitResult> {
   const rows: Row[] = [];
+  let blankRowCount = 0;
   let start = 0;
   while (start < text.length) {
     const chunk = parseChunk(text, start, delimiter);
@@ -75,7 +84,11 @@ export function* splitRows(
         return { rows, refusal: new CsvRefusalError("tooManyColumns") };
       }
       if (cleanRecord(cells)) rows.push(cells);
+      else blankRowCount++;
       if (rows.length === maxRowCount) return { rows, refusal: null };
+    }
+    if (blankRowCount > MAX_BLANK_ROW_COUNT) {
+      return { rows, refusal: new CsvRefusalError("tooManyRows") };
     }
     if (error) {
       const lineNumber = getLineNumber(text, start + (error.index ?? 1) - 1);

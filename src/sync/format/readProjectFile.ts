@@ -18,6 +18,8 @@ import type { Task } from "@/tasks/task";
 type DeepRequired<Value> = { [Key in keyof Value]-?: DeepRequired<Value[Key]> };
 
 const LINE_FEED = 0x0a;
+/** Bounds the memory of `JSON.parse`. A record of 200 points has about 30 KiB without labels. */
+const MAX_RECORD_BYTE_COUNT = 4 * 1024 * 1024;
 
 function createCorruptError(reason: string): ProjectFileError {
   return new ProjectFileError("corrupt", `The project file is invalid: ${reason}`);
@@ -30,6 +32,9 @@ function createRecordReader(bytes: Uint8Array) {
   function readRecordText(): string {
     const lineEnd = bytes.indexOf(LINE_FEED, offset);
     if (lineEnd === -1) throw new SyntaxError("The line has no end");
+    if (lineEnd - offset > MAX_RECORD_BYTE_COUNT) {
+      throw new RangeError(`The line exceeds ${MAX_RECORD_BYTE_COUNT} bytes`);
+    }
     const line = decoder.decode(bytes.subarray(offset, lineEnd));
     const prefix = offset === 0 ? "[" : "";
     offset = lineEnd + 1;
