@@ -37,3 +37,15 @@ export function openSqliteConnection(filePath = ":memory:"): NodeSqlConnection {
   };
   return connection;
 }
+
+/** Returns a connection that awaits `prepareStatement` before it runs each statement. */
+export function interceptStatements(
+  connection: SqlConnection,
+  prepareStatement: (sql: string) => Promise<void>,
+): SqlConnection {
+  return {
+    execute: (sql) => prepareStatement(sql).then(() => connection.execute(sql)),
+    run: (sql, values) => prepareStatement(sql).then(() => connection.run(sql, values)),
+    getRows: (sql, values) => prepareStatement(sql).then(() => connection.getRows(sql, values)),
+  };
+}

@@ -12,6 +12,7 @@ import { readProject } from "@/projects/storage/projectRepository";
 import { createFakeDevice } from "../fakes/fakeDevice";
 import { addScaledSeries, ALL_MODEL_IDS, removeLastPoint, samplePairs } from "../support/fits";
 import { buildProject } from "../support/projects";
+import { slowDownTasks } from "../support/slowDownTasks";
 
 const MODEL_IDS = ["linear", "quadratic", "exponential"];
 const BATCH_DURATION_MS = 450;
@@ -41,16 +42,15 @@ async function finishWork<Result>(work: Promise<Result>): Promise<Result> {
   return work;
 }
 
+let restoreTaskSpeed: () => void;
+
 beforeEach(() => {
   jest.useFakeTimers({ doNotFake: ["performance"] });
-  // Every slice of a task is one step, and the next starts 5 ms of fake time later.
-  let time = 0;
-  jest.spyOn(performance, "now").mockImplementation(() => (time += 8));
-  globalThis.requestIdleCallback = (callback) => Number(setTimeout(callback, 5));
+  restoreTaskSpeed = slowDownTasks();
 });
 
 afterEach(() => {
-  jest.restoreAllMocks();
+  restoreTaskSpeed();
   jest.useRealTimers();
 });
 

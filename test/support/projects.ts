@@ -3,7 +3,11 @@ import path from "node:path";
 
 import type { CartesianCalibration } from "@/geometry/types";
 import { createEmptyContent, createPoint, createSeries } from "@/projects/content";
+import { createDatabase } from "@/projects/storage/database";
+import { getImagePath, getThumbnailPath } from "@/projects/storage/imageFiles";
+import { writeProject } from "@/projects/storage/projectRepository";
 import type { Project, ProjectContent, ProjectImage } from "@/projects/types";
+import type { Services } from "@/services/services";
 
 import { getSamplePixel, SAMPLE_POINTS, SAMPLE_SIZE } from "../../scripts/images/sampleChart";
 
@@ -79,4 +83,20 @@ export function buildSampleProject(
       ...contentOverrides,
     },
   );
+}
+
+/** Writes `projects` as an earlier launch did. `imageBytes` defaults to the sample chart's PNG file. */
+export async function storeProjects(
+  { openDatabase, files }: Services,
+  projects: readonly Project[],
+  imageBytes?: Uint8Array,
+): Promise<void> {
+  const database = createDatabase(openDatabase);
+  for (const project of projects) {
+    await database.runTransaction((connection) => writeProject(connection, project, null));
+    if (!project.image) continue;
+    const bytes = imageBytes ?? readSampleImage();
+    await files.writeFile(getImagePath(project.image), bytes);
+    await files.writeFile(getThumbnailPath(project.image), bytes);
+  }
 }

@@ -1,14 +1,12 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
 
-import { createDatabase } from "@/projects/storage/database";
-import { getImagePath, getThumbnailPath } from "@/projects/storage/imageFiles";
-import { readProject, writeProject } from "@/projects/storage/projectRepository";
+import { readProject } from "@/projects/storage/projectRepository";
 import type { Project } from "@/projects/types";
 import { createStores, StoresProvider } from "@/stores";
 
 import { createFakeDevice, type FakeDevice } from "../fakes/fakeDevice";
-import { readSampleImage } from "./projects";
+import { storeProjects } from "./projects";
 
 interface RenderAppOptions {
   url?: string;
@@ -22,14 +20,7 @@ interface RenderAppOptions {
 /** Mounts the real app on a fake device. Jest's fake timers are on from here. */
 export async function renderApp(options: RenderAppOptions = {}) {
   const { url = "/", device = createFakeDevice(), projects = [] } = options;
-  const database = createDatabase(device.services.openDatabase);
-  for (const project of projects) {
-    await database.runTransaction((connection) => writeProject(connection, project, null));
-    if (!project.image) continue;
-    const imageBytes = options.imageBytes ?? readSampleImage();
-    await device.files.writeFile(getImagePath(project.image), imageBytes);
-    await device.files.writeFile(getThumbnailPath(project.image), imageBytes);
-  }
+  await storeProjects(device.services, projects, options.imageBytes);
   const stores = createStores(device.services);
   const router = renderRouter("./src/app", {
     initialUrl: url,

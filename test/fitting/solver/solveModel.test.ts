@@ -98,7 +98,7 @@ describe("large data", () => {
 });
 
 describe("poles", () => {
-  it("does not spend a pole on an outlier", () => {
+  it("does not fit an outlier with a pole", () => {
     const noise = createNoise(0.05);
     const data = createData(createGrid(0, 19, 20), (x) => x + (x === 9 ? 3 : noise()));
 

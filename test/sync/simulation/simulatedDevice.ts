@@ -1,9 +1,8 @@
 import type { ProjectServices } from "@/projects/projectStore";
 import type { ProjectSession } from "@/projects/session";
-import type { SqlConnection } from "@/services/sqlite";
 
 import { createMemoryFileStorage } from "../../fakes/memoryFileStorage";
-import { openSqliteConnection } from "../../fakes/sqliteConnection";
+import { interceptStatements, openSqliteConnection } from "../../fakes/sqliteConnection";
 import { launchSyncApp, type SyncApp } from "../support/syncApp";
 import type { Scheduler } from "./scheduler";
 
@@ -55,13 +54,8 @@ export function createSimulatedDevice(world: World) {
       }
     }
 
-    const pausingConnection: SqlConnection = {
-      execute: (sql) => prepareStatement(sql).then(() => connection.execute(sql)),
-      run: (sql, values) => prepareStatement(sql).then(() => connection.run(sql, values)),
-      getRows: (sql, values) => prepareStatement(sql).then(() => connection.getRows(sql, values)),
-    };
     const services: ProjectServices = {
-      openDatabase: async () => pausingConnection,
+      openDatabase: async () => interceptStatements(connection, prepareStatement),
       keyValueStorage: { getItem: async () => null, setItem: async () => undefined },
       files,
       images: {
@@ -89,5 +83,3 @@ export function createSimulatedDevice(world: World) {
 
   return { files, launch, close: connection.close };
 }
-
-export type SimulatedDevice = ReturnType<typeof createSimulatedDevice>;
