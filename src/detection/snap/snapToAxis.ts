@@ -37,6 +37,9 @@ const MIN_TICK_TO_GRID_RATIO = 1.5;
 const MAX_PANEL_CONTRAST = 45;
 /** The far side is sampled this many pixels along the axis from the stroke, clear of a tick. */
 const OUTSIDE_OFFSETS = [-5, 5];
+/** The slope of a stroke against the normal of its axis, measured over at least this many pixels. */
+const MAX_SLANT = 0.3;
+const MIN_SLANT_SPAN = 4;
 const SIDES = [1, -1] as const;
 type Side = (typeof SIDES)[number];
 /** Without a tick, a fainter line is more likely a grid line than an axis. */
@@ -46,6 +49,8 @@ interface Stroke {
   /** The distance along the axis from its `origin`. */
   readonly offset: number;
   readonly side: Side;
+  /** The distance from the axis's centre line at which `offset` was measured. */
+  readonly distance: number;
   readonly contrast: number;
   /** The colour beside the stroke. */
   readonly background: Color;
@@ -85,12 +90,25 @@ function findStrokes(
       const point = movePixel(tip, line.across, -side * distance);
       if (measureRidge(image, point, line.along, clearance) < MIN_CONTINUITY * contrast) return [];
     }
-    return { offset: position - reach, side, contrast, background };
+    return { offset: position - reach, side, distance: flank + length, contrast, background };
   });
 }
 
 function isAtSameOffset(first: Stroke, second: Stroke): boolean {
   return Math.abs(first.offset - second.offset) < SAME_STROKE_DISTANCE;
+}
+
+/** Perspective slants a stroke, so it is followed through its base, among `bases`, to the axis. */
+function getFootOffset(stroke: Stroke, bases: readonly Stroke[]): number {
+  const getShift = (base: Stroke) => Math.abs(base.offset - stroke.offset);
+  const base = findMinimum(
+    bases.filter(({ side }) => side === stroke.side),
+    getShift,
+  );
+  if (!base || getShift(base) > MAX_SLANT * stroke.distance) return stroke.offset;
+  const span = stroke.distance - base.distance;
+  if (span < MIN_SLANT_SPAN) return base.offset;
+  return base.offset + ((base.offset - stroke.offset) * base.distance) / span;
 }
 
 /** Returns whether a long stroke is a grid line that ends on `line`, as one does at an axis. */
@@ -130,14 +148,13 @@ function findTicks(image: RgbImage, line: AxisLine, radius: number): Pixel[] {
     ticks = findOnBothSides(length).filter(isTick);
     if (ticks.length > 0) break;
   }
-  // A tick is nearer to the axis than its grid line, so perspective displaces it less.
   const gridLines = longStrokes.filter(
     (stroke) =>
       !ticks.some((tick) => isAtSameOffset(tick, stroke)) &&
       isGridLineEnd(image, line, stroke, longStrokes),
   );
   return [...ticks, ...gridLines]
-    .map(({ offset }) => movePixel(line.origin, line.along, offset))
+    .map((stroke) => movePixel(line.origin, line.along, getFootOffset(stroke, shortestStrokes)))
     .filter((foot) => isUnbrokenTo(image, line, foot));
 }
 

@@ -243,6 +243,13 @@ describe("snapToAxis", () => {
     expect(snapToAxis(image, shiftPixel(tick, 6, 5), RADIUS)).toEqual(matchPixel(tick));
   });
 
+  it("follows a tick that perspective slants to its foot", () => {
+    const image = createPlot();
+    drawPolyline(image, [tick, shiftPixel(tick, 2.5, 14)], 1.5, BLACK);
+
+    expect(snapToAxis(image, shiftPixel(tick, 6, 5), RADIUS)).toEqual(matchPixel(tick, 0.4));
+  });
+
   it("passes a nearer minor tick for a major one", () => {
     const image = createPlot();
     drawTick(image, tick, 8);
