@@ -2,6 +2,8 @@ import { createDefaultCorners, type AxesDraft } from "@/calibration/axesDraft";
 import { StepPrompt } from "@/calibration/components/StepPrompt";
 import { ImageCanvas } from "@/canvas/components/ImageCanvas";
 import { PanelLayout } from "@/canvas/components/PanelLayout";
+import { useImageSnap } from "@/canvas/hooks/useImageSnap";
+import { snapToPlotCorner } from "@/detection/snap/snapToPlotCorner";
 import type { Corners, Pixel } from "@/geometry/types";
 import { validateCorners } from "@/geometry/validation";
 import type { ProjectImage } from "@/projects/types";
@@ -21,6 +23,7 @@ interface CornerStepProps {
 
 /** Corrects perspective: the user drags four handles onto the corners of the plot area. */
 export function CornerStep({ image, draft, isReadingImage, onStart, onEdit }: CornerStepProps) {
+  const snap = useImageSnap(image, snapToPlotCorner);
   const corners = draft.corners ?? createDefaultCorners(image);
   const [problem] = validateCorners(corners);
   const color = problem ? imageTheme.error : imageTheme.accent;
@@ -40,6 +43,7 @@ export function CornerStep({ image, draft, isReadingImage, onStart, onEdit }: Co
           insets={insets}
           layers={[{ kind: "lines", lines: [[...corners, corners[0]]], color, fillOpacity: 0.06 }]}
           handles={corners.map((corner) => ({ ...corner, color }))}
+          snap={snap}
           onCursorChange={onStart}
           onHandleMove={moveCorner}
         />
