@@ -11,8 +11,8 @@ import { useBottomInset } from "@/ui/useBottomInset";
 
 const MIN_DURATION_MS = 2000;
 const DURATION_PER_CHARACTER_MS = 40;
-/** Clears the toolbar at the bottom of a screen. */
-const BOTTOM_OFFSET = 72;
+/** Clears the two rows of controls at the bottom of the Image view. */
+const BOTTOM_OFFSET = 120;
 
 export interface ToastStore {
   message: string | null;

@@ -20,6 +20,8 @@ export function useInputFocus(
   const inputRef = useRef<TextInput>(null);
   useImperativeHandle(forwardedRef, () => inputRef.current as TextInput);
   const isAndroid = Platform.OS === "android";
+  // The selection can follow the focus late, and in an empty field would take the first typed key.
+  const selectsText = selectTextOnFocus && Boolean(value);
 
   useEffect(() => {
     if (!isAndroid || !autoFocus) return;
@@ -29,7 +31,7 @@ export function useInputFocus(
 
   return {
     inputRef,
-    nativeProps: isAndroid ? {} : { autoFocus, selectTextOnFocus },
+    nativeProps: isAndroid ? {} : { autoFocus, selectTextOnFocus: selectsText },
     handleFocus() {
       if (isAndroid && selectTextOnFocus && value) inputRef.current?.setSelection(0, value.length);
     },

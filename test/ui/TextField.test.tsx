@@ -23,6 +23,12 @@ it("selects its text on focus, on Android without the prop that selects typed te
   expect(input.setSelection.mock.calls).toEqual(isAndroid ? [[0, 3]] : []);
 });
 
+it("selects nothing when it is empty on focus", () => {
+  const { element } = renderField({ selectTextOnFocus: true, value: "" });
+
+  expect(element.props.selectTextOnFocus).toBeFalsy();
+});
+
 it("takes the focus, on Android only after a modal's window has opened", () => {
   const { input, element } = renderField({ autoFocus: true });
 
