@@ -27,7 +27,7 @@ const LAYERS = [
   { directories: ["projects", "preferences"], allowsNeighbours: true },
   { directories: ["ui", "services"], allowsNeighbours: true },
   {
-    directories: ["detection", "fitting", "csv", "geometry", "numbers", "tasks"],
+    directories: ["detection", "fitting", "csv", "geometry", "numbers", "text", "tasks"],
     allowsNeighbours: true,
     isPure: true,
   },

@@ -68,22 +68,22 @@ function formatExpression(expression: Expression, isInline: boolean): string {
   if (expression.kind === "number") return String(expression.value);
   if (expression.kind === "symbol") return formatSymbol(expression.name);
 
-  const format = (operand: Expression) => formatExpression(operand, isInline);
-  const enclose = (text: string) => `\\mathopen{}\\left(${text}\\right)\\mathclose{}`;
+  const formatOperand = (operand: Expression) => formatExpression(operand, isInline);
+  const addParentheses = (text: string) => `\\mathopen{}\\left(${text}\\right)\\mathclose{}`;
   const group = (operand: Expression, needsParentheses = isSigned(operand)) =>
-    needsParentheses ? enclose(format(operand)) : format(operand);
+    needsParentheses ? addParentheses(formatOperand(operand)) : formatOperand(operand);
   const positive = removeLeadingMinus(expression);
   if (positive) return `-${group(positive)}`;
 
   const rewritten = rewriteHalvedSquare(expression);
-  if (rewritten !== expression) return format(rewritten);
+  if (rewritten !== expression) return formatOperand(rewritten);
 
   const { operator, operands } = expression;
   const [left, right] = operands;
   switch (operator) {
     case "+":
     case "-":
-      return `${format(left)} ${operator} ${group(right)}`;
+      return `${formatOperand(left)} ${operator} ${group(right)}`;
     case "*": {
       const isSlashed = (operand: Expression) => isInline && getOperator(operand) === "/";
       const [first, second] = operands.map((operand) =>
@@ -98,13 +98,13 @@ function formatExpression(expression: Expression, isInline: boolean): string {
       const exponent = `^{${formatInline(right)}}`;
       const baseOperator = getOperator(left);
       if (POWER_PREFIX_FUNCTIONS.includes(baseOperator)) {
-        return `\\operatorname{${baseOperator}}${exponent}${enclose(format(getOperands(left, baseOperator)[0]))}`;
+        return `\\operatorname{${baseOperator}}${exponent}${addParentheses(formatOperand(getOperands(left, baseOperator)[0]))}`;
       }
       return `{${group(left, !["", "abs", "min", "max"].includes(baseOperator))}}${exponent}`;
     }
     case "exp":
       if (countLeaves(left) <= 3) return `e^{${formatInline(left)}}`;
-      return `\\exp${enclose(format(left))}`;
+      return `\\exp${addParentheses(formatOperand(left))}`;
     case "sqrt":
       return `\\sqrt{${formatInline(left)}}`;
     case "abs":
@@ -113,7 +113,7 @@ function formatExpression(expression: Expression, isInline: boolean): string {
       return `\\operatorname{knot}(${formatInline(left)})`;
     default: {
       const name = TEX_FUNCTIONS[operator] ?? `\\operatorname{${operator}}`;
-      return name + enclose(operands.map(format).join(", "));
+      return name + addParentheses(operands.map(formatOperand).join(", "));
     }
   }
 }

@@ -11,19 +11,19 @@ export function roundPosition(position: number): number {
 
 /** Returns the outline of a marker, relative to its centre. The shapes look equally heavy. */
 export function getMarkerOutline(shape: MarkerShape, radius: number): string {
-  const scale = (...factors: number[]) =>
+  const formatOffsets = (...factors: number[]) =>
     factors.map((factor) => roundPosition(factor * radius)).join(" ");
   switch (shape) {
     case "circle":
-      return `m${scale(-1, 0)}a${scale(1, 1)} 0 1 0 ${scale(2, 0)}a${scale(1, 1)} 0 1 0 ${scale(-2, 0)}z`;
+      return `m${formatOffsets(-1, 0)}a${formatOffsets(1, 1)} 0 1 0 ${formatOffsets(2, 0)}a${formatOffsets(1, 1)} 0 1 0 ${formatOffsets(-2, 0)}z`;
     case "triangle":
-      return `m${scale(0, -1.4)}l${scale(1.25, 2.2, -2.5, 0)}z`;
+      return `m${formatOffsets(0, -1.4)}l${formatOffsets(1.25, 2.2, -2.5, 0)}z`;
     case "square":
-      return `m${scale(-0.9, -0.9)}l${scale(1.8, 0, 0, 1.8, -1.8, 0)}z`;
+      return `m${formatOffsets(-0.9, -0.9)}l${formatOffsets(1.8, 0, 0, 1.8, -1.8, 0)}z`;
     case "diamond":
-      return `m${scale(0, -1.3)}l${scale(1.3, 1.3, -1.3, 1.3, -1.3, -1.3)}z`;
+      return `m${formatOffsets(0, -1.3)}l${formatOffsets(1.3, 1.3, -1.3, 1.3, -1.3, -1.3)}z`;
     case "cross":
-      return `m${scale(-0.45, -1.3)}l${scale(0.9, 0, 0, 0.85, 0.85, 0, 0, 0.9, -0.85, 0, 0, 0.85, -0.9, 0, 0, -0.85, -0.85, 0, 0, -0.9, 0.85, 0)}z`;
+      return `m${formatOffsets(-0.45, -1.3)}l${formatOffsets(0.9, 0, 0, 0.85, 0.85, 0, 0, 0.9, -0.85, 0, 0, 0.85, -0.9, 0, 0, -0.85, -0.85, 0, 0, -0.9, 0.85, 0)}z`;
   }
 }
 

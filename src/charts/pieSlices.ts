@@ -67,14 +67,14 @@ export function createSlicePath(
   centre: Position,
   radius: number,
 ) {
-  const format = ({ x, y }: Position) => `${roundPosition(x)} ${roundPosition(y)}`;
+  const formatPosition = ({ x, y }: Position) => `${roundPosition(x)} ${roundPosition(y)}`;
   // One arc cannot draw a full circle, so every slice is drawn with two.
   const [start, middle, end] = [startAngle, (startAngle + endAngle) / 2, endAngle].map((angle) =>
-    format(getPiePosition(centre, radius, angle)),
+    formatPosition(getPiePosition(centre, radius, angle)),
   );
   const arc = `A${roundPosition(radius)} ${roundPosition(radius)} 0 0 1 `;
   const isFullDisc = endAngle - startAngle > FULL_TURN - 1e-6;
-  return `M${isFullDisc ? start : `${format(centre)}L${start}`}${arc}${middle}${arc}${end}z`;
+  return `M${isFullDisc ? start : `${formatPosition(centre)}L${start}`}${arc}${middle}${arc}${end}z`;
 }
 
 /** Returns the index of the slice under `tap`, or null. */

@@ -4,7 +4,7 @@
  */
 const FORMULA_PATTERN = /^'*(?:[\t\r]|\s*[=+\-−@])/;
 
-export function escapeFormula(text: string): string {
+function escapeFormula(text: string): string {
   return FORMULA_PATTERN.test(text) ? `'${text}` : text;
 }
 

@@ -3,8 +3,8 @@ import { getStoredCurve, sampleCurve } from "@/fitting/curve";
 import type { FitResult } from "@/fitting/types";
 import type { ProjectContent } from "@/projects/types";
 
-export const MIN_SAMPLE_COUNT = 100;
-export const MAX_SAMPLE_COUNT = 5000;
+const MIN_SAMPLE_COUNT = 100;
+const MAX_SAMPLE_COUNT = 5000;
 
 export function isValidSampleCount(count: number | null): count is number {
   return (

@@ -12,14 +12,14 @@ const RANGE_FRACTION = 1e-4;
 /** Returns the fit that a reader gets from the formula and the parameters at `digitCount` digits. */
 function roundFit(fit: FitResult, digitCount: number): FitResult {
   const curve = getStoredCurve(fit);
-  const round = (value: number) => Number(value.toPrecision(digitCount));
+  const roundParameter = (value: number) => Number(value.toPrecision(digitCount));
   return {
     ...fit,
     curve: {
       ...curve,
       origin: fit.formulaOrigin,
-      parameters: fit.parameters.map(round),
-      knots: curve.knots.map((knot) => round(knot + curve.origin) - fit.formulaOrigin),
+      parameters: fit.parameters.map(roundParameter),
+      knots: curve.knots.map((knot) => roundParameter(knot + curve.origin) - fit.formulaOrigin),
     },
   };
 }

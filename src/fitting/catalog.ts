@@ -19,6 +19,7 @@ import { SPLINE_MODELS } from "@/fitting/models/records/splines";
 import { THERMODYNAMICS_MODELS } from "@/fitting/models/records/thermodynamics";
 import { WAVE_MODELS } from "@/fitting/models/records/waves";
 import type { Model, ModelDefinition, ModelFamily } from "@/fitting/models/types";
+import { createWordMatcher } from "@/text/createWordMatcher";
 
 /** AICc is defined from this many points more than parameters. */
 const MIN_SURPLUS_POINT_COUNT = 2;
@@ -80,21 +81,10 @@ export function getModel(modelId: string): Model {
   return model;
 }
 
-/** Drops case, accents and apostrophes, so that "toth" finds "Tóth" and "hookes" finds "Hooke's". */
-function normalizeSearchText(text: string): string {
-  return text
-    .normalize("NFD")
-    .replace(/[\u0300-\u036f'’]/g, "")
-    .toLowerCase();
-}
-
 /** Returns the families with only the models whose name or aliases hold every word of `query`. */
 export function searchModels(query: string): ModelFamily[] {
-  const words = normalizeSearchText(query).split(/[\s\-–]+/);
-  const isMatch = (model: Model) => {
-    const text = normalizeSearchText([model.name, ...model.aliases].join(" "));
-    return words.every((word) => text.includes(word));
-  };
+  const hasWords = createWordMatcher(query);
+  const isMatch = ({ name, aliases }: Model) => hasWords([name, ...aliases].join(" "));
   return MODEL_FAMILIES.map((family) => ({
     ...family,
     models: family.models.filter(isMatch),

@@ -79,7 +79,7 @@ function chooseFormula(fit: FitResult): { expression: Expression; values: Record
     values: nameParameters(model, fit.parameters),
   };
   const centredX = createOperation("-", { kind: "symbol", name: "x" }, createNumber(curve.origin));
-  const centre = (expression: Expression) => ({
+  const centreExpression = (expression: Expression) => ({
     expression: curve.origin === 0 ? expression : substituteSymbols(expression, { x: centredX }),
     values: nameParameters(model, curve.parameters),
   });
@@ -87,7 +87,7 @@ function chooseFormula(fit: FitResult): { expression: Expression; values: Record
   const x = createSampleGrid({ ...curve, sampleCount: CHECK_SAMPLE_COUNT, spacing: "linear" });
   const y = evaluateCurve(fit, x);
   const magnitude = y.reduce((max, value) => Math.max(max, Math.abs(value) || 0), 0);
-  const accurateForm = [plain, centre(expandSplines(formula, curve.knots))].find(
+  const accurateForm = [plain, centreExpression(expandSplines(formula, curve.knots))].find(
     ({ expression, values }) =>
       y.every((value, index) => {
         const error = Math.abs(evaluateExpression(expression, { ...values, x: x[index] }) - value);
@@ -95,7 +95,7 @@ function chooseFormula(fit: FitResult): { expression: Expression; values: Record
         return Number.isNaN(value) || error <= MAX_RELATIVE_ERROR * scale;
       }),
   );
-  return accurateForm ?? centre(parseModel(model, curve.knots));
+  return accurateForm ?? centreExpression(parseModel(model, curve.knots));
 }
 
 /** Returns the fitted curve as a spreadsheet formula that reads x from cell A2. */

@@ -91,18 +91,18 @@ export function* fitModels(
   );
   const models = modelIds.map(getModel);
   const context = yield* createFitContext(data, models);
-  const record = (stage: FitProgress["stage"], result: FitResult): FitProgress => {
+  const recordResult = (stage: FitProgress["stage"], result: FitResult): FitProgress => {
     results.set(result.modelId, result);
     return { stage, result, completedCount: results.size, totalCount: models.length };
   };
 
   for (const model of models) {
     if (!results.has(model.id))
-      yield record("screening", yield* screenWithinTimeout(model, context));
+      yield recordResult("screening", yield* screenWithinTimeout(model, context));
   }
   // Refining only lowers AICc, so it cannot change which fits are the top ten.
   for (const { fit } of rankFits([...results.values()], "aicc").slice(0, REFINED_LEADER_COUNT)) {
-    if (!fit.isRefined) yield record("refining", yield* refineWithinTimeout(fit, context));
+    if (!fit.isRefined) yield recordResult("refining", yield* refineWithinTimeout(fit, context));
   }
   return modelIds.flatMap((modelId) => results.get(modelId) ?? []);
 }

@@ -47,7 +47,7 @@ export function predictY(fit: FitResult, x: number): (Estimate & Prediction) | n
 }
 
 /** Returns the x between `start` and `end` at which the curve crosses `y`, or null if it jumps. */
-function bisect(evaluate: Evaluate, y: number, start: number, end: number): number | null {
+function bisectCrossing(evaluate: Evaluate, y: number, start: number, end: number): number | null {
   const [startMiss, endMiss] = evaluate([start, end]).map((value) => value - y);
   let low = start;
   let high = end;
@@ -73,7 +73,7 @@ function findRoots(evaluate: Evaluate, y: number, grid: Float64Array): number[] 
   signs.forEach((sign, index) => {
     if (sign === 0 && signs[index - 1] !== 0 && signs[index + 1] !== 0) roots.push(grid[index]);
     if (sign * signs[index + 1] === -1) {
-      const root = bisect(evaluate, y, grid[index], grid[index + 1]);
+      const root = bisectCrossing(evaluate, y, grid[index], grid[index + 1]);
       if (root !== null) roots.push(root);
     }
   });

@@ -5,7 +5,7 @@ import type { FitResult, RankedFit, RankingMetric } from "@/fitting/types";
  * Fits within this AICc of the best are tied. The customary 2 is too strict for the best of 216,
  * which owes part of its lead to chance.
  */
-export const TIE_DELTA_AICC = 7;
+const TIE_DELTA_AICC = 7;
 
 const CATALOG_INDEX_BY_ID: ReadonlyMap<string, number> = new Map(
   MODELS.map((model, index) => [model.id, index]),
@@ -40,15 +40,15 @@ export function rankFits<Fit extends FitResult>(
   metric: RankingMetric,
 ): RankedFit<Fit>[] {
   const bestAicc = fits.reduce((best, { aicc }) => Math.min(best, aicc ?? Infinity), Infinity);
-  const leaders = fits.filter(({ aicc }) => aicc !== null && aicc - bestAicc <= TIE_DELTA_AICC);
-  const tiedLeaders = leaders.length > 1 ? leaders.sort(compareSimplicity) : [];
+  const bestFits = fits.filter(({ aicc }) => aicc !== null && aicc - bestAicc <= TIE_DELTA_AICC);
+  const tiedFits = bestFits.length > 1 ? bestFits.sort(compareSimplicity) : [];
   return [...fits]
     .sort((first, second) => compareFits(first, second, metric))
     .map((fit, index) => ({
       fit,
       rank: fit.status === "converged" ? index + 1 : null,
       deltaAicc: fit.aicc === null ? null : fit.aicc - bestAicc,
-      isTiedLeader: tiedLeaders.includes(fit),
-      isSimplestLeader: fit === tiedLeaders[0],
+      isTiedLeader: tiedFits.includes(fit),
+      isSimplestLeader: fit === tiedFits[0],
     }));
 }

@@ -73,9 +73,9 @@ export interface RankedFit<Fit extends FitResult = FitResult> {
   rank: number | null;
   /** AICc minus the lowest AICc. */
   deltaAicc: number | null;
-  /** True for each of two or more leaders that the data cannot tell apart. */
+  /** True for each of two or more top fits that the data cannot tell apart. */
   isTiedLeader: boolean;
-  /** True for the tied leader with the fewest parameters. */
+  /** True for the tied fit with the fewest parameters. */
   isSimplestLeader: boolean;
 }
 

@@ -4,7 +4,7 @@ import type { ProjectImage } from "@/projects/types";
 import type { RenderOptions } from "@/services/imageProcessor";
 import type { Services } from "@/services/services";
 
-export const MAX_IMAGE_SIDE = 4096;
+const MAX_IMAGE_SIDE = 4096;
 
 export type ImageAdjustments = Pick<RenderOptions, "rotation" | "crop">;
 

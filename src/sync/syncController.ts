@@ -17,7 +17,7 @@ import { runTask } from "@/tasks/runTask";
 
 /** How long saved edits must pause before they are synced. */
 export const SETTLE_DELAY_MS = 3000;
-export const FIRST_RETRY_DELAY_MS = 2000;
+const FIRST_RETRY_DELAY_MS = 2000;
 export const MAX_RETRY_DELAY_MS = 5 * 60_000;
 /** After an upload, one more sync finds out whether another device overwrote it. */
 export const VERIFICATION_DELAY_MS = 60_000;

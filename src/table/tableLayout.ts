@@ -1,4 +1,4 @@
-/** Sizes the columns to their longest text, so that no number is ever cut short. */
+/** Sizes the columns to their longest text, so that no number is truncated. */
 import { isFittableKind } from "@/projects/fits/fitSelection";
 import type { CellLengths } from "@/table/cellLengths";
 import { getNumberColumns, type NumberColumn } from "@/table/numberColumns";

@@ -2,34 +2,16 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { DeviceEventEmitter, Platform } from "react-native";
 
 import { createFakeDevice } from "../fakes/fakeDevice";
-import { createBlankPng } from "../fakes/fakeImageProcessor";
 import { dragPixel, tapPixel } from "../support/canvasGestures";
-import { buildSampleProject, SAMPLE_CALIBRATION } from "../support/projects";
+import { buildSampleProject } from "../support/projects";
 import { advanceTime, killApp, press, renderApp, typeText } from "../support/renderApp";
-
-const url = "/project/project-1/calibrate";
-const image = { id: "blank", format: "png", width: 800, height: 600 };
-const imageBytes = createBlankPng(800, 600);
-
-const REFERENCES = {
-  X1: [{ px: 100, py: 500 }, "0"],
-  X2: [{ px: 300, py: 500 }, "10"],
-  Y1: [{ px: 60, py: 400 }, "1"],
-  Y2: [{ px: 60, py: 100 }, "100"],
-};
-
-function renderNewProject({ dataKind = "points", source = "gallery", device } = {}) {
-  const project = buildSampleProject(0, { image, source }, { calibration: null, dataKind });
-  return renderApp({ url, projects: [project], imageBytes, device });
-}
-
-async function enterReferences(references = REFERENCES) {
-  await screen.findByTestId("canvas");
-  for (const [label, [pixel, text]] of Object.entries(references)) {
-    await tapPixel(pixel);
-    await typeText(label, text);
-  }
-}
+import {
+  CALIBRATION_URL,
+  enterReferences,
+  REFERENCES,
+  renderNewProject,
+} from "./calibrationScreen";
+import { DETECTED_AXES } from "./detectedAxes";
 
 async function chooseLogY() {
   fireEvent.press(screen.getAllByRole("tab", { name: "Log" }).at(-1));
@@ -148,7 +130,7 @@ describe("axes", () => {
     await enterReferences();
     await killApp(device);
 
-    await renderApp({ url, device });
+    await renderApp({ url: CALIBRATION_URL, device });
 
     expect(await screen.findByDisplayValue("100")).toBeOnTheScreen();
     expect(getDoneButton()).toBeEnabled();
@@ -156,22 +138,6 @@ describe("axes", () => {
 });
 
 describe("automatic filling", () => {
-  const detectAxis = ({ scale, references }) => ({
-    tickPositions: references,
-    reading: { scale, ticks: references },
-  });
-  const detectedAxes = {
-    plotCorners: [
-      { px: 160, py: 820 },
-      { px: 1140, py: 820 },
-      { px: 1140, py: 100 },
-      { px: 160, py: 100 },
-    ],
-    xAxis: detectAxis(SAMPLE_CALIBRATION.xAxis),
-    yAxis: detectAxis(SAMPLE_CALIBRATION.yAxis),
-    isConfident: true,
-  };
-
   /** Opens Calibration, and returns the function that ends the analysis of its image. */
   async function renderWithPendingAnalysis() {
     const project = buildSampleProject(0, { name: "Figure" }, { calibration: null });
@@ -182,7 +148,7 @@ describe("automatic filling", () => {
     await press(/^Figure/);
     await screen.findByLabelText("X1");
     return async () => {
-      resolveAnalysis({ axes: detectedAxes });
+      resolveAnalysis({ axes: DETECTED_AXES });
       await advanceTime(0);
     };
   }
@@ -202,83 +168,6 @@ describe("automatic filling", () => {
     await finishAnalysis();
 
     expect(getDoneButton()).toBeEnabled();
-  });
-});
-
-describe("saved points", () => {
-  async function addPoint() {
-    const app = await renderNewProject();
-    await enterReferences();
-    await press("Done");
-    await tapPixel({ px: 200, py: 300 });
-    return app;
-  }
-
-  it("restores them after a force-close (acceptance check 10)", async () => {
-    const { device } = await addPoint();
-    await advanceTime(1000);
-    await killApp(device);
-
-    await renderApp({ url: "/project/project-1?view=table", device });
-
-    expect(await screen.findByText("5.000000")).toBeOnTheScreen();
-  });
-
-  it("saves them at once when the app goes to the background", async () => {
-    const app = await addPoint();
-
-    await act(async () => app.device.setForeground(false));
-
-    expect((await app.readSavedProject()).content.series[0].points).toHaveLength(1);
-  });
-
-  it("shows a failed save until a retry succeeds", async () => {
-    const { device } = await addPoint();
-    device.connection.isDiskFull = true;
-    await advanceTime(1000);
-    expect(screen.getByText(/^Couldn’t save/)).toBeOnTheScreen();
-
-    device.connection.isDiskFull = false;
-    await press("Retry");
-
-    expect(screen.queryByText(/^Couldn’t save/)).toBeNull();
-  });
-
-  it("updates them on recalibration, which Undo reverses", async () => {
-    const app = await addPoint();
-    const getX = () => app.getProject().content.series[0].points[0].x;
-
-    await press("Recalibrate");
-    await press(/^Correct the calibration/);
-    await typeText("X2", "20");
-    await press("Done");
-    expect(getX()).toBeCloseTo(10);
-    await press("Undo");
-
-    expect(getX()).toBeCloseTo(5);
-  });
-
-  it("starts a new project on the same image for another panel", async () => {
-    const { stores } = await addPoint();
-
-    await press("Recalibrate");
-    await press(/^Another panel or axis/);
-
-    expect(stores.projects.state.summaries.map(({ imageId }) => imageId)).toEqual([
-      "blank",
-      "blank",
-    ]);
-  });
-
-  it("asks before it discards a changed recalibration", async () => {
-    await addPoint();
-    await press("Recalibrate");
-    await press(/^Correct the calibration/);
-    await typeText("X2", "20");
-
-    await press("Back");
-
-    expect(screen.getByText("Discard your changes?")).toBeOnTheScreen();
   });
 });
 

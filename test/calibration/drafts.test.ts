@@ -3,29 +3,14 @@ import { createAxesDraft, mergeDetectedAxes } from "@/calibration/initialAxesDra
 import { convertDetectedPie, resolvePieDraft, sampleOutline } from "@/calibration/pieDraft";
 
 import { buildSampleProject, SAMPLE_CALIBRATION } from "../support/projects";
+import { detectAxis, DETECTED_AXES } from "./detectedAxes";
 
 const parseNumber = (text) => (text === "" ? null : Number(text));
 const createEmptyDraft = (source = "gallery") =>
   createAxesDraft(buildSampleProject(0, { source }, { calibration: null }), String);
 
-function detectAxis({ scale, references }, isRead = true) {
-  return { tickPositions: references, reading: isRead ? { scale, ticks: references } : null };
-}
-
-const detectedAxes = {
-  plotCorners: [
-    { px: 160, py: 820 },
-    { px: 1140, py: 820 },
-    { px: 1140, py: 100 },
-    { px: 160, py: 100 },
-  ],
-  xAxis: detectAxis(SAMPLE_CALIBRATION.xAxis),
-  yAxis: detectAxis(SAMPLE_CALIBRATION.yAxis),
-  isConfident: true,
-};
-
 const halfReadAxes = {
-  ...detectedAxes,
+  ...DETECTED_AXES,
   yAxis: detectAxis(SAMPLE_CALIBRATION.yAxis, false),
   isConfident: false,
 };
@@ -38,7 +23,7 @@ it("resolves the draft of a calibrated project to the same calibration", () => {
 
 describe("mergeDetectedAxes", () => {
   it("completes the draft and skips the corner step when confident", () => {
-    const draft = mergeDetectedAxes(createEmptyDraft("camera"), detectedAxes, String);
+    const draft = mergeDetectedAxes(createEmptyDraft("camera"), DETECTED_AXES, String);
 
     expect(resolveAxesDraft(draft, parseNumber).calibration).not.toBeNull();
     expect(draft.isEditingCorners).toBe(false);
@@ -54,7 +39,7 @@ describe("mergeDetectedAxes", () => {
   });
 
   it("has the user check doubtful corners when both axes were read", () => {
-    const doubtfulAxes = { ...detectedAxes, isConfident: false };
+    const doubtfulAxes = { ...DETECTED_AXES, isConfident: false };
 
     expect(mergeDetectedAxes(createEmptyDraft(), doubtfulAxes, String).isEditingCorners).toBe(true);
   });
@@ -64,7 +49,7 @@ describe("mergeDetectedAxes", () => {
     (changes) => {
       const draft = updateReference(createEmptyDraft(), { axisName: "x", index: 0 }, changes);
 
-      expect(mergeDetectedAxes(draft, detectedAxes, String)).toBe(draft);
+      expect(mergeDetectedAxes(draft, DETECTED_AXES, String)).toBe(draft);
     },
   );
 });

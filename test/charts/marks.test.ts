@@ -131,25 +131,25 @@ describe("findSelection", () => {
   ];
   const { data, layout } = buildChart(convertPairs(pairs));
   const curve = { key: "line", fit: fitLine(pairs) } as ChartCurve;
-  const locate = (x: number, y: number) => ({
+  const getPosition = (x: number, y: number) => ({
     x: getValuePosition(layout.xAxis, x),
     y: getValuePosition(layout.yAxis, y),
   });
 
   it("prefers a point to the curve through it", () => {
-    expect(findSelection(data.layers, [curve], layout, locate(8.8, 8.8))).toMatchObject({
+    expect(findSelection(data.layers, [curve], layout, getPosition(8.8, 8.8))).toMatchObject({
       pointIndex: 2,
     });
   });
 
   it("reads the curve between points", () => {
-    const selection = findSelection(data.layers, [curve], layout, locate(5, 5.2));
+    const selection = findSelection(data.layers, [curve], layout, getPosition(5, 5.2));
 
     expect(selection).toMatchObject({ kind: "curve", y: expect.closeTo(5) });
   });
 
   it("selects nothing far from the data", () => {
-    expect(findSelection(data.layers, [curve], layout, locate(1, 9))).toBeNull();
+    expect(findSelection(data.layers, [curve], layout, getPosition(1, 9))).toBeNull();
   });
 
   it("selects a bar anywhere in its column", () => {

@@ -141,8 +141,8 @@ describe("export, then import", () => {
     .filter(({ delimiter, decimalSeparator }) => delimiter !== decimalSeparator);
 
   /** The fields that the dataset's kind exports, to the exported decimals. */
-  function summarize({ kind, series }: Dataset, decimals: number) {
-    const round = (value?: number | null) =>
+  function summarizeDataset({ kind, series }: Dataset, decimals: number) {
+    const roundValue = (value?: number | null) =>
       typeof value === "number" ? Number(formatNumber(value, decimals)) + 0 : null;
     return series.map(({ name, points }) => ({
       kind,
@@ -155,7 +155,7 @@ describe("export, then import", () => {
           value,
           bin?.low,
           bin?.high,
-        ].map(round),
+        ].map(roundValue),
       })),
     }));
   }
@@ -173,8 +173,8 @@ describe("export, then import", () => {
     fc.assert(
       fc.property(dataset, format, (exported, csvFormat) => {
         const imported = importText(runTaskSync(writeCsv(exported, csvFormat))).dataset;
-        expect(imported && summarize(imported, csvFormat.decimals)).toEqual(
-          summarize(exported, csvFormat.decimals),
+        expect(imported && summarizeDataset(imported, csvFormat.decimals)).toEqual(
+          summarizeDataset(exported, csvFormat.decimals),
         );
       }),
       { seed: 5, numRuns: 500 },

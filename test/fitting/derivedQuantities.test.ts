@@ -94,7 +94,7 @@ it.each([
   ["van-deemter", "Optimal velocity"],
   ["lennard-jones", "Equilibrium distance"],
   ["quadratic", "Vertex x"],
-])("places the extremum of %s at its %s", (modelId, label) => {
+])("has the extremum of %s at its %s", (modelId, label) => {
   const fit = createExampleFit(getModel(modelId));
   const { value } = getQuantity(fit, label);
 

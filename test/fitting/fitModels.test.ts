@@ -39,9 +39,9 @@ describe("fitModels", () => {
   });
 
   it("refines the top ten", () => {
-    const leaders = rankFits(runTaskSync(fitModels(modelIds, data)), "aicc").slice(0, 10);
+    const topFits = rankFits(runTaskSync(fitModels(modelIds, data)), "aicc").slice(0, 10);
 
-    expect(leaders.filter(({ fit }) => !fit.isRefined)).toEqual([]);
+    expect(topFits.filter(({ fit }) => !fit.isRefined)).toEqual([]);
   });
 
   it("reaches the same results when resumed from finished fits", () => {

@@ -34,13 +34,13 @@ it("gives a failed fit no rank", () => {
   expect(rankFits(fits, "aicc").map(({ rank }) => rank)).toEqual([1, 2, 3, 4, null]);
 });
 
-it("marks the leaders that are tied in AICc, under any metric", () => {
+it("marks the top fits that are tied in AICc, under any metric", () => {
   const tied = rankFits(fits, "rmse").filter(({ isTiedLeader }) => isTiedLeader);
 
   expect(tied.map(({ fit }) => fit.modelId)).toEqual(["cubic", "quadratic"]);
 });
 
-it("marks the tied leader with the fewest parameters", () => {
+it("marks the tied fit with the fewest parameters", () => {
   const simplest = rankFits(fits, "aicc").filter(({ isSimplestLeader }) => isSimplestLeader);
 
   expect(simplest.map(({ fit }) => fit.modelId)).toEqual(["quadratic"]);

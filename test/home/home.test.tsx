@@ -46,6 +46,16 @@ describe("Projects", () => {
     expect((await app.readSavedProject("csv")).name).toBe("Tea sales");
   });
 
+  it("refuses a blank name", async () => {
+    await renderApp({ projects });
+    await press("Actions for Café sales");
+    await press("Rename");
+
+    await typeText("Name", " ");
+
+    expect(screen.getByRole("button", { name: "Save" })).toBeDisabled();
+  });
+
   it("duplicates a project", async () => {
     await renderApp({ projects });
 
@@ -138,6 +148,27 @@ describe("Import", () => {
       expect.stringMatching(/documents\/images\/[\w-]+\.png$/),
       expect.stringMatching(/documents\/images\/[\w-]+\.thumbnail\.png$/),
     ]);
+  });
+
+  it("stores the second photo after Retake", async () => {
+    const { device, stores } = await renderWithPicture();
+    await press(/^Camera/);
+    device.nextImageBytes = createBlankPng(60, 40);
+
+    await press("Retake");
+    await press("Next");
+
+    expect(stores.imports.state.draft.image).toMatchObject({ width: 60, height: 40 });
+  });
+
+  it("keeps the picture in Review when its file cannot be written", async () => {
+    const { device } = await renderWithPicture();
+    await press(/^Gallery/);
+    device.files.moveTemporaryFile = () => Promise.reject(new Error("ENOSPC"));
+
+    await press("Next");
+
+    expect(await screen.findByText(/Couldn’t save the picture/)).toBeOnTheScreen();
   });
 
   it("creates no project on a full disk, and says so", async () => {

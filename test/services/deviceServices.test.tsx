@@ -133,7 +133,7 @@ describe("images", () => {
   /** Tracks the size through each operation, and counts the native objects that are still held. */
   function mockManipulator(sourceSize) {
     const native = { heldCount: 0, resizedWidths: [] };
-    const hold = (object) => {
+    const trackObject = (object) => {
       native.heldCount++;
       return { ...object, release: () => native.heldCount-- };
     };
@@ -141,11 +141,11 @@ describe("images", () => {
       let { width, height } = typeof source === "string" ? sourceSize : source;
       const setSize = (size) => ({ width, height } = size);
       const saveAsync = async () => ({ uri: "file:///cache/output", width, height });
-      return hold({
+      return trackObject({
         rotate: () => setSize({ width: height, height: width }),
         crop: setSize,
         resize: (size) => native.resizedWidths.push(setSize(size).width),
-        renderAsync: async () => hold({ width, height, saveAsync }),
+        renderAsync: async () => trackObject({ width, height, saveAsync }),
       });
     });
     return native;

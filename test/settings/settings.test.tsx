@@ -40,7 +40,7 @@ async function renameProject(name: string): Promise<void> {
 }
 
 describe("Cloud Sync", () => {
-  it("changes an offline edit from pending to synced on reconnecting", async () => {
+  it("changes an offline edit from pending to synced on reconnecting (acceptance check 12)", async () => {
     const { device } = await renderSyncedApp();
     await press("Close");
     device.setOnline(false);
@@ -68,6 +68,14 @@ describe("Cloud Sync", () => {
     await renderSyncedApp();
 
     expect(["test@example.com", "Up to date"].filter(hasNativeText)).toHaveLength(2);
+  });
+
+  it("shows no account after Sign out", async () => {
+    await renderSyncedApp();
+
+    await pressRow("Sign out");
+
+    expect(hasNativeText("test@example.com")).toBe(false);
   });
 
   it("shows Google's message after status 403", async () => {
@@ -184,6 +192,16 @@ describe("the crash log", () => {
     await pressRow("Share log");
 
     expect(device.sharedFiles[0].text).toContain("Uncaught error: RangeError");
+  });
+
+  it("stays empty after it is turned off", async () => {
+    const { device } = await renderApp({ url: "/settings" });
+    await changeRow("Keep a crash log", false);
+
+    device.crashReporting.emitUncaughtError(new RangeError(), "exception");
+    await advanceTime(0);
+
+    expect(device.crashReporting.logText).toBe("");
   });
 
   it("is cleared after a confirmation", async () => {

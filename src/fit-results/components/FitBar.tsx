@@ -24,7 +24,7 @@ const DOUBLE_TAP_INTERVAL_MS = 350;
 function RunProgress({ run, onCancel }: { run: FitRun; onCancel: () => void }) {
   const { content } = useProject();
   const series = getActiveSeries(content, run.seriesId);
-  const leader = useFitList(series).find(({ rank }) => rank === 1);
+  const bestEntry = useFitList(series).find(({ rank }) => rank === 1);
   const [canCancel, setCanCancel] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setCanCancel(true), DOUBLE_TAP_INTERVAL_MS);
@@ -32,7 +32,7 @@ function RunProgress({ run, onCancel }: { run: FitRun; onCancel: () => void }) {
   }, []);
   const { completedCount, totalCount } = run;
   const details = [
-    leader ? `Leading: ${getModel(leader.fit.modelId).name}` : "No result yet",
+    bestEntry ? `Leading: ${getModel(bestEntry.fit.modelId).name}` : "No result yet",
     ...(content.series.length > 1 ? [series.name] : []),
   ];
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: TOOLBAR_FONT_SCALE };
@@ -74,7 +74,7 @@ export function FitBar({ series, isDisabled, children }: FitBarProps) {
 
   function fitAll() {
     const modelIds = MODELS.map(({ id }) => id);
-    // A run that was cancelled in its last stage has every fit, but has not refined the leaders.
+    // A run that was cancelled in its last stage has every fit, but has not refined the top fits.
     const isComplete =
       currentEntries.length === modelIds.length &&
       !currentEntries.slice(0, TOP_FIT_COUNT).some(isProvisional);

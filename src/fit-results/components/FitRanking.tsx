@@ -48,8 +48,8 @@ export function FitRanking({ series, isBlocked }: { series: Series; isBlocked: b
   const entries = useFitList(series, metric);
   const isRunning = useFitRun().run?.seriesId === series.id;
 
-  const leader = isRunning ? undefined : entries.find(({ rank }) => rank === 1);
-  useAnnouncement(leader && `Best fit: ${getModel(leader.fit.modelId).name}`);
+  const bestEntry = isRunning ? undefined : entries.find(({ rank }) => rank === 1);
+  useAnnouncement(bestEntry && `Best fit: ${getModel(bestEntry.fit.modelId).name}`);
 
   // The point count of a traced curve is arbitrary, so statistical ties mean nothing for it.
   const isTraced = series.tracedLineWidth !== null;

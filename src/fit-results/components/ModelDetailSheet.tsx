@@ -55,7 +55,7 @@ function ModelDetail({ modelId }: { modelId: string }) {
     if (needsRefinement) refineFit();
   }, [needsRefinement, series.id]);
 
-  async function refit() {
+  async function startRefit() {
     if ((await singleFit.startFit(series, modelId)) === "finished" && entry)
       showToast("Refit finished");
   }
@@ -84,7 +84,7 @@ function ModelDetail({ modelId }: { modelId: string }) {
         entry={entry}
         blocker={blocker}
         isFitting={isFitting}
-        onRefit={refit}
+        onRefit={startRefit}
         onCancel={cancelFit}
       />
       {isConverged ? (
@@ -98,7 +98,7 @@ function ModelDetail({ modelId }: { modelId: string }) {
                   savedFit={entry.savedFit}
                   canRefit={!blocker}
                   isFitting={isFitting}
-                  onRefit={refit}
+                  onRefit={startRefit}
                 />
               }
             />
@@ -120,7 +120,7 @@ function ModelDetail({ modelId }: { modelId: string }) {
                 title={entry ? "Refit" : "Fit this model"}
                 variant={entry ? "secondary" : "primary"}
                 disabled={blocker !== null}
-                onPress={refit}
+                onPress={startRefit}
               />
               <Button
                 title="Choose another model"

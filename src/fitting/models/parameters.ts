@@ -217,7 +217,7 @@ export const negatedPole = defineKind({
 });
 
 /** The k of exp(k g(x)), for a monotonic `transform` g. */
-export function rateIn(transform: (x: number, trial: ParameterValues) => number) {
+export function defineRate(transform: (x: number, trial: ParameterValues) => number) {
   return defineKind({
     guess: addSign(0.5, (fraction, { xMin, xMax }, trial) => {
       const extent = Math.abs(transform(xMax, trial) - transform(xMin, trial));
@@ -228,7 +228,7 @@ export function rateIn(transform: (x: number, trial: ParameterValues) => number)
 }
 
 /** The b of exp(b/(x - m)). */
-export const activationScale = rateIn((x, { m }) => 1 / (x - m));
+export const activationScale = defineRate((x, { m }) => 1 / (x - m));
 
 /** Draws from the periodogram's peaks, the strongest most often, within its resolution. */
 const guessSpectralPeak: Guess = (fraction, { frequencies, span }) => {
@@ -244,7 +244,7 @@ const guessFrequency = mixGuesses(
 );
 
 /** An angular frequency of a curve whose strongest component is one of `harmonics`. */
-export function frequencyOf(...harmonics: number[]) {
+export function defineFrequency(...harmonics: number[]) {
   return defineKind({
     guess: (fraction, summary, trial) => {
       const position = fraction * harmonics.length;
@@ -255,7 +255,7 @@ export function frequencyOf(...harmonics: number[]) {
   });
 }
 
-export const frequency = frequencyOf(1);
+export const frequency = defineFrequency(1);
 
 /** A frequency whose initial values all come from the model's own `guess`. */
 export const sweptFrequency = defineKind({ isFrequency: true });

@@ -19,7 +19,7 @@ interface Peak {
 }
 
 /** Walks from `start` while y stays from `floor` to y[`start`]. Returns the end and the lowest y. */
-function descend(y: Float64Array, start: number, direction: 1 | -1, floor: number) {
+function findDescentEnd(y: Float64Array, start: number, direction: 1 | -1, floor: number) {
   let index = start;
   let lowest = y[start];
   while (y[index] >= floor && y[index + direction] <= y[start]) {
@@ -35,12 +35,12 @@ function findPeaks(x: Float64Array, y: Float64Array): Peak[] {
   for (let index = 1; index < y.length - 1; index++) {
     if (!(y[index] > y[index - 1] && y[index] >= y[index + 1])) continue;
     const base = Math.max(
-      descend(y, index, -1, -Infinity).lowest,
-      descend(y, index, 1, -Infinity).lowest,
+      findDescentEnd(y, index, -1, -Infinity).lowest,
+      findDescentEnd(y, index, 1, -Infinity).lowest,
     );
     const halfLevel = (base + y[index]) / 2;
-    const left = descend(y, index, -1, halfLevel).index;
-    const right = descend(y, index, 1, halfLevel).index;
+    const left = findDescentEnd(y, index, -1, halfLevel).index;
+    const right = findDescentEnd(y, index, 1, halfLevel).index;
     const fwhm =
       (x[right] + x[Math.max(right - 1, index)] - x[left] - x[Math.min(left + 1, index)]) / 2;
     const centre = (x[left] + 2 * x[index] + x[right]) / 4;

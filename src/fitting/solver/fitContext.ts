@@ -47,7 +47,7 @@ export function isPeriodic(model: Model): boolean {
   return model.parameters.some(({ search }) => search?.isFrequency);
 }
 
-export function getDistinctValues(sortedValues: Float64Array): Float64Array {
+function getDistinctValues(sortedValues: Float64Array): Float64Array {
   return sortedValues.filter((value, index) => index === 0 || value !== sortedValues[index - 1]);
 }
 

@@ -78,7 +78,7 @@ function applyOffsets(
 }
 
 /** Minimizes SSR from the nonlinear values of `start`. `iterationCount` continues from it. */
-export function* iterate(
+export function* iterateSolution(
   problem: SeparableProblem,
   start: { parameters: number[]; iterationCount?: number },
   { summary, tolerances, maxIterations, targetSsr, rivalSsr = Infinity }: IterationOptions,

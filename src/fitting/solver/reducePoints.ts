@@ -77,6 +77,10 @@ export function samplePoints(points: WeightedPoints, sampleCount: number): Weigh
     const end = Math.floor(((index + 1) * pointCount) / sampleCount);
     return start + Math.floor(((index * index * GOLDEN_RATIO) % 1) * (end - start));
   });
-  const pick = (values: Float64Array) => Float64Array.from(indices, (index) => values[index]);
-  return { x: pick(points.x), y: pick(points.y), weights: points.weights && pick(points.weights) };
+  const pickValues = (values: Float64Array) => Float64Array.from(indices, (index) => values[index]);
+  return {
+    x: pickValues(points.x),
+    y: pickValues(points.y),
+    weights: points.weights && pickValues(points.weights),
+  };
 }

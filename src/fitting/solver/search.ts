@@ -1,7 +1,7 @@
 /** The global search: trials, short iterations from the best of them, then the finalists. */
 import type { DataSummary } from "@/fitting/models/types";
 import { getSymbols } from "@/fitting/solver/compileModel";
-import { type IteratedSolution, iterate } from "@/fitting/solver/iterate";
+import { type IteratedSolution, iterateSolution } from "@/fitting/solver/iterate";
 import type { SeparableProblem, Solution } from "@/fitting/solver/separableProblem";
 import { findStarts, getSearchCount, redrawParameters } from "@/fitting/solver/trials";
 import type { Task } from "@/tasks/task";
@@ -47,7 +47,7 @@ function* findCandidates({
   const { model } = coarse.compiled;
   const candidates: IteratedSolution[] = [];
   function* addCandidate(start: Solution): Task<void, never> {
-    const candidate = yield* iterate(
+    const candidate = yield* iterateSolution(
       coarse,
       { parameters: start.parameters },
       { summary, targetSsr, rivalSsr: candidates[0]?.ssr, ...COARSE_LIMITS },
@@ -67,7 +67,7 @@ function* findCandidates({
   if (unweighted) {
     for (const start of yield* findStarts(unweighted, summary, 1)) {
       yield* addCandidate(
-        yield* iterate(unweighted, start, { summary, targetSsr: 0, ...COARSE_LIMITS }),
+        yield* iterateSolution(unweighted, start, { summary, targetSsr: 0, ...COARSE_LIMITS }),
       );
     }
   }
@@ -113,10 +113,10 @@ function* iterateFinalist(
   let start = candidate;
   if (!candidate.isConverged && coarse !== medium && rivalSsr === undefined) {
     // A long descent is cheaper on the coarse points.
-    const descended = yield* iterate(coarse, candidate, options);
+    const descended = yield* iterateSolution(coarse, candidate, options);
     if (medium.solveLinear(descended.parameters).ssr < candidate.ssr) start = descended;
   }
-  return yield* iterate(medium, start, { ...options, rivalSsr });
+  return yield* iterateSolution(medium, start, { ...options, rivalSsr });
 }
 
 /** Returns the best solution found, preferring one without a spike, or null if none is finite. */

@@ -4,7 +4,7 @@ import type { DataSummary, Model, WeightedPoints } from "@/fitting/models/types"
 import { buildResult, createFailedResult } from "@/fitting/solver/buildResult";
 import { compileModel, computeKnots, nameParameters } from "@/fitting/solver/compileModel";
 import { type FitContext, isPeriodic } from "@/fitting/solver/fitContext";
-import { type IteratedSolution, iterate } from "@/fitting/solver/iterate";
+import { type IteratedSolution, iterateSolution } from "@/fitting/solver/iterate";
 import { findRejectionReason } from "@/fitting/solver/rejection";
 import { MAX_ITERATIONS, SCREENING_LIMITS, searchSolution } from "@/fitting/solver/search";
 import { SeparableProblem } from "@/fitting/solver/separableProblem";
@@ -42,11 +42,14 @@ function prepareModel(model: Model, context: FitContext) {
   const hasSpike = createSpikeTest(compiled, spikeContext);
   const targetSsr = TARGET_SSR_FRACTION * context.ssrFloor;
 
-  function* finish(solution: IteratedSolution | null, isRefined: boolean): Task<FitResult, never> {
-    const fail = (reason: string) => createFailedResult(model, context.data, reason);
-    if (!solution || solution.ssr === Infinity) return fail(UNDEFINED_REASON);
-    if (!solution.isConverged) return fail(NOT_CONVERGED_REASON);
-    if (hasSpike(solution.parameters)) return fail(SPIKE_REASON);
+  function* finishFit(
+    solution: IteratedSolution | null,
+    isRefined: boolean,
+  ): Task<FitResult, never> {
+    const createFailure = (reason: string) => createFailedResult(model, context.data, reason);
+    if (!solution || solution.ssr === Infinity) return createFailure(UNDEFINED_REASON);
+    if (!solution.isConverged) return createFailure(NOT_CONVERGED_REASON);
+    if (hasSpike(solution.parameters)) return createFailure(SPIKE_REASON);
     const changes = normalizeValues(model, nameParameters(model, solution.parameters), summary);
     const trial = model.parameters.map(
       ({ symbol }, index) => changes[symbol] ?? solution.parameters[index],
@@ -55,11 +58,11 @@ function prepareModel(model: Model, context: FitContext) {
     yield;
     return (
       (yield* buildResult(getProblem(levels.full), trial, context, details)) ??
-      fail(UNDEFINED_REASON)
+      createFailure(UNDEFINED_REASON)
     );
   }
 
-  return { compiled, view, levels, summary, targetSsr, getProblem, hasSpike, finish };
+  return { compiled, view, levels, summary, targetSsr, getProblem, hasSpike, finishFit };
 }
 
 function isSlowOscillation(model: Model, parameters: number[], { span }: DataSummary): boolean {
@@ -74,13 +77,13 @@ function isSlowOscillation(model: Model, parameters: number[], { span }: DataSum
 export function* screenModel(model: Model, context: FitContext): Task<FitResult, never> {
   const reason = findRejectionReason(model, context);
   if (reason) return createFailedResult(model, context.data, reason);
-  const { compiled, view, levels, getProblem, finish, ...space } = prepareModel(model, context);
+  const { compiled, view, levels, getProblem, finishFit, ...space } = prepareModel(model, context);
   yield;
   if (compiled.nonlinearIndices.length === 0) {
     const problem = getProblem(levels.full);
     yield* problem.prepareFixedTerms();
     const solution = problem.solveLinear(model.parameters.map(() => 0));
-    return yield* finish({ ...solution, iterationCount: 0, isConverged: true }, true);
+    return yield* finishFit({ ...solution, iterationCount: 0, isConverged: true }, true);
   }
   const solution = yield* searchSolution({
     ...space,
@@ -98,13 +101,13 @@ export function* screenModel(model: Model, context: FitContext): Task<FitResult,
     solution?.isConverged &&
     isSlowOscillation(model, solution.parameters, space.summary)
   ) {
-    const averaged = yield* iterate(getProblem(view.averaged.medium), solution, {
+    const averaged = yield* iterateSolution(getProblem(view.averaged.medium), solution, {
       ...space,
       ...SCREENING_LIMITS,
     });
-    return yield* finish(averaged, false);
+    return yield* finishFit(averaged, false);
   }
-  return yield* finish(solution, false);
+  return yield* finishFit(solution, false);
 }
 
 /** Iterates on all points to the final tolerance, from the parameters of a stored curve. */
@@ -115,7 +118,7 @@ export function* refineModel(
 ): Task<FitResult, never> {
   const reason = findRejectionReason(model, context);
   if (reason) return createFailedResult(model, context.data, reason);
-  const { levels, summary, targetSsr, getProblem, finish } = prepareModel(model, context);
+  const { levels, summary, targetSsr, getProblem, finishFit } = prepareModel(model, context);
   yield;
   const options = {
     summary,
@@ -123,5 +126,5 @@ export function* refineModel(
     tolerances: REFINING_TOLERANCES,
     maxIterations: MAX_ITERATIONS,
   };
-  return yield* finish(yield* iterate(getProblem(levels.full), start, options), true);
+  return yield* finishFit(yield* iterateSolution(getProblem(levels.full), start, options), true);
 }

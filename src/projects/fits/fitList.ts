@@ -8,7 +8,7 @@ export interface FitListEntry extends RankedFit {
   readonly isStale: boolean;
 }
 
-/** True for a current fit that was only screened. A run refines only its leaders on all points. */
+/** True for a current fit that was only screened. A run refines only its top fits on all points. */
 export function isProvisional(entry: FitListEntry | undefined): boolean {
   return entry?.fit.status === "converged" && !entry.isStale && !entry.fit.isRefined;
 }

@@ -6,7 +6,7 @@ import type { FileUpload } from "@/services/cloud/types";
 import { concatenateBytes } from "@/services/concatenateBytes";
 
 /** A multiple of 256 KiB, as Drive requires, that takes under 30 s to send at 300 kbit/s. */
-export const UPLOAD_CHUNK_SIZE = 1024 * 1024;
+const UPLOAD_CHUNK_SIZE = 1024 * 1024;
 
 const RESUME_INCOMPLETE_STATUS = 308;
 

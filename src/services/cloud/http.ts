@@ -3,7 +3,7 @@ import type { z } from "zod";
 import { CloudError } from "@/services/cloud/cloudError";
 import { concatenateBytes } from "@/services/concatenateBytes";
 
-export const REQUEST_TIMEOUT_MS = 30_000;
+const REQUEST_TIMEOUT_MS = 30_000;
 
 export interface HttpRequest {
   readonly method: "GET" | "POST" | "PATCH" | "PUT";

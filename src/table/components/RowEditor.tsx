@@ -35,7 +35,7 @@ export function RowEditor({ title, point, onSave, onDelete, onClose }: RowEditor
   const { changes, errors } = readRowDraft(content, draft, initialDraft, separator);
   const isChanged = JSON.stringify(draft) !== JSON.stringify(initialDraft);
 
-  function save() {
+  function submitRow() {
     setShowsErrors(true);
     if (!changes || isSavedRef.current) return;
     isSavedRef.current = true;
@@ -68,7 +68,7 @@ export function RowEditor({ title, point, onSave, onDelete, onClose }: RowEditor
         errors={showsErrors ? errors : {}}
         isNew={!point}
         onChange={setDraft}
-        onSubmit={save}
+        onSubmit={submitRow}
       />
       <View style={styles.actions}>
         {point && (
@@ -80,7 +80,7 @@ export function RowEditor({ title, point, onSave, onDelete, onClose }: RowEditor
             style={[styles.deleteButton, { backgroundColor: theme.errorTint }]}
           />
         )}
-        <Button title={point ? "Save" : "Add"} onPress={save} style={styles.saveButton} />
+        <Button title={point ? "Save" : "Add"} onPress={submitRow} style={styles.saveButton} />
       </View>
     </ModalSheet>
   );

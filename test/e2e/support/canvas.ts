@@ -19,10 +19,10 @@ export async function locatePixel(page: Page, { px, py }: Pixel): Promise<Point>
   await expect(image).toHaveJSProperty("complete", true);
   return image.evaluate(
     async (element: HTMLImageElement, pixel) => {
-      const measure = () => JSON.stringify(element.getBoundingClientRect());
+      const measureBounds = () => JSON.stringify(element.getBoundingClientRect());
       let previousBox;
-      while (previousBox !== measure()) {
-        previousBox = measure();
+      while (previousBox !== measureBounds()) {
+        previousBox = measureBounds();
         await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
       }
       const { left, top, width, height } = element.getBoundingClientRect();

@@ -1,7 +1,9 @@
-import { MODELS } from "@/fitting/catalog";
+import { getModel, MODELS } from "@/fitting/catalog";
 import { computeResiduals } from "@/fitting/curve";
 import { prepareFitData } from "@/fitting/fitData";
 import { screenSingleModel } from "@/fitting/fitModels";
+import { createFitContext } from "@/fitting/solver/fitContext";
+import { refineModel } from "@/fitting/solver/solveModel";
 import { runTaskSync } from "@/tasks/task";
 
 import {
@@ -21,6 +23,17 @@ it("reaches the reference SSR for 98% of noisy curves at varied scales", () => {
   });
 
   expect(missed.length / MODELS.length).toBeLessThanOrEqual(0.02);
+});
+
+it("fails a fit that has not converged at iteration 500", () => {
+  const model = getModel("exponential");
+  const data = createData(createGrid(0, 10, 30), (x) => Math.exp(-0.4 * x));
+  const context = runTaskSync(createFitContext(data, [model]));
+  const start = { parameters: [1, 2], iterationCount: 499 };
+
+  const fit = runTaskSync(refineModel(model, context, start));
+
+  expect(fit).toMatchObject({ status: "failed", message: "Didn't settle within 500 iterations" });
 });
 
 it("scales the parameters with the units of x and y", () => {

@@ -16,7 +16,7 @@ async function openFile(text: string) {
   return app;
 }
 
-async function choose(controlName: string | RegExp, optionName: string) {
+async function chooseOption(controlName: string | RegExp, optionName: string) {
   await press(controlName);
   await press(optionName, "radio");
   await advanceTime(500);
@@ -43,7 +43,7 @@ it("highlights an invalid cell and counts its row", async () => {
 it("creates a series for each Y column", async () => {
   const { stores, readSavedProject } = await openFile("t,Control,Treated\n0,1,2\n1,3,4");
 
-  await choose("Role of Treated: Ignore", "Y");
+  await chooseOption("Role of Treated: Ignore", "Y");
   await press("Import 2 rows");
   await screen.findByLabelText(/^Row 1,/);
 
@@ -57,17 +57,34 @@ it("creates a series for each Y column", async () => {
 it("disables Import, with the reason, while no column is Y", async () => {
   await openFile("t,v\n0,1");
 
-  await choose("Role of v: Y", "Ignore");
+  await chooseOption("Role of v: Y", "Ignore");
 
   expect(screen.getByText("Choose Y for a column of numbers.")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Import" })).toBeDisabled();
 });
 
+it("previews the first 20 rows", async () => {
+  const rows = Array.from({ length: 21 }, (_, index) => `Sample ${index + 1},${index},1`);
+
+  await openFile(["name,t,v", ...rows].join("\n"));
+
+  expect(screen.getAllByText(/^Sample \d+$/)).toHaveLength(20);
+});
+
+it("takes the first row for a header when the user says so", async () => {
+  await openFile("1,2\n3,4");
+
+  await press("First row is a header", "switch");
+  await advanceTime(500);
+
+  expect(screen.getByRole("button", { name: "Import 1 row" })).toBeEnabled();
+});
+
 it("recovers from a wrong delimiter", async () => {
   await openFile("t;v\n0;1");
 
-  await choose("Delimiter, Semicolon", "Tab");
-  await choose("Delimiter, Tab", "Semicolon");
+  await chooseOption("Delimiter, Semicolon", "Tab");
+  await chooseOption("Delimiter, Tab", "Semicolon");
 
   expect(screen.getByRole("button", { name: "Import 1 row" })).toBeEnabled();
 });

@@ -12,7 +12,7 @@ import { listProjectFiles } from "../../fakes/otherDevice";
 import { getPointIds } from "../support/syncApp";
 import { createFaultyStore, type FaultyNetwork } from "./faultyStore";
 import { createScheduler } from "./scheduler";
-import { createSimulatedDevice, type Process, type World } from "./simulatedDevice";
+import { createSimulatedDevice, type Process, type SimulationState } from "./simulatedDevice";
 import {
   createNewProject,
   deleteRandomProject,
@@ -90,18 +90,18 @@ async function checkConvergence(processes: readonly Process[], drive: MemoryDriv
 /** Throws if the devices do not converge, or if an edit is lost. */
 export async function runSimulation(seed: number): Promise<SimulationCounts> {
   const scheduler = createScheduler(seed);
-  const world: World = { scheduler, hasFaults: true, time: 1_000_000, idCount: 0 };
+  const simulation: SimulationState = { scheduler, hasFaults: true, time: 1_000_000, idCount: 0 };
   const network: FaultyNetwork = { scheduler, drive: createMemoryDrive(), listings: [] };
-  const devices = Array.from({ length: DEVICE_COUNT }, () => createSimulatedDevice(world));
+  const devices = Array.from({ length: DEVICE_COUNT }, () => createSimulatedDevice(simulation));
   const processes: Process[] = [];
   for (const device of devices) processes.push(await device.launch());
   const edits = { requiredPointIds: new Set<number>(), deletedPointIds: new Set<number>() };
   let restartCount = 0;
 
   for (let step = 0; step < STEP_COUNT; step++) {
-    world.time += scheduler.getIndex(3);
+    simulation.time += scheduler.getIndex(3);
     const deviceIndex = scheduler.getIndex(DEVICE_COUNT);
-    const context: UserContext = { world, process: processes[deviceIndex], ...edits };
+    const context: UserContext = { simulation, process: processes[deviceIndex], ...edits };
     const action = USER_ACTIONS.find(({ probability }) => scheduler.hasChance(probability));
     const runAction = step === 0 ? createNewProject : action?.run;
     if (runAction) {
@@ -123,14 +123,14 @@ export async function runSimulation(seed: number): Promise<SimulationCounts> {
     }
   }
 
-  world.hasFaults = false;
+  simulation.hasFaults = false;
   while (scheduler.hasWaitingStep()) {
     scheduler.resumeRandomStep();
     await scheduler.flushPromises();
   }
   await syncUntilIdle(processes, network.drive);
   // A new device has to find everything in the Drive alone.
-  devices.push(createSimulatedDevice(world));
+  devices.push(createSimulatedDevice(simulation));
   processes.push(await devices[DEVICE_COUNT].launch());
   await syncUntilIdle(processes.slice(-1), network.drive);
 

@@ -12,7 +12,7 @@ const SQL_PAUSE_PROBABILITY = 0.1;
 const COMMIT_PAUSE_PROBABILITY = 0.5;
 const DISK_FAULT_PROBABILITY = 0.005;
 
-export interface World {
+export interface SimulationState {
   readonly scheduler: Scheduler;
   /** False once the run is over and the devices are left to converge. */
   hasFaults: boolean;
@@ -30,8 +30,8 @@ export interface Process {
   openSession: ProjectSession | null;
 }
 
-export function createSimulatedDevice(world: World) {
-  const { scheduler } = world;
+export function createSimulatedDevice(simulation: SimulationState) {
+  const { scheduler } = simulation;
   const connection = openSqliteConnection();
   const files = createMemoryFileStorage();
   const clockSkew = scheduler.getIndex(2 * MAX_CLOCK_SKEW) - MAX_CLOCK_SKEW;
@@ -40,7 +40,7 @@ export function createSimulatedDevice(world: World) {
     let status: "launching" | "running" | "killed" = "launching";
 
     async function pause(): Promise<void> {
-      if (world.hasFaults) await scheduler.waitForTurn();
+      if (simulation.hasFaults) await scheduler.waitForTurn();
       if (status === "killed") await new Promise(() => undefined);
     }
 
@@ -49,7 +49,7 @@ export function createSimulatedDevice(world: World) {
       const probability = sql === "COMMIT" ? COMMIT_PAUSE_PROBABILITY : SQL_PAUSE_PROBABILITY;
       if (scheduler.hasChance(probability)) await pause();
       const isWrite = /^\s*(INSERT|DELETE)/.test(sql);
-      if (world.hasFaults && isWrite && scheduler.hasChance(DISK_FAULT_PROBABILITY)) {
+      if (simulation.hasFaults && isWrite && scheduler.hasChance(DISK_FAULT_PROBABILITY)) {
         throw new Error("Injected disk fault");
       }
     }
@@ -65,8 +65,8 @@ export function createSimulatedDevice(world: World) {
         },
         openStripReader: () => Promise.reject(new Error("Sync does not read pixels")),
       },
-      generateId: () => `id${++world.idCount}`,
-      getTime: () => world.time + clockSkew,
+      generateId: () => `id${++simulation.idCount}`,
+      getTime: () => simulation.time + clockSkew,
     };
     const app = await launchSyncApp(services);
     status = "running";

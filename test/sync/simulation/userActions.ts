@@ -10,10 +10,10 @@ import { getImagePath } from "@/projects/storage/imageFiles";
 import type { ProjectImage } from "@/projects/types";
 
 import { addPoint, getPointIds } from "../support/syncApp";
-import type { Process, World } from "./simulatedDevice";
+import type { Process, SimulationState } from "./simulatedDevice";
 
 export interface UserContext {
-  readonly world: World;
+  readonly simulation: SimulationState;
   readonly process: Process;
   /** The edits that must survive. */
   readonly requiredPointIds: Set<number>;
@@ -26,17 +26,18 @@ export function getImageBytes(image: ProjectImage): Uint8Array {
 }
 
 /** A new image, or the open project's image, or none. */
-async function pickImage({ world, process }: UserContext): Promise<ProjectImage | null> {
-  if (world.scheduler.hasChance(0.3)) return null;
+async function pickImage({ simulation, process }: UserContext): Promise<ProjectImage | null> {
+  if (simulation.scheduler.hasChance(0.3)) return null;
   const { services } = process.app.projects;
-  const sharedImage = world.scheduler.hasChance(0.5) && process.openSession?.state.project.image;
+  const sharedImage =
+    simulation.scheduler.hasChance(0.5) && process.openSession?.state.project.image;
   const image = sharedImage || { id: services.generateId(), format: "png", width: 1, height: 1 };
   await services.files.writeFile(getImagePath(image), getImageBytes(image));
   return image;
 }
 
 export async function createNewProject(context: UserContext): Promise<void> {
-  const pointId = ++context.world.idCount;
+  const pointId = ++context.simulation.idCount;
   const content = updateSeries(createEmptyContent("points", "series"), "series", () => ({
     points: [createPoint({ id: pointId, x: 0, y: 0 })],
   }));
@@ -45,10 +46,10 @@ export async function createNewProject(context: UserContext): Promise<void> {
   context.requiredPointIds.add(pointId);
 }
 
-async function openRandomProject({ world, process }: UserContext) {
+async function openRandomProject({ simulation, process }: UserContext) {
   const { projects } = process.app;
   if (projects.state.summaries.length === 0) return null;
-  return openSession(projects, world.scheduler.pickItem(projects.state.summaries).id);
+  return openSession(projects, simulation.scheduler.pickItem(projects.state.summaries).id);
 }
 
 export async function switchProject(context: UserContext): Promise<void> {
@@ -59,13 +60,13 @@ export async function switchProject(context: UserContext): Promise<void> {
 }
 
 export async function editOpenProject(context: UserContext): Promise<void> {
-  const { world, process, requiredPointIds } = context;
+  const { simulation, process, requiredPointIds } = context;
   const session = process.openSession;
   if (!session || session.state.isDeleted) return switchProject(context);
-  const pointId = ++world.idCount;
+  const pointId = ++simulation.idCount;
   addPoint(session, pointId);
   requiredPointIds.add(pointId);
-  if (world.scheduler.hasChance(0.6)) await saveSession(session);
+  if (simulation.scheduler.hasChance(0.6)) await saveSession(session);
 }
 
 export async function deleteRandomProject(context: UserContext): Promise<void> {

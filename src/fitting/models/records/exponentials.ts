@@ -5,7 +5,7 @@ import {
   peak,
   positiveRate,
   rate,
-  rateIn,
+  defineRate,
   scale,
   width,
 } from "@/fitting/models/parameters";
@@ -82,7 +82,7 @@ export const EXPONENTIAL_MODELS: ModelDefinition[] = [
     ],
     formula: "a*exp(b/x)",
     domain: "nonzero",
-    parameters: { a: linear("Prefactor", 2), b: rateIn((x) => 1 / x)("Activation scale", -3) },
+    parameters: { a: linear("Prefactor", 2), b: defineRate((x) => 1 / x)("Activation scale", -3) },
     guess: guessFromLogarithm({ b: (x) => 1 / x }),
   },
   {
@@ -91,7 +91,7 @@ export const EXPONENTIAL_MODELS: ModelDefinition[] = [
     aliases: ["Poole-Frenkel", "Schottky emission", "root-exponential"],
     formula: "a*exp(k*sqrt(x))",
     domain: "nonNegative",
-    parameters: { a: linear("Value at x = 0", 1), k: rateIn(Math.sqrt)("Rate", 1.2) },
+    parameters: { a: linear("Value at x = 0", 1), k: defineRate(Math.sqrt)("Rate", 1.2) },
   },
   {
     id: "exponential-cubic",

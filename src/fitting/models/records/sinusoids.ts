@@ -3,7 +3,7 @@ import {
   coefficient,
   damping,
   frequency,
-  frequencyOf,
+  defineFrequency,
   linear,
   sweptFrequency,
 } from "@/fitting/models/parameters";
@@ -145,7 +145,7 @@ export const SINUSOID_MODELS: ModelDefinition[] = [
       b1: linear("Fundamental cosine coefficient", 0.3),
       a2: linear("Second harmonic sine coefficient", 0.5),
       b2: linear("Second harmonic cosine coefficient", 0.3),
-      k: frequencyOf(1, 2)("Fundamental angular frequency", 1.3),
+      k: defineFrequency(1, 2)("Fundamental angular frequency", 1.3),
     },
     uncentering: {
       ...uncenterSinusoid("a1", "b1", "k*x0"),
@@ -171,7 +171,7 @@ export const SINUSOID_MODELS: ModelDefinition[] = [
       b2: linear("Second harmonic cosine coefficient", 0.3),
       a3: linear("Third harmonic sine coefficient", 0.35),
       b3: linear("Third harmonic cosine coefficient", -0.2),
-      k: frequencyOf(1, 2, 3)("Fundamental angular frequency", 1.3),
+      k: defineFrequency(1, 2, 3)("Fundamental angular frequency", 1.3),
     },
     uncentering: {
       ...uncenterSinusoid("a1", "b1", "k*x0"),

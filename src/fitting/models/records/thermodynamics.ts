@@ -5,7 +5,7 @@ import {
   linear,
   negatedPole,
   pole,
-  rateIn,
+  defineRate,
   scale,
   shape,
   threshold,
@@ -30,7 +30,10 @@ export const THERMODYNAMICS_MODELS: ModelDefinition[] = [
     aliases: ["transition-state rate"],
     formula: "a*x*exp(-b/x)",
     domain: "positive",
-    parameters: { a: linear("Prefactor", 1), b: rateIn((x) => 1 / x)("Activation temperature", 9) },
+    parameters: {
+      a: linear("Prefactor", 1),
+      b: defineRate((x) => 1 / x)("Activation temperature", 9),
+    },
     guess: guessFromLogarithm({ b: (x) => -1 / x }),
   },
   {
@@ -39,7 +42,10 @@ export const THERMODYNAMICS_MODELS: ModelDefinition[] = [
     aliases: ["thermionic emission", "Fowler-Nordheim field emission"],
     formula: "a*x^2*exp(-b/x)",
     domain: "positive",
-    parameters: { a: linear("Prefactor", 1), b: rateIn((x) => 1 / x)("Work function over k", 9) },
+    parameters: {
+      a: linear("Prefactor", 1),
+      b: defineRate((x) => 1 / x)("Work function over k", 9),
+    },
     guess: guessFromLogarithm({ b: (x) => -1 / x }),
   },
   {

@@ -1,6 +1,6 @@
 import {
   frequency,
-  frequencyOf,
+  defineFrequency,
   linear,
   peak,
   phase,
@@ -34,7 +34,7 @@ export const WAVE_MODELS: ModelDefinition[] = [
     parameters: {
       c: linear("Baseline", 0.3),
       a: linear("Amplitude", 1),
-      k: frequencyOf(2)("Angular frequency", 0.9),
+      k: defineFrequency(2)("Angular frequency", 0.9),
       m: phase("Position of a cusp", 0.6),
     },
     normalize: wrapPhase(Math.PI),
@@ -77,7 +77,7 @@ export const WAVE_MODELS: ModelDefinition[] = [
     parameters: {
       a: linear("Geometric mean level", 1),
       s: shape("Concentration", 1.8),
-      k: frequencyOf(1, 1, 2)("Angular frequency", 1.6),
+      k: defineFrequency(1, 1, 2)("Angular frequency", 1.6),
       m: phase("Position of a peak", 1.2),
     },
     normalize: wrapPhase(2 * Math.PI),
@@ -107,7 +107,7 @@ export const WAVE_MODELS: ModelDefinition[] = [
     parameters: {
       a: linear("Peak transmission", 1),
       f: ratio("Coefficient of finesse", 8),
-      k: frequencyOf(2, 2, 4)("Angular frequency", 0.9),
+      k: defineFrequency(2, 2, 4)("Angular frequency", 0.9),
       m: phase("Position of a peak", 1.5),
     },
     normalize: wrapPhase(Math.PI),
