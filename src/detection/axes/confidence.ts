@@ -1,11 +1,9 @@
 /** What must hold, beyond two readings, for a calibration to need no correction by the user. */
-import { findLabels } from "@/detection/axes/labels/findLabels";
 import type { LocatedPlot } from "@/detection/axes/locatePlot";
-import { createPlotView, getAxisLength } from "@/detection/axes/plotView";
-import type { AxisReading } from "@/detection/axes/readAxis";
+import { getAxisLength } from "@/detection/axes/plotView";
+import type { AxisReading, Tick } from "@/detection/axes/readAxis";
 import { estimateForeshorteningError, predictFraction } from "@/detection/axes/scale/fitScale";
 import { MAX_MISPLACED_RESIDUAL } from "@/detection/axes/scale/verifyScale";
-import type { Task } from "@/tasks/task";
 
 /** Two ticks fit any scale, so nothing checks their positions. */
 const MIN_TICK_COUNT = 3;
@@ -29,23 +27,16 @@ const MIN_AXIS_LENGTH = 150;
 /** An inferred side is about a pixel off, which must be a small part of the axis. */
 const MIN_OPEN_AXIS_LENGTH = 280;
 
-/** A second Y axis has this many labels, over this fraction of the height, within text heights. */
-const MIN_SECOND_AXIS_LABEL_COUNT = 3;
-const MIN_SECOND_AXIS_SPREAD = 0.5;
-const MAX_SECOND_AXIS_DISTANCE = 2;
+/** In tick intervals. A longer end without labels may be another panel. */
+const MAX_UNLABELLED_LENGTH = 2;
 
-/** Returns whether the right side has labels too, so that the data may belong to either axis. */
-export function* hasSecondYAxis({ view, corners }: LocatedPlot): Task<boolean> {
-  const [bottomLeft, bottomRight, topRight, topLeft] = corners;
-  const mirrored = createPlotView(view.luminance, [bottomRight, bottomLeft, topLeft, topRight]);
-  const row = yield* findLabels(mirrored, { name: "y", offset: 0 });
-  if (!row || row.labels.length < MIN_SECOND_AXIS_LABEL_COUNT) return false;
-  const { labels, textHeight } = row;
-  return (
-    labels[labels.length - 1].position - labels[0].position >
-      MIN_SECOND_AXIS_SPREAD * view.height &&
-    labels[0].nearDistance < MAX_SECOND_AXIS_DISTANCE * textHeight
-  );
+function hasUnlabelledEnd(ticks: readonly Tick[]): boolean {
+  const fractions = ticks.map(({ fraction }) => fraction).sort((first, second) => first - second);
+  const maxInterval = fractions
+    .slice(1)
+    .reduce((maximum, fraction, index) => Math.max(maximum, fraction - fractions[index]), 0);
+  const endLength = Math.max(fractions[0], 1 - fractions[fractions.length - 1]);
+  return endLength > MAX_UNLABELLED_LENGTH * maxInterval;
 }
 
 /** Returns whether the positions of the ticks are precise enough for the whole plot area. */
@@ -79,6 +70,7 @@ export function isGeometryCertain(plot: LocatedPlot, { row, ticks, chosen }: Axi
   return (
     inliers.length >= MIN_TICK_COUNT &&
     !hasMisplacedTick &&
+    !hasUnlabelledEnd(ticks) &&
     Math.sqrt(squaredError / fractions.length) < MAX_RMS_RESIDUAL &&
     Math.abs(ends[1] - ends[0]) >= MIN_TICK_SPAN &&
     (hasMarks || isAnchored) &&

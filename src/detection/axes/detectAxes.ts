@@ -2,11 +2,12 @@
  * Automatic calibration: locates the plot, reads both axes and their multipliers, and decides
  * whether the result is certain enough to need no correction. See docs/automatic-calibration.md.
  */
-import { hasSecondYAxis, isGeometryCertain } from "@/detection/axes/confidence";
-import { type AxisModifier, roundValue } from "@/detection/axes/labels/parseLabel";
+import { isGeometryCertain } from "@/detection/axes/confidence";
+import { type AxisModifier, isNumericText, roundValue } from "@/detection/axes/labels/parseLabel";
 import { readModifier } from "@/detection/axes/labels/readModifier";
 import type { Word } from "@/detection/axes/labels/words";
 import { locatePlot } from "@/detection/axes/locatePlot";
+import { hasInnerYAxis, hasOppositeAxis, hasSeveralPanels } from "@/detection/axes/otherAxes";
 import { convertToPosition, getAxisPoint, type PlotView } from "@/detection/axes/plotView";
 import type { AxisReading } from "@/detection/axes/readAxis";
 import { predictFraction } from "@/detection/axes/scale/fitScale";
@@ -17,9 +18,6 @@ import { applyHomography } from "@/geometry/homography";
 import type { Corners, Pixel } from "@/geometry/types";
 import { scaleProgress, type Task } from "@/tasks/task";
 
-/** Starts with a digit, perhaps after a sign or a currency symbol. */
-const NUMERIC_LABEL = /^\D?\d/;
-
 function getTickPixel(view: PlotView, { row }: AxisReading, fraction: number): Pixel {
   const position = convertToPosition(view, row.axis.name, fraction);
   return applyHomography(view.toImage, getAxisPoint(row.axis, position));
@@ -28,9 +26,7 @@ function getTickPixel(view: PlotView, { row }: AxisReading, fraction: number): P
 /** Any row of words passes for labels, but every chart has an axis whose labels have digits. */
 function isValueAxis(axis: AxisReading | null): boolean {
   const ticks = axis?.ticks ?? [];
-  return (
-    ticks.filter(({ text }) => NUMERIC_LABEL.test(text)).length > Math.max(1, ticks.length / 2)
-  );
+  return ticks.filter(({ text }) => isNumericText(text)).length > Math.max(1, ticks.length / 2);
 }
 
 /** Returns the words that are tick labels, as opposed to a multiplier in line with them. */
@@ -62,13 +58,15 @@ function* completeAxis(
   view: PlotView,
   axis: AxisReading | null,
   tickLabels: readonly Word[],
+  isEndLabelled: boolean,
 ): Task<DetectedAxis> {
   if (!axis) return { tickPositions: [], reading: null };
   const tickPositions = axis.ticks
     .filter(({ isAtTick }) => isAtTick)
     .map(({ fraction }) => getTickPixel(view, axis, fraction));
   if (axis.row.axis.name === "y") tickPositions.reverse();
-  const modifier = axis.chosen && (yield* readModifier(reader, view, axis, tickLabels));
+  const modifier =
+    axis.chosen && (yield* readModifier(reader, view, axis, tickLabels, isEndLabelled));
   return { tickPositions, reading: modifier && createReading(view, axis, modifier) };
 }
 
@@ -102,15 +100,24 @@ export function* detectAxes(image: RgbImage): Task<DetectedAxes | null> {
   if (!isValueAxis(x) && !isValueAxis(y)) return null;
   yield 0.94;
   const tickLabels = [x, y].flatMap(getTickLabels);
-  const xAxis = yield* completeAxis(reader, plot.view, x, tickLabels);
-  const yAxis = yield* completeAxis(reader, plot.view, y, tickLabels);
+  const hasTopAxis = yield* hasOppositeAxis(reader, plot, "x");
+  const hasRightAxis = yield* hasOppositeAxis(reader, plot, "y");
+  const xAxis = yield* completeAxis(reader, plot.view, x, tickLabels, hasRightAxis);
+  const yAxis = yield* completeAxis(reader, plot.view, y, tickLabels, hasTopAxis);
+  // The labels beside one panel say nothing about the scale of the next.
+  const isXAmbiguous = hasSeveralPanels(y);
+  const isYAmbiguous =
+    hasSeveralPanels(x) || (y !== null && (yield* hasInnerYAxis(reader, plot, y)));
+  const xReading = isXAmbiguous ? null : xAxis.reading;
+  const yReading = isYAmbiguous ? null : yAxis.reading;
   return {
     plotCorners: correctCorners(plot.view, plot.corners, [x, y]),
-    xAxis,
-    yAxis,
+    xAxis: { ...xAxis, reading: xReading },
+    yAxis: { ...yAxis, reading: yReading },
     isConfident:
-      Boolean(xAxis.reading && yAxis.reading) &&
+      Boolean(xReading && yReading) &&
       [x, y].every((axis) => axis && isGeometryCertain(plot, axis)) &&
-      !(yield* hasSecondYAxis(plot)),
+      !hasTopAxis &&
+      !hasRightAxis,
   };
 }

@@ -6,7 +6,12 @@ import { findLines } from "@/detection/axes/frame/findLines";
 import { findFrameCandidates, type FrameCandidate } from "@/detection/axes/frame/frameCandidates";
 import type { LinesByOrientation } from "@/detection/axes/frame/line";
 import { findLabels, type LabelRow } from "@/detection/axes/labels/findLabels";
-import { type AxisName, createPlotView, type PlotView } from "@/detection/axes/plotView";
+import {
+  type AxisName,
+  createPlotView,
+  getSideAxis,
+  type PlotView,
+} from "@/detection/axes/plotView";
 import type { GrayImage } from "@/detection/image/grayImage";
 import { computeLuminance } from "@/detection/image/luminance";
 import { measureCorners } from "@/detection/image/rectify";
@@ -70,9 +75,9 @@ export function* locatePlot(image: RgbImage): Task<LocatedPlot | null> {
     if (!isPlausible(candidate.corners, luminance)) continue;
     const view = createPlotView(luminance, candidate.corners);
     if (best && isFragmentOf(view, best.plot)) continue;
-    const x = yield* findLabels(view, { name: "x", offset: view.height });
+    const x = yield* findLabels(view, getSideAxis(view, "x"));
     if (best && countLabels(x) + CONVINCING_LABEL_COUNT <= best.labelCount) continue;
-    const y = yield* findLabels(view, { name: "y", offset: 0 });
+    const y = yield* findLabels(view, getSideAxis(view, "y"));
     const labelCount = countLabels(x) + countLabels(y);
     if (!best || labelCount > best.labelCount) {
       best = { plot: { ...candidate, view, lines, labelRows: { x, y } }, labelCount };

@@ -31,6 +31,11 @@ export function createPlotView(luminance: GrayImage, corners: Corners): PlotView
   return { luminance, width, height, toImage: createRectangleHomography(corners, width, height) };
 }
 
+/** Returns the bottom side for "x" and the left side for "y". */
+export function getSideAxis(view: PlotView, name: AxisName): AxisLine {
+  return { name, offset: name === "x" ? view.height : 0 };
+}
+
 export function getAxisLength({ width, height }: PlotView, name: AxisName): number {
   return name === "x" ? width : height;
 }

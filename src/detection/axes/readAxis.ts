@@ -16,7 +16,7 @@ const MARK_TOLERANCE = 0.003;
 /** How far the centre of a label without a mark may lie from it, in text heights. */
 const CENTRE_TOLERANCE = 0.3;
 /** A longer row is not a row of numbers, and would be slow to read. */
-const MAX_LABEL_COUNT = 40;
+export const MAX_LABEL_COUNT = 40;
 
 export interface Tick extends LabelEvidence {
   /** True if `fraction` is that of a drawn mark, false if it comes from the label's centre. */

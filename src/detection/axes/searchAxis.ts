@@ -6,7 +6,12 @@ import { createPixel, getLineLength } from "@/detection/axes/frame/line";
 import { findLabels } from "@/detection/axes/labels/findLabels";
 import { evaluateLinear } from "@/detection/axes/linearFit";
 import type { LocatedPlot } from "@/detection/axes/locatePlot";
-import { type AxisLine, type AxisName, getAxisLength } from "@/detection/axes/plotView";
+import {
+  type AxisLine,
+  type AxisName,
+  getAxisLength,
+  getSideAxis,
+} from "@/detection/axes/plotView";
 import { type AxisReading, readAxis } from "@/detection/axes/readAxis";
 import type { GlyphReader } from "@/detection/glyphs/readText";
 import { applyHomography, invertHomography } from "@/geometry/homography";
@@ -18,7 +23,7 @@ const MIN_INNER_LINE_LENGTH = 0.7;
 const MIN_SIDE_DISTANCE = 0.02;
 
 /** Returns the strokes that cross the plot parallel to the axis `name`, strongest first. */
-function findInnerLines({ view, lines }: LocatedPlot, name: AxisName): AxisLine[] {
+export function findInnerLines({ view, lines }: LocatedPlot, name: AxisName): AxisLine[] {
   const orientation = name === "x" ? "horizontal" : "vertical";
   const toPlot = invertHomography(view.toImage);
   const depth = name === "x" ? view.height : view.width;
@@ -53,7 +58,7 @@ export function* searchAxis(
   const sideReading = sideRow && (yield* readAxis(reader, view, sideRow, isPerspectiveKnown));
   if (sideReading?.chosen) return sideReading;
   const layouts = [
-    { axis: { name, offset: name === "x" ? view.height : 0 }, isRotated: true },
+    { axis: getSideAxis(view, name), isRotated: true },
     ...findInnerLines(plot, name).map((axis) => ({ axis, isRotated: false })),
   ];
   for (const { axis, isRotated } of layouts) {

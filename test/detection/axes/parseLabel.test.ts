@@ -54,6 +54,10 @@ describe("parseLabel", () => {
 });
 
 describe("parseModifier", () => {
+  it("rejects a power of ten after a dash, which may be a multiplication dot or a tick", () => {
+    expect(parseModifier("-10⁴")).toBeNull();
+  });
+
   it.each([
     ["1e6", { factor: 1e6, offset: 0 }],
     ["×10⁻³", { factor: 0.001, offset: 0 }],

@@ -59,11 +59,19 @@ export function parseLabel(text: string, role: SeparatorRole = "decimal"): numbe
   return text.startsWith("-") && magnitude !== 0 ? -magnitude : magnitude;
 }
 
+/** Returns whether `text` starts with a digit, perhaps after a sign or a currency symbol. */
+export function isNumericText(text: string): boolean {
+  return /^\D?\d/.test(text);
+}
+
+/** A tick mark or a multiplication dot before a power of ten looks the same as a minus sign. */
+const AMBIGUOUS_OFFSET = new RegExp(`^-10⁻?[${SUPERSCRIPT_DIGITS}]+$`);
 const MODIFIER = new RegExp(`^(1e-?\\d{1,2}|×?10⁻?[${SUPERSCRIPT_DIGITS}]{1,2})?([+-].+)?$`);
 
 /** Parses a multiplier (`1e6`, `×10⁻³`), an offset (`+2.5e3`) or both (`1e-5+2`). */
 export function parseModifier(text: string): AxisModifier | null {
-  const match = text === "" ? null : MODIFIER.exec(text.replace(/^×1e/, "1e"));
+  if (text === "" || AMBIGUOUS_OFFSET.test(text)) return null;
+  const match = MODIFIER.exec(text.replace(/^×1e/, "1e"));
   if (!match) return null;
   const factor = match[1] ? parseLabel(match[1].replace("×", "")) : 1;
   const offset = match[2] ? parseLabel(match[2]) : 0;

@@ -81,13 +81,15 @@ function* verifyModifier(
 
 /**
  * Returns a factor of 1 and an offset of 0 if `axis` has no modifier, and null if that is in doubt.
- * `tickLabels` are the words that the two axes account for.
+ * `tickLabels` are the words that the two axes account for. `isEndLabelled` is true if the side at
+ * which `axis` ends has tick labels of its own.
  */
 export function* readModifier(
   reader: GlyphReader,
   view: PlotView,
   axis: AxisReading,
   tickLabels: readonly Word[],
+  isEndLabelled: boolean,
 ): Task<AxisModifier | null> {
   let modifier: AxisModifier | null = null;
   const { endWords, isObstructed } = yield* findEndWords(view, axis.row, tickLabels);
@@ -109,7 +111,12 @@ export function* readModifier(
     } else {
       if (modifier) return null;
       modifier = yield* verifyModifier(reader, word, reading);
-      if (!modifier) return null;
+      // Its minus sign may be a tick mark, and the number a label of another axis.
+      const mayBeTickLabel = !isAtUsualPosition && text.startsWith("-");
+      // The labels of a top axis lie at the usual position of the Y multiplier.
+      const mayBeOppositeLabel =
+        isEndLabelled && (!isAtUsualPosition || axis.row.axis.name === "y");
+      if (!modifier || mayBeTickLabel || mayBeOppositeLabel) return null;
     }
   }
   // A title or a shadow may lie over a multiplier.

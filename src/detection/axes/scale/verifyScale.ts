@@ -99,7 +99,9 @@ export function findDoubt(labels: readonly LabelEvidence[], chosen: ChosenScale)
   const hasLetters = ({ text, confidence, isAtTick }: LabelEvidence) =>
     isAtTick && confidence >= SURE_CONFIDENCE && /\d/.test(text) && text.endsWith(OTHER_SYMBOL);
   if (outliers.some(hasLetters)) return "lettersInLabels";
-  if (isBroken(labels, chosen)) return "brokenAxis";
+  // A symmetric log axis goes on below zero, where no log scale applies.
+  const negativeCount = outliers.filter(({ text }) => /^.?-/.test(text)).length;
+  if (isBroken(labels, chosen) || (scale === "log" && negativeCount > 1)) return "brokenAxis";
   if (isMajority(inliers, (label) => label.isClipped)) return "clippedLabels";
   // Negative values or exponents that all lose their sign look like a reversed axis.
   const isReversed = chosen.fit.mapping.slope < 0 && !inliers.some(({ text }) => /^-|⁻/.test(text));
