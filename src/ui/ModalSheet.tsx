@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useDeferredValue, type ReactNode } from "react";
 import { Modal, Pressable, StyleSheet, View } from "react-native";
 import Animated, { FadeInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -24,6 +24,8 @@ export function ModalSheet({ title, subtitle, onClose, children }: ModalSheetPro
   const theme = useTheme();
   const paddingTop = useSafeAreaInsets().top + 8;
   const paddingBottom = useBottomInset();
+  // The scrim answers the tap at once, and the sheet follows in a background render.
+  const isSheetMounted = useDeferredValue(true, false);
   return (
     <Modal
       transparent
@@ -39,17 +41,19 @@ export function ModalSheet({ title, subtitle, onClose, children }: ModalSheetPro
           onPress={onClose}
           style={StyleSheet.absoluteFill}
         />
-        <Animated.View
-          entering={FadeInDown.duration(180)}
-          onAccessibilityEscape={onClose}
-          style={[
-            styles.sheet,
-            { paddingBottom, backgroundColor: theme.background, borderColor: theme.divider },
-          ]}
-        >
-          <SheetTitle title={title} subtitle={subtitle} onClose={onClose} />
-          <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
-        </Animated.View>
+        {isSheetMounted && (
+          <Animated.View
+            entering={FadeInDown.duration(180)}
+            onAccessibilityEscape={onClose}
+            style={[
+              styles.sheet,
+              { paddingBottom, backgroundColor: theme.background, borderColor: theme.divider },
+            ]}
+          >
+            <SheetTitle title={title} subtitle={subtitle} onClose={onClose} />
+            <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
+          </Animated.View>
+        )}
         <DoubleTapShield />
       </View>
     </Modal>
