@@ -43,9 +43,9 @@ function levelCorners(
   const barEnd = snapToBarEnd?.(getMidpoint(...corners), searchRadius, null);
   if (!barEnd) return corners;
   const { y } = convertPixelToData(transform, barEnd);
-  const level = (corner: Pixel) =>
+  const levelCorner = (corner: Pixel) =>
     convertDataToPixel(transform, { ...convertPixelToData(transform, corner), y }) ?? corner;
-  return [level(corners[0]), level(corners[1])];
+  return [levelCorner(corners[0]), levelCorner(corners[1])];
 }
 
 function placeBar(content: ProjectContent, series: Series, target: Target, firstCorner: Pixel) {

@@ -48,13 +48,14 @@ export function getGridLines(
   const references = isCartesian
     ? [...calibration.xAxis.references, ...calibration.yAxis.references]
     : calibration.valueAxis.references;
-  const straighten = (pixel: Pixel) => applyHomography(toPlot, pixel);
-  const positions = [...references, ...(calibration.corners ?? [])].map(straighten);
+  const straightenPixel = (pixel: Pixel) => applyHomography(toPlot, pixel);
+  const positions = [...references, ...(calibration.corners ?? [])].map(straightenPixel);
   const imageDiagonal = [
     { px: 0, py: 0 },
     { px: imageSize.width, py: imageSize.height },
   ];
-  const xPositions = isCartesian || calibration.corners ? positions : imageDiagonal.map(straighten);
+  const xPositions =
+    isCartesian || calibration.corners ? positions : imageDiagonal.map(straightenPixel);
   const xRange = getRange(xPositions.map(({ px }) => px));
   const yRange = getRange(positions.map(({ py }) => py));
 

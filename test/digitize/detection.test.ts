@@ -30,16 +30,20 @@ function detectChart({ pixels, project: { content, image } }: DrawnChart, overri
   return { content, input, groups: runTaskSync(refreshGroups(input, SETTINGS, [])) };
 }
 
-function review(content: ProjectContent, groups: readonly ProposalGroup[], curvePointCount = 50) {
+function createReviews(
+  content: ProjectContent,
+  groups: readonly ProposalGroup[],
+  curvePointCount = 50,
+) {
   return reviewGroups(content, groups, { activeSeries: content.series[0], curvePointCount });
 }
 
 function addGroups(content: ProjectContent, groups: readonly ProposalGroup[], pointCount?: number) {
-  return addProposals(content, review(content, groups, pointCount), ({ name }) => name);
+  return addProposals(content, createReviews(content, groups, pointCount), ({ name }) => name);
 }
 
 function toggleAt(content: ProjectContent, groups: readonly ProposalGroup[], pixel: Pixel) {
-  const reviews = review(content, groups);
+  const reviews = createReviews(content, groups);
   const { groupIndex, proposal } = findProposalAt(content, reviews, pixel, 10);
   return groups.with(groupIndex, toggleProposal(reviews[groupIndex], proposal));
 }
@@ -93,7 +97,7 @@ describe("markers and curves", () => {
 
     const restored = toggleAt(content, omitted, markerPixels[2]);
 
-    expect(listProposals(review(content, restored), "omitted")).toEqual([]);
+    expect(listProposals(createReviews(content, restored), "omitted")).toEqual([]);
   });
 
   it("keeps a proposal left out after a run with other settings", () => {

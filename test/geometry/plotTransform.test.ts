@@ -109,17 +109,17 @@ describe("convertPixelToData", () => {
     const values = fc.double({ min: 0, max: 10, noNaN: true });
     fc.assert(
       fc.property(angles, values, values, (angle, x, y) => {
-        const locate = (right: number, up: number) =>
+        const locateOffset = (right: number, up: number) =>
           [
             600 + 40 * right * Math.cos(angle) + 30 * up * Math.sin(angle),
             600 + 40 * right * Math.sin(angle) - 30 * up * Math.cos(angle),
           ] as const;
         const calibration = createCartesian({
-          xAxis: createAxis([...locate(1, 0), 1], [...locate(9, 0), 9]),
-          yAxis: createAxis([...locate(0, 2), 2], [...locate(0, 10), 10]),
+          xAxis: createAxis([...locateOffset(1, 0), 1], [...locateOffset(9, 0), 9]),
+          yAxis: createAxis([...locateOffset(0, 2), 2], [...locateOffset(0, 10), 10]),
         });
 
-        const actual = readValues(calibration, ...locate(x, y));
+        const actual = readValues(calibration, ...locateOffset(x, y));
 
         expect(validateCalibration(calibration)).toEqual([]);
         expect(Math.hypot(actual.x - x, actual.y - y)).toBeLessThan(1e-9);

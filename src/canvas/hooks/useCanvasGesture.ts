@@ -109,7 +109,7 @@ export function useCanvasGesture(options: CanvasGestureOptions) {
   };
 
   /** Moves the cursor if there is one, and pans otherwise. */
-  const slide = ({ x, y, changeX, changeY }: SlideEvent) => {
+  const handleSlide = ({ x, y, changeX, changeY }: SlideEvent) => {
     "worklet";
     if (startTouch.get()) return moveCursor({ x, y });
     isFitted.set(false);
@@ -144,7 +144,7 @@ export function useCanvasGesture(options: CanvasGestureOptions) {
       "worklet";
       if (numberOfPointers === 1) startCursor({ x, y }, { x, y }, canPlace);
     })
-    .onChange(slide)
+    .onChange(handleSlide)
     .onEnd(endSlide);
 
   const drag = Gesture.Pan()
@@ -163,7 +163,7 @@ export function useCanvasGesture(options: CanvasGestureOptions) {
       "worklet";
       if (numberOfPointers === 1) startCursor(touchDownPoint.get(), { x, y }, false);
     })
-    .onChange(slide)
+    .onChange(handleSlide)
     .onEnd(endSlide);
 
   const pinch = Gesture.Pinch()

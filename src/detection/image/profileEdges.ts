@@ -38,15 +38,15 @@ function getOvershoot(color: Color, before: Color, after: Color): number {
 function findHalfCrossing(profile: readonly Color[], fromIndex: number, toIndex: number): number {
   const origin = profile[fromIndex];
   const change = profile[toIndex].map((value, channel) => value - origin[channel]);
-  const project = (color: Color) =>
+  const projectColor = (color: Color) =>
     (color[0] - origin[0]) * change[0] +
     (color[1] - origin[1]) * change[1] +
     (color[2] - origin[2]) * change[2];
-  const half = project(profile[toIndex]) / 2;
+  const half = projectColor(profile[toIndex]) / 2;
   const step = Math.sign(toIndex - fromIndex);
   for (let index = fromIndex; index !== toIndex; index += step) {
-    const current = project(profile[index]);
-    const next = project(profile[index + step]);
+    const current = projectColor(profile[index]);
+    const next = projectColor(profile[index + step]);
     if (next > half) return index + (step * (half - current)) / (next - current);
   }
   return toIndex;

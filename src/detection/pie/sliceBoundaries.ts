@@ -75,11 +75,13 @@ function measureSupport({ rays, profile }: PolarImage, start: number, end: numbe
   const change = getCyclic(profile, end).map(
     (value, channel) => value - getCyclic(profile, start)[channel],
   );
-  const project = (color: Color) =>
+  const projectColor = (color: Color) =>
     color[0] * change[0] + color[1] * change[1] + color[2] * change[2];
-  const minChange = (project(getCyclic(profile, end)) - project(getCyclic(profile, start))) / 2;
+  const minChange =
+    (projectColor(getCyclic(profile, end)) - projectColor(getCyclic(profile, start))) / 2;
   const supporters = getCyclic(rays, end).filter(
-    (color, index) => project(color) - project(getCyclic(rays, start)[index]) >= minChange,
+    (color, index) =>
+      projectColor(color) - projectColor(getCyclic(rays, start)[index]) >= minChange,
   );
   return supporters.length / RADIUS_COUNT;
 }

@@ -91,8 +91,13 @@ export function getSearchCorners(input: DetectionInput, seeds: readonly Pixel[])
     if (py < top) top = py - SEED_MARGIN;
     if (py > bottom) bottom = py + SEED_MARGIN;
   }
-  const locate = (px: number, py: number) => applyHomography(fromUnitSquare, { px, py });
-  return [locate(left, bottom), locate(right, bottom), locate(right, top), locate(left, top)];
+  const locateFraction = (px: number, py: number) => applyHomography(fromUnitSquare, { px, py });
+  return [
+    locateFraction(left, bottom),
+    locateFraction(right, bottom),
+    locateFraction(right, top),
+    locateFraction(left, top),
+  ];
 }
 
 /** Returns the closed outline of the searched area in image pixels; none for a pie. */

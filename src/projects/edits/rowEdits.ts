@@ -24,7 +24,7 @@ function reshapeRow(content: ProjectContent, bar: DataPoint, low: number, high: 
   return { ...bar, x: getMiddleValue(low, high, "linear"), bin: { low, high, highPixel: null } };
 }
 
-function movePixel(content: ProjectContent, point: DataPoint): DataPoint {
+function updatePixel(content: ProjectContent, point: DataPoint): DataPoint {
   if (!content.calibration || content.dataKind === "slices") return point;
   const transform = getPlotTransform(content);
   if (content.dataKind === "points")
@@ -45,7 +45,7 @@ function applyChanges(content: ProjectContent, point: DataPoint, changes: RowCha
   if (!changesPosition(changes)) return changedPoint;
   return low !== undefined && high !== undefined
     ? reshapeRow(content, changedPoint, low, high)
-    : movePixel(content, changedPoint);
+    : updatePixel(content, changedPoint);
 }
 
 function updateDependentRows(content: ProjectContent, seriesId: string, changes: RowChanges) {

@@ -143,8 +143,8 @@ describe("detectBars", () => {
       { px: 330, py: 15 },
       { px: 25, py: 2 },
     ]);
-    const project = (pixel: Pixel) => applyHomography(toPhoto, pixel);
-    const [bottomLeft, bottomRight, topRight, topLeft] = PLOT_CORNERS.map(project);
+    const projectPixel = (pixel: Pixel) => applyHomography(toPhoto, pixel);
+    const [bottomLeft, bottomRight, topRight, topLeft] = PLOT_CORNERS.map(projectPixel);
 
     const detected = findBars(addNoise(addUnevenLight(photo, 0.55), 8), {}, [
       bottomLeft,
@@ -154,8 +154,8 @@ describe("detectBars", () => {
     ]);
 
     const expected = bars.map((bar) => ({
-      firstCorner: project(bar.firstCorner),
-      secondCorner: project(bar.secondCorner),
+      firstCorner: projectPixel(bar.firstCorner),
+      secondCorner: projectPixel(bar.secondCorner),
     }));
     expect(detected).toEqual(matchBars(expected, 1));
   });

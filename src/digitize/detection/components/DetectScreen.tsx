@@ -58,7 +58,7 @@ function DetectReview({ image, calibration }: { image: ProjectImage; calibration
   const includedText = describePointCount(includedCount, dataKind);
   const reviewTexts = groups ? describeReview(reviews, dataKind) : SEARCHING_TEXTS;
   const { title, message } = hasFailed ? FAILED_TEXTS : reviewTexts;
-  const close = () => returnToView(id, "image");
+  const closeScreen = () => returnToView(id, "image");
 
   function addAndClose() {
     editContent(session, (current) => {
@@ -70,7 +70,7 @@ function DetectReview({ image, calibration }: { image: ProjectImage; calibration
     });
     services.haptics.playImpact();
     showToast(`Added ${includedText}.`);
-    close();
+    closeScreen();
   }
 
   function renderFooter() {
@@ -78,7 +78,7 @@ function DetectReview({ image, calibration }: { image: ProjectImage; calibration
       <Button title={buttonTitle} onPress={onPress} style={styles.mainButton} />
     );
     if (isRunning) {
-      const cancel = groups ? detection.cancelRun : close;
+      const cancel = groups ? detection.cancelRun : closeScreen;
       return (
         <Button title="Cancel" variant="secondary" onPress={cancel} style={styles.mainButton} />
       );
@@ -97,7 +97,7 @@ function DetectReview({ image, calibration }: { image: ProjectImage; calibration
         )}
         {includedCount > 0
           ? renderMain(`Add ${includedText}`, addAndClose)
-          : renderMain("Mark by hand", close)}
+          : renderMain("Mark by hand", closeScreen)}
       </>
     );
   }
