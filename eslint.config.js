@@ -60,6 +60,12 @@ function createLayerConfig(layer, layerIndex, directory, directoryIndex) {
 }
 
 const message = "Hermes lacks this API.";
+/** The DOM typings declare these, so `tsc` accepts one that is used in place of a local variable. */
+const BROWSER_GLOBALS = [
+  ...["document", "window", "location", "history", "localStorage", "screen", "parent"],
+  ...["close", "open", "stop", "focus", "blur", "scroll", "confirm"],
+  ...["name", "event", "status", "origin", "length", "top"],
+];
 const ITERATOR_HELPERS = "map|filter|reduce|some|every|find|forEach|flatMap|take|drop|toArray";
 
 const hermesConfig = {
@@ -69,7 +75,7 @@ const hermesConfig = {
     "no-new-func": "error",
     "no-restricted-globals": [
       "error",
-      ...["crypto", "WebAssembly", "Worker", "Iterator", "Buffer", "document", "window"].map(
+      ...["crypto", "WebAssembly", "Worker", "Iterator", "Buffer", ...BROWSER_GLOBALS].map(
         (name) => ({ name, message }),
       ),
     ],
