@@ -7,7 +7,12 @@ import { type AxisModifier, isNumericText, roundValue } from "@/detection/axes/l
 import { readModifier } from "@/detection/axes/labels/readModifier";
 import type { Word } from "@/detection/axes/labels/words";
 import { locatePlot } from "@/detection/axes/locatePlot";
-import { hasInnerYAxis, hasOppositeAxis, hasSeveralPanels } from "@/detection/axes/otherAxes";
+import {
+  hasDetachedYAxis,
+  hasInnerYAxis,
+  hasOppositeAxis,
+  hasSeveralPanels,
+} from "@/detection/axes/otherAxes";
 import { convertToPosition, getAxisPoint, type PlotView } from "@/detection/axes/plotView";
 import type { AxisReading } from "@/detection/axes/readAxis";
 import { predictFraction } from "@/detection/axes/scale/fitScale";
@@ -109,7 +114,8 @@ export function* detectAxes(image: RgbImage): Task<DetectedAxes | null> {
   const isYAmbiguous =
     hasSeveralPanels(x) || (y !== null && (yield* hasInnerYAxis(reader, plot, y)));
   const xReading = isXAmbiguous ? null : xAxis.reading;
-  const yReading = isYAmbiguous ? null : yAxis.reading;
+  // Without X labels, the area may be a part of a plot whose Y multiplier lies further left.
+  const yReading = isYAmbiguous || x === null ? null : yAxis.reading;
   return {
     plotCorners: correctCorners(plot.view, plot.corners, [x, y]),
     xAxis: { ...xAxis, reading: xReading },
@@ -118,6 +124,7 @@ export function* detectAxes(image: RgbImage): Task<DetectedAxes | null> {
       Boolean(xReading && yReading) &&
       [x, y].every((axis) => axis && isGeometryCertain(plot, axis)) &&
       !hasTopAxis &&
-      !hasRightAxis,
+      !hasRightAxis &&
+      !(yield* hasDetachedYAxis(reader, plot)),
   };
 }

@@ -1,14 +1,19 @@
 /**
  * Signs that the plot area has more than one scale in a direction: labels on the opposite side, a
- * labelled axis inside it, or labels that start again, as those of panels in line do.
+ * labelled axis inside or beside it, or labels that start again, as those of panels in line do.
  */
-import { findLabels } from "@/detection/axes/labels/findLabels";
+import { findLabels, type Label } from "@/detection/axes/labels/findLabels";
 import { isNumericText, parseLabel } from "@/detection/axes/labels/parseLabel";
-import { cropWord } from "@/detection/axes/labels/words";
+import { cropWord, type Word } from "@/detection/axes/labels/words";
 import type { LocatedPlot } from "@/detection/axes/locatePlot";
-import { type AxisName, createPlotView, getSideAxis } from "@/detection/axes/plotView";
+import {
+  type AxisLine,
+  type AxisName,
+  createPlotView,
+  getSideAxis,
+} from "@/detection/axes/plotView";
 import { type AxisReading, MAX_LABEL_COUNT, readAxis } from "@/detection/axes/readAxis";
-import { findInnerLines } from "@/detection/axes/searchAxis";
+import { findInnerLines, findParallelLines } from "@/detection/axes/searchAxis";
 import { type GlyphReader, readText } from "@/detection/glyphs/readText";
 import type { GrayImage } from "@/detection/image/grayImage";
 import type { Corners } from "@/geometry/types";
@@ -20,6 +25,8 @@ const MIN_UNREAD_SPREAD = 0.5;
 /** In text heights. */
 const MAX_LABEL_DISTANCE = 2;
 const MIN_AXIS_SEPARATION = 2;
+/** The distance of a detached axis from the plot area, as a fraction of its width. */
+const DETACHED_DISTANCE = { min: 0.03, max: 0.25 };
 /** A panel has at least this many increasing labels. */
 const MIN_PANEL_LABEL_COUNT = 3;
 
@@ -42,6 +49,18 @@ function mirrorImage({ width, height, data }: GrayImage, name: AxisName): GrayIm
   return { width, height, data: mirrored };
 }
 
+function* countNumbers(
+  reader: GlyphReader,
+  labels: readonly Label[],
+  getImage: (word: Word) => GrayImage,
+): Task<number> {
+  let numberCount = 0;
+  for (const { word } of labels.slice(0, MAX_LABEL_COUNT)) {
+    if (isNumericText((yield* readText(reader, getImage(word))).text)) numberCount++;
+  }
+  return numberCount;
+}
+
 /** Returns whether the top (`name` is "x") or the right side has tick labels too. */
 export function* hasOppositeAxis(
   reader: GlyphReader,
@@ -57,12 +76,25 @@ export function* hasOppositeAxis(
     labels.length >= MIN_UNREAD_LABEL_COUNT && spread > MIN_UNREAD_SPREAD * view.height;
   if (name === "y" && isSpread) return true;
   // The words of a title or a legend form a row too, so only numbers count.
-  let numberCount = 0;
-  for (const { word } of labels.slice(0, MAX_LABEL_COUNT)) {
-    const { text } = yield* readText(reader, mirrorImage(cropWord(word), name));
-    if (isNumericText(text)) numberCount++;
+  const getImage = (word: Word) => mirrorImage(cropWord(word), name);
+  return (yield* countNumbers(reader, labels, getImage)) > labels.length / 2;
+}
+
+/** Returns whether a line to the left or right of the plot area has numbers on its outer side. */
+export function* hasDetachedYAxis(reader: GlyphReader, plot: LocatedPlot): Task<boolean> {
+  const { view, corners } = plot;
+  const mirrored = createPlotView(view.luminance, mirrorCorners(corners, "y"));
+  for (const { offset } of findParallelLines(plot, "y")) {
+    const isRight = offset > view.width;
+    const line: AxisLine = { name: "y", offset: isRight ? view.width - offset : offset };
+    const distance = -line.offset / view.width;
+    if (distance < DETACHED_DISTANCE.min || distance > DETACHED_DISTANCE.max) continue;
+    const labels = (yield* findLabels(isRight ? mirrored : view, line))?.labels ?? [];
+    const getImage = (word: Word) => (isRight ? mirrorImage(cropWord(word), "y") : cropWord(word));
+    if ((yield* countNumbers(reader, labels, getImage)) > Math.max(1, labels.length / 2))
+      return true;
   }
-  return numberCount > labels.length / 2;
+  return false;
 }
 
 /** Returns whether a line inside the plot area, other than that of `yAxis`, has a Y scale. */

@@ -5,7 +5,7 @@ import { cropWord } from "@/detection/axes/labels/words";
 import { convertToFraction, getAxisLength, type PlotView } from "@/detection/axes/plotView";
 import { chooseScale, type ChosenScale } from "@/detection/axes/scale/chooseScale";
 import { findTickMarks } from "@/detection/axes/scale/tickMarks";
-import { findDoubt, type LabelEvidence } from "@/detection/axes/scale/verifyScale";
+import { findRejectionReason, type LabelEvidence } from "@/detection/axes/scale/verifyScale";
 import { type GlyphReader, readText } from "@/detection/glyphs/readText";
 import { getMedian } from "@/detection/image/statistics";
 import type { Task } from "@/tasks/task";
@@ -62,5 +62,5 @@ export function* readAxis(
     });
   }
   const chosen = yield* chooseScale(ticks, isPerspectiveKnown);
-  return { row, ticks, chosen: chosen && !findDoubt(ticks, chosen) ? chosen : null };
+  return { row, ticks, chosen: chosen && !findRejectionReason(ticks, chosen) ? chosen : null };
 }

@@ -22,11 +22,10 @@ const MAX_INNER_LINE_COUNT = 3;
 const MIN_INNER_LINE_LENGTH = 0.7;
 const MIN_SIDE_DISTANCE = 0.02;
 
-/** Returns the strokes that cross the plot parallel to the axis `name`, strongest first. */
-export function findInnerLines({ view, lines }: LocatedPlot, name: AxisName): AxisLine[] {
+/** Returns the strokes that are parallel to the axis `name`, strongest first. */
+export function findParallelLines({ view, lines }: LocatedPlot, name: AxisName): AxisLine[] {
   const orientation = name === "x" ? "horizontal" : "vertical";
   const toPlot = invertHomography(view.toImage);
-  const depth = name === "x" ? view.height : view.width;
   return lines[orientation]
     .filter(
       (line) =>
@@ -38,7 +37,13 @@ export function findInnerLines({ view, lines }: LocatedPlot, name: AxisName): Ax
       const middle = createPixel(orientation, along, evaluateLinear(line, along));
       const { px, py } = applyHomography(toPlot, middle);
       return { name, offset: name === "x" ? py : px };
-    })
+    });
+}
+
+/** Returns the strongest of the parallel lines that cross the plot. */
+export function findInnerLines(plot: LocatedPlot, name: AxisName): AxisLine[] {
+  const depth = name === "x" ? plot.view.height : plot.view.width;
+  return findParallelLines(plot, name)
     .filter(({ offset }) => {
       const distance = name === "x" ? 1 - offset / depth : offset / depth;
       return distance > MIN_SIDE_DISTANCE && distance < 1 + MIN_SIDE_DISTANCE;

@@ -144,6 +144,10 @@ describe("detectAxes", () => {
     expect(detectInImage(cropped.image).yAxis.reading).toBeNull();
   });
 
+  it("gives no Y reading when no X labels confirm the extent of the plot area", () => {
+    expect(detectInChart({ xLabels: ["", ""] }).yAxis.reading).toBeNull();
+  });
+
   it("outvotes one wrong label", () => {
     const { xAxis } = detectInChart({ xLabels: ["0", "10", "70", "30", "40", "50"] });
 

@@ -84,6 +84,14 @@ describe("detectAxes with more than one scale", () => {
     expect(detectInImage(image)?.yAxis.reading).toBeNull();
   });
 
+  it("is not confident when a detached axis stands to the right of the plot area", () => {
+    const image = drawLabelledChart();
+    drawStroke(image, [PLOT.right + 45, PLOT.top + 30, PLOT.right + 45, PLOT.bottom - 30], BLACK);
+    drawLabelColumn(image, ["", "1", "2", "3", ""], PLOT.right + 55);
+
+    expect(detectInImage(image)?.isConfident).toBe(false);
+  });
+
   it("is not confident when a long end of an axis has no labels", () => {
     const image = drawLabelledChart({ xLabels: ["0", "1", "2", "3", "4", "", "", ""] });
 

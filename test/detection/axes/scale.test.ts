@@ -2,7 +2,7 @@ import fc from "fast-check";
 
 import { chooseScale } from "@/detection/axes/scale/chooseScale";
 import { fitScale } from "@/detection/axes/scale/fitScale";
-import { findDoubt, type LabelEvidence } from "@/detection/axes/scale/verifyScale";
+import { findRejectionReason, type LabelEvidence } from "@/detection/axes/scale/verifyScale";
 import { runTaskSync } from "@/tasks/task";
 
 /** Returns evenly spaced, clearly read labels for the words of `texts`. */
@@ -24,10 +24,10 @@ function chooseForTexts(texts: string) {
   return runTaskSync(chooseScale(createLabels(texts), true));
 }
 
-function findDoubtInTexts(texts: string, evidence?: Partial<LabelEvidence>) {
+function findRejectionReasonInTexts(texts: string, evidence?: Partial<LabelEvidence>) {
   const chosen = chooseForTexts(texts);
   if (!chosen) throw new Error(`No scale fits ${texts}`);
-  return findDoubt(createLabels(texts, evidence), chosen);
+  return findRejectionReason(createLabels(texts, evidence), chosen);
 }
 
 describe("fitScale", () => {
@@ -74,9 +74,9 @@ describe("chooseScale", () => {
   );
 });
 
-describe("findDoubt", () => {
+describe("findRejectionReason", () => {
   it.each(["0 10 20", "0 10 70 30 40", "10¹ 10²"])("accepts %s", (texts) => {
-    expect(findDoubtInTexts(texts)).toBeNull();
+    expect(findRejectionReasonInTexts(texts)).toBeNull();
   });
 
   it.each([
@@ -87,22 +87,24 @@ describe("findDoubt", () => {
     ["10 15 2.0 25 30", "lostDecimalPoint"],
     ["100 101 102 103", "lostSuperscript"],
   ])("rejects %s as %s", (texts, expected) => {
-    expect(findDoubtInTexts(texts)).toBe(expected);
+    expect(findRejectionReasonInTexts(texts)).toBe(expected);
   });
 
   it("rejects labels that agree but are hard to read", () => {
-    expect(findDoubtInTexts("0 10 20", { confidence: 0.5 })).toBe("unclearText");
+    expect(findRejectionReasonInTexts("0 10 20", { confidence: 0.5 })).toBe("unclearText");
   });
 
   it("rejects positive labels that all follow a faint stroke", () => {
-    expect(findDoubtInTexts("30 20 10", { hasStrokeBefore: true })).toBe("lostMinusSign");
+    expect(findRejectionReasonInTexts("30 20 10", { hasStrokeBefore: true })).toBe("lostMinusSign");
   });
 
   it("rejects a reversed axis without signs unless it is read surely", () => {
-    expect(findDoubtInTexts("10² 10¹ 10⁰", { confidence: 0.85 })).toBe("lostMinusSign");
+    expect(findRejectionReasonInTexts("10² 10¹ 10⁰", { confidence: 0.85 })).toBe("lostMinusSign");
   });
 
   it("rejects integers that all have room for a decimal point", () => {
-    expect(findDoubtInTexts("10 15 20", { hasRoomForPoint: true })).toBe("lostDecimalPoint");
+    expect(findRejectionReasonInTexts("10 15 20", { hasRoomForPoint: true })).toBe(
+      "lostDecimalPoint",
+    );
   });
 });

@@ -1,5 +1,6 @@
 import { createRandom } from "../support/degradation";
 import { BLACK, BLUE, drawPolyline, fillCircle, GREEN, LIGHT_GRAY, RED } from "../support/drawing";
+import { drawText } from "../support/text";
 import { matchPixel } from "../support/matchers";
 import {
   createChart,
@@ -107,6 +108,16 @@ describe("crossings", () => {
 
     expectSeries(detect(image), [matchCurve(getDecayRow)]);
   });
+});
+
+it("does not trace text in which one letter is frequent", () => {
+  const image = createChart();
+  ["Measured response", "Predicted response", "Second sample series"].forEach((text, index) => {
+    const anchor = { px: 540, py: 40 + index * 18 };
+    drawText(image, text, anchor, { digitHeight: 11, color: BLACK, alignment: [1, 0.5] });
+  });
+
+  expect(detect(image)).toEqual([]);
 });
 
 it("ignores a legend with its box and line sample", () => {

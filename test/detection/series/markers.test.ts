@@ -184,6 +184,14 @@ describe("ink that is not data", () => {
     expectSeries(detect(image), [matchMarkers(LOWER)]);
   });
 
+  it("ignores inward ticks that cross a line beside the frame", () => {
+    const image = createChart();
+    const junctions = [60, 100, 140, 180].map((py) => ({ px: 555, py }));
+    drawMarkers(image, "plus", junctions, BLACK);
+
+    expect(detect(image)).toEqual([]);
+  });
+
   it("keeps markers that each have a label", () => {
     const image = createChart();
     drawMarkers(image, "circle", UPPER, BLACK);

@@ -11,16 +11,16 @@ import type { GrayImage } from "@/detection/image/grayImage";
 import type { Task } from "@/tasks/task";
 
 /** The largest distance between the sides of a stroke: in pixels, and relative to the image. */
-const MIN_STROKE_REACH = 5.5;
-const STROKE_REACH = 0.0045;
+const MIN_STROKE_WIDTH_LIMIT = 5.5;
+const STROKE_WIDTH_LIMIT = 0.0045;
 /** The second side of a stroke has at least this fraction of the first's support and strength. */
 const MIN_SIDE_RATIO = 0.25;
 const MAX_LINE_COUNT = 64;
 
-function isAlongside(edge: StraightEdge, other: StraightEdge, reach: number): boolean {
+function isAlongside(edge: StraightEdge, other: StraightEdge, maxDistance: number): boolean {
   if (other.start > edge.end || other.end < edge.start) return false;
   const getGap = (along: number) => evaluateLinear(other, along) - evaluateLinear(edge, along);
-  return Math.abs(getGap(other.start)) < reach && Math.abs(getGap(other.end)) < reach;
+  return Math.abs(getGap(other.start)) < maxDistance && Math.abs(getGap(other.end)) < maxDistance;
 }
 
 /** `group` holds edges that run alongside its first, which is the best supported. */
@@ -48,10 +48,13 @@ function mergeEdges(image: GrayImage, orientation: Orientation, group: StraightE
 /** Returns the lines within about 27 degrees of `orientation`, best supported first. */
 export function* findLines(image: GrayImage, orientation: Orientation): Task<Line[]> {
   const edges = yield* findStraightEdges(yield* findEdgePoints(image, orientation));
-  const reach = Math.max(MIN_STROKE_REACH, STROKE_REACH * Math.max(image.width, image.height));
+  const maxDistance = Math.max(
+    MIN_STROKE_WIDTH_LIMIT,
+    STROKE_WIDTH_LIMIT * Math.max(image.width, image.height),
+  );
   const groups: StraightEdge[][] = [];
   for (const edge of edges) {
-    const group = groups.find(([first]) => isAlongside(first, edge, reach));
+    const group = groups.find(([first]) => isAlongside(first, edge, maxDistance));
     if (group) group.push(edge);
     else if (groups.length < MAX_LINE_COUNT) groups.push([edge]);
     yield;

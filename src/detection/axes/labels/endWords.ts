@@ -49,15 +49,20 @@ export interface EndWord {
 function getSearchArea(view: PlotView, row: LabelRow): PixelRectangle {
   const overrun = getMaxOverrun(view, row);
   const { axis, labels, textHeight } = row;
-  const reach = MAX_END_DISTANCE * textHeight;
+  const maxDistance = MAX_END_DISTANCE * textHeight;
   const distance = MAX_AXIS_DISTANCE * textHeight;
   if (axis.name === "y") {
-    return { left: -reach, top: -distance - overrun, right: axis.offset + reach, bottom: 0 };
+    return {
+      left: -maxDistance,
+      top: -distance - overrun,
+      right: axis.offset + maxDistance,
+      bottom: 0,
+    };
   }
   return {
-    left: view.width - reach,
+    left: view.width - maxDistance,
     top: axis.offset - textHeight,
-    right: view.width + reach + overrun,
+    right: view.width + maxDistance + overrun,
     bottom: view.height + labels[labels.length - 1].farDistance + distance,
   };
 }

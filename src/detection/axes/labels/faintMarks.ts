@@ -5,7 +5,7 @@
 import { getHeight, type Word } from "@/detection/axes/labels/words";
 
 /** Distances are in text heights, and rows are fractions of the text height from its top. */
-const SIGN_REACH = 1.3;
+const MAX_SIGN_DISTANCE = 1.3;
 const SIGN_LENGTH = 0.3;
 const SIGN_ROWS = [0.4, 0.5, 0.6, 0.7];
 const ROW_ABOVE_SIGN = 0.15;
@@ -14,7 +14,7 @@ const ROW_BELOW_SIGN = 0.92;
 const MIN_SIGN_CONTRAST = 0.45;
 const ROW_ABOVE_POINT = 0.7;
 const MIN_POINT_GAP = 0.55;
-const NEIGHBOUR_REACH = 0.3;
+const MAX_NEIGHBOUR_DISTANCE = 0.3;
 /** Rows that most digits reach and a tick mark does not, and rows that only a line reaches. */
 const DIGIT_ROWS = [0.1, 0.2, 0.3, 0.75, 0.9];
 const LINE_ROWS = [-0.35, 1.35];
@@ -36,7 +36,7 @@ function measureLongestRun(start: number, end: number, isMember: (column: number
 /** Returns whether a short horizontal stroke lies before `word`, at the height of a minus sign. */
 export function hasStrokeBefore(word: Word): boolean {
   const height = getHeight(word);
-  const start = Math.max(0, Math.round(word.left - SIGN_REACH * height));
+  const start = Math.max(0, Math.round(word.left - MAX_SIGN_DISTANCE * height));
   return SIGN_ROWS.some((row) => {
     const isStroke = (column: number) =>
       getLevel(word, column, row) -
@@ -55,9 +55,9 @@ export function isClipped(word: Word): boolean {
     rows.some((row) => getLevel(word, column, row) >= threshold);
   const isGlyphColumn = (column: number) =>
     column < 0 || column >= ink.width || (hasInk(column, DIGIT_ROWS) && !hasInk(column, LINE_ROWS));
-  const reach = Math.ceil(NEIGHBOUR_REACH * getHeight(word));
-  return [word.left - reach, word.right].some(
-    (start) => measureLongestRun(start, start + reach, isGlyphColumn) > 0,
+  const maxDistance = Math.ceil(MAX_NEIGHBOUR_DISTANCE * getHeight(word));
+  return [word.left - maxDistance, word.right].some(
+    (start) => measureLongestRun(start, start + maxDistance, isGlyphColumn) > 0,
   );
 }
 

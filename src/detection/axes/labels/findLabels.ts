@@ -76,8 +76,11 @@ function selectAlignedLabels(anchor: Label, candidates: readonly Label[]): Label
   const height = getHeight(anchor.word);
   const aligned = candidates.filter(({ word, nearDistance, farDistance }) => {
     const ratio = getHeight(word) / height;
-    const reach = Math.min(anchor.farDistance, anchor.nearDistance + MAX_AXIS_DISTANCE * height);
-    const isOverlapping = nearDistance < reach && farDistance > anchor.nearDistance;
+    const maxDistance = Math.min(
+      anchor.farDistance,
+      anchor.nearDistance + MAX_AXIS_DISTANCE * height,
+    );
+    const isOverlapping = nearDistance < maxDistance && farDistance > anchor.nearDistance;
     return isOverlapping && Math.max(ratio, 1 / ratio) < MAX_HEIGHT_RATIO;
   });
   const isApart = (label: Label, neighbour: Label | undefined) =>

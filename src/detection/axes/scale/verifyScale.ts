@@ -20,7 +20,7 @@ const MIN_NARROW_LOG_COUNT = 5;
 const MIN_INLIER_SHARE = 0.6;
 const MIN_MEDIAN_CONFIDENCE = 0.8;
 /** A label that is read this surely is not dismissed as a misreading. */
-const SURE_CONFIDENCE = 0.9;
+const HIGH_CONFIDENCE = 0.9;
 /** Within this multiple of its tolerance, an outlier is read correctly but is out of position. */
 export const MAX_MISPLACED_RESIDUAL = 4;
 
@@ -33,7 +33,7 @@ export interface LabelEvidence extends LabelSample {
   readonly hasRoomForPoint: boolean;
 }
 
-export type Doubt =
+export type RejectionReason =
   | "tooFewLabels"
   | "unclearText"
   | "lettersInLabels"
@@ -54,7 +54,7 @@ function hasEnoughLabels(inliers: readonly LabelEvidence[], outliers: readonly L
   const [first, second] = inliers.map(({ text }) => Math.log10(parseLabel(text) ?? NaN));
   return (
     labelCount === inliers.length &&
-    inliers.every(({ text, confidence }) => isPowerOfTen(text) && confidence >= SURE_CONFIDENCE) &&
+    inliers.every(({ text, confidence }) => isPowerOfTen(text) && confidence >= HIGH_CONFIDENCE) &&
     Math.round(Math.abs(first - second)) === 1
   );
 }
@@ -65,7 +65,7 @@ function isBroken(labels: readonly LabelEvidence[], { fit, values }: ChosenScale
   const last = fit.inlierIndices[fit.inlierIndices.length - 1];
   const contradictingIndices = labels.flatMap((label, index) => {
     const value = values[index];
-    if (value === null || label.isClipped || label.confidence < SURE_CONFIDENCE) return [];
+    if (value === null || label.isClipped || label.confidence < HIGH_CONFIDENCE) return [];
     const residual = Math.abs(predictFraction(fit, value) - label.fraction);
     return residual < MAX_MISPLACED_RESIDUAL * label.tolerance ? [] : [index];
   });
@@ -84,7 +84,10 @@ function isBroken(labels: readonly LabelEvidence[], { fit, values }: ChosenScale
 }
 
 /** Returns the first reason not to report `chosen`, or null if there is none. */
-export function findDoubt(labels: readonly LabelEvidence[], chosen: ChosenScale): Doubt | null {
+export function findRejectionReason(
+  labels: readonly LabelEvidence[],
+  chosen: ChosenScale,
+): RejectionReason | null {
   const { inlierIndices, scale } = chosen.fit;
   const inliers = inlierIndices.map((index) => labels[index]);
   const outliers = labels.filter((_, index) => !inlierIndices.includes(index));
@@ -97,7 +100,7 @@ export function findDoubt(labels: readonly LabelEvidence[], chosen: ChosenScale)
   const medianConfidence = getMedian(inliers.map(({ confidence }) => confidence));
   if (medianConfidence < MIN_MEDIAN_CONFIDENCE) return "unclearText";
   const hasLetters = ({ text, confidence, isAtTick }: LabelEvidence) =>
-    isAtTick && confidence >= SURE_CONFIDENCE && /\d/.test(text) && text.endsWith(OTHER_SYMBOL);
+    isAtTick && confidence >= HIGH_CONFIDENCE && /\d/.test(text) && text.endsWith(OTHER_SYMBOL);
   if (outliers.some(hasLetters)) return "lettersInLabels";
   // A symmetric log axis goes on below zero, where no log scale applies.
   const negativeCount = outliers.filter(({ text }) => /^.?-/.test(text)).length;
@@ -106,7 +109,7 @@ export function findDoubt(labels: readonly LabelEvidence[], chosen: ChosenScale)
   // Negative values or exponents that all lose their sign look like a reversed axis.
   const isReversed = chosen.fit.mapping.slope < 0 && !inliers.some(({ text }) => /^-|⁻/.test(text));
   const hasSignedOutlier = outliers.some(({ text }) => /[-⁻]/.test(text));
-  if (isReversed && (medianConfidence < SURE_CONFIDENCE || hasSignedOutlier))
+  if (isReversed && (medianConfidence < HIGH_CONFIDENCE || hasSignedOutlier))
     return "lostMinusSign";
   const unsigned = inliers.filter(({ text }) => !text.startsWith("-") && parseLabel(text) !== 0);
   if (hasOnlyOutliersWith(/^-|⁻/) || isMajority(unsigned, (label) => label.hasStrokeBefore)) {

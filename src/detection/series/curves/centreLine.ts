@@ -11,7 +11,7 @@ import type { Task } from "@/tasks/task";
 
 const MAX_HALF_WIDTH = 12;
 /** The tangent is the chord between the pixels this many steps before and after. */
-const TANGENT_REACH = 4;
+const TANGENT_RADIUS = 4;
 
 export interface StrokePoint extends Pixel {
   readonly strokeWidth: number;
@@ -52,8 +52,8 @@ export function* measureCentreLine(
   const path = pixels.map((index) => getPixelCentre(ink, index));
   const points: StrokePoint[] = [];
   yield* processItems(path, 512, (pixel, position) => {
-    const before = path[Math.max(0, position - TANGENT_REACH)];
-    const after = path[Math.min(path.length - 1, position + TANGENT_REACH)];
+    const before = path[Math.max(0, position - TANGENT_RADIUS)];
+    const after = path[Math.min(path.length - 1, position + TANGENT_RADIUS)];
     const length = Math.hypot(after.px - before.px, after.py - before.py);
     const normalX = length > 0 ? (before.py - after.py) / length : 0;
     const normalY = length > 0 ? (after.px - before.px) / length : 1;

@@ -54,10 +54,10 @@ function isMinimum(values: number[], index: number): boolean {
 
 /** Tells whether `values` has a deep minimum that is hardly wider than the stroke. */
 function hasSpike(values: number[], strokeWidth: number): boolean {
-  const reach = Math.ceil(strokeWidth) + 1;
+  const maxDistance = Math.ceil(strokeWidth) + 1;
   return values.some(
     (value, index) =>
-      Math.min(values[index - reach], values[index + reach]) - value >=
+      Math.min(values[index - maxDistance], values[index + maxDistance]) - value >=
       strokeWidth * MIN_SPIKE_HEIGHT,
   );
 }

@@ -63,14 +63,14 @@ function* findMutualLinks(mask: InkMask, strokes: Stroke[], rule: LinkRule): Tas
     .sort((first, second) => first.px - second.px);
   const bestLinks = new Map<StrokeEnd, Link>();
   yield* processItems(ends, 4, (start, index) => {
-    const reach = rule.maxGap * getGapUnit(start.stroke) * 1.5;
+    const maxDistance = rule.maxGap * getGapUnit(start.stroke) * 1.5;
     for (
       let other = index + 1;
-      other < ends.length && ends[other].px - start.px <= reach;
+      other < ends.length && ends[other].px - start.px <= maxDistance;
       other++
     ) {
       const end = ends[other];
-      if (end.stroke === start.stroke || Math.abs(end.py - start.py) > reach) continue;
+      if (end.stroke === start.stroke || Math.abs(end.py - start.py) > maxDistance) continue;
       const link = evaluateLink(mask, start, end, rule);
       if (!link) continue;
       if (link.cost < (bestLinks.get(start)?.cost ?? Infinity)) bestLinks.set(start, link);

@@ -17,14 +17,14 @@ const MAX_SPUR_LENGTH = 2;
 const MAX_PEAK_TIP_LENGTH = 16;
 const MAX_MERGED_LENGTH = 12;
 const JUNCTION_TRIM = 0.7;
-const CORNER_REACH = 1.5;
-const MIN_CORNER_REACH = 4;
+const CORNER_RADIUS = 1.5;
+const MIN_CORNER_RADIUS = 4;
 const MAX_PEAK_TIP_SLOPE = 0.2;
 /** A path that is this many times as wide as its layer is two strokes that run together. */
 const MERGED_WIDTH_RATIO = 1.18;
 /** A point is part of a crossing if it is this many times as wide as its stroke. */
 const MAX_WIDTH_RATIO = 1.4;
-/** A turn of this many radians within `CORNER_REACH` on both sides is a corner. */
+/** A turn of this many radians within `CORNER_RADIUS` on both sides is a corner. */
 const MIN_CORNER_TURN = 0.7;
 
 export interface Stroke {
@@ -68,22 +68,22 @@ function trimPath(path: SkeletonPath, points: StrokePoint[], layerWidth: number)
 }
 
 function splitAtCorners(points: StrokePoint[], layerWidth: number): StrokePoint[][] {
-  const reach = Math.max(MIN_CORNER_REACH, Math.round(layerWidth * CORNER_REACH));
+  const maxDistance = Math.max(MIN_CORNER_RADIUS, Math.round(layerWidth * CORNER_RADIUS));
   const turns = points.map((point, index) =>
-    index < reach || index + reach >= points.length
+    index < maxDistance || index + maxDistance >= points.length
       ? 0
       : Math.abs(
           getTurn(
-            getHeading(points[index - reach], point),
-            getHeading(point, points[index + reach]),
+            getHeading(points[index - maxDistance], point),
+            getHeading(point, points[index + maxDistance]),
           ),
         ),
   );
   const pieces: StrokePoint[][] = [];
   let start = 0;
   turns.forEach((turn, index) => {
-    if (turn < MIN_CORNER_TURN || index < start + reach) return;
-    if (turns.slice(index, index + reach).some((next) => next > turn)) return;
+    if (turn < MIN_CORNER_TURN || index < start + maxDistance) return;
+    if (turns.slice(index, index + maxDistance).some((next) => next > turn)) return;
     pieces.push(points.slice(start, index));
     start = index + 1;
   });

@@ -16,7 +16,7 @@ import type { Task } from "@/tasks/task";
 
 const MIN_POINT_COUNT = 12;
 /** A seed selects the nearest curve whose edge is within this many pixels. */
-const SEED_REACH = 5;
+const MAX_SEED_DISTANCE = 5;
 /** How far outside the plot area a curve is followed, in pixels. */
 const AREA_TOLERANCE = 3;
 
@@ -58,7 +58,7 @@ export function* traceCurves(
     );
     const nearest = distances.reduce(
       (minimum, distance) => Math.min(minimum, distance),
-      SEED_REACH,
+      MAX_SEED_DISTANCE,
     );
     return candidates[distances.indexOf(nearest)];
   });

@@ -11,12 +11,17 @@ const DIRECTION_COUNT = 72;
 const ANGLE_STEP = (2 * Math.PI) / DIRECTION_COUNT;
 const MIN_STRENGTH_RATIO = 0.2;
 /** How far a line reaches, in radii of the site. The apex of a triangle is 2.24 inradii away. */
-const REACH = { blob: 2.4, other: 1.5 };
+const SEARCH_RADIUS = { blob: 2.4, other: 1.5 };
 /** Added to the reach and to a line's half-width, for blur. */
 const BLUR_MARGIN = 2;
 
-function isInkedDirection(ink: InkMap, site: MarkerSite, heading: number, reach: number): boolean {
-  for (let distance = reach; distance > site.radius; distance -= 2) {
+function isInkedDirection(
+  ink: InkMap,
+  site: MarkerSite,
+  heading: number,
+  maxDistance: number,
+): boolean {
+  for (let distance = maxDistance; distance > site.radius; distance -= 2) {
     const { px, py } = movePixel(site, heading, distance);
     if (sampleGray(ink, px, py) < site.peakStrength * MIN_STRENGTH_RATIO) return false;
   }
@@ -28,16 +33,17 @@ export function findAttachedLines(
   ink: InkMap,
   site: MarkerSite,
 ): (px: number, py: number) => boolean {
-  const reach = site.radius * (site.kind === "blob" ? REACH.blob : REACH.other) + BLUR_MARGIN;
+  const maxDistance =
+    site.radius * (site.kind === "blob" ? SEARCH_RADIUS.blob : SEARCH_RADIUS.other) + BLUR_MARGIN;
   const isInked = Array.from({ length: DIRECTION_COUNT }, (_, step) =>
-    isInkedDirection(ink, site, step * ANGLE_STEP, reach),
+    isInkedDirection(ink, site, step * ANGLE_STEP, maxDistance),
   );
   const lines = isInked.flatMap((isStart, step) => {
     if (!isStart || isInked[(step + DIRECTION_COUNT - 1) % DIRECTION_COUNT]) return [];
     let stepCount = 1;
     while (isInked[(step + stepCount) % DIRECTION_COUNT]) stepCount++;
     const heading = (step + (stepCount - 1) / 2) * ANGLE_STEP;
-    const halfWidth = (stepCount * ANGLE_STEP * reach + BLUR_MARGIN) / 2;
+    const halfWidth = (stepCount * ANGLE_STEP * maxDistance + BLUR_MARGIN) / 2;
     return [{ alongX: Math.cos(heading), alongY: Math.sin(heading), halfWidth }];
   });
   return (px, py) =>

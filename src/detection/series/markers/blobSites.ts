@@ -85,11 +85,11 @@ function isIsolatedPeak(distances: Uint16Array, width: number, index: number): b
   if (distances[index - width - 1] >= peak || distances[index - width + 1] >= peak) return false;
   if (distances[index + 1] > peak || distances[index + width] > peak) return false;
   if (distances[index + width - 1] > peak || distances[index + width + 1] > peak) return false;
-  const reach = peak / AXIAL_STEP + 1;
+  const maxDistance = peak / AXIAL_STEP + 1;
   for (let step = 0; step < DIRECTION_COUNT; step++) {
     const angle = (step / DIRECTION_COUNT) * 2 * Math.PI;
     const offset =
-      Math.round(Math.sin(angle) * reach) * width + Math.round(Math.cos(angle) * reach);
+      Math.round(Math.sin(angle) * maxDistance) * width + Math.round(Math.cos(angle) * maxDistance);
     if (distances[index + offset] > peak * MAX_RIDGE_RATIO) return false;
   }
   return true;

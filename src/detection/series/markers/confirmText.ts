@@ -17,11 +17,13 @@ import type { Task } from "@/tasks/task";
 const MIN_EVIDENCE_SCORE = 0.5;
 /** A template is not a letter if it has this many markers away from text, or so many in all. */
 const MIN_MARKER_COUNT = { outsideText: 2, total: 12 };
+/** An unresolved dot matches every stroke of small text, so this share must lie away from it. */
+const MIN_UNRESOLVED_OUTSIDE_SHARE = 0.5;
 /** The largest share of a glyph, and of a row of text, that markers may cover. */
 const MAX_GLYPH_COVERAGE = 0.7;
 const MAX_ROW_COVERAGE = 0.3;
 /** A marker within this many of its sizes from the end of a row is its first or last letter. */
-const LETTER_REACH = 0.8;
+const MAX_LETTER_DISTANCE = 0.8;
 
 /** No letter is a filled shape, apart from a dot. */
 function isSolidShape({ isFilled, isResolved, model }: MarkerTemplate): boolean {
@@ -29,9 +31,11 @@ function isSolidShape({ isFilled, isResolved, model }: MarkerTemplate): boolean 
 }
 
 export function isLetter(marker: MarkerMatch, rows: readonly TextRow[]): boolean {
-  const reach = isSolidShape(marker.template) ? 0 : marker.template.size * LETTER_REACH;
+  const maxDistance = isSolidShape(marker.template)
+    ? 0
+    : marker.template.size * MAX_LETTER_DISTANCE;
   return rows.some(({ left, top, right, bottom }) =>
-    containsPixel({ left: left - reach, top, right: right + reach, bottom }, marker),
+    containsPixel({ left: left - maxDistance, top, right: right + maxDistance, bottom }, marker),
   );
 }
 
@@ -43,12 +47,13 @@ function* selectEvidence(
   let evidence: MarkerMatch[] = [];
   for (const template of new Set(clear.map((marker) => marker.template))) {
     const members = clear.filter((marker) => marker.template === template);
-    const isMarker =
-      isSolidShape(template) ||
-      members.length >= MIN_MARKER_COUNT.total ||
-      members.filter((marker) => !isLetter(marker, possibleRows)).length >=
-        MIN_MARKER_COUNT.outsideText;
-    if (isMarker) evidence = evidence.concat(members);
+    const outsideCount = members.filter((marker) => !isLetter(marker, possibleRows)).length;
+    const isFrequent =
+      members.length >= MIN_MARKER_COUNT.total || outsideCount >= MIN_MARKER_COUNT.outsideText;
+    const mayBeStrokes =
+      !template.isResolved && outsideCount < members.length * MIN_UNRESOLVED_OUTSIDE_SHARE;
+    if (isSolidShape(template) || (isFrequent && !mayBeStrokes))
+      evidence = evidence.concat(members);
     yield;
   }
   return evidence;

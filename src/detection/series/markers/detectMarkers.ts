@@ -14,6 +14,7 @@ import type { MarkerTemplate } from "@/detection/series/markers/markerTemplate";
 import { matchOverlappedMarkers } from "@/detection/series/markers/overlappedMarkers";
 import { CLEAR_SCORE, type MarkerMatch } from "@/detection/series/markers/scoreMatch";
 import { selectMarkers } from "@/detection/series/markers/selectMarkers";
+import type { PixelRectangle } from "@/detection/types";
 import { getDistance } from "@/geometry/pixels";
 import type { Pixel } from "@/geometry/types";
 import type { Task } from "@/tasks/task";
@@ -21,11 +22,13 @@ import type { Task } from "@/tasks/task";
 /** Without a seed, a series needs this many markers, and this share of them, to be clear. */
 const MIN_CLEAR_COUNT = 3;
 const MIN_CLEAR_SHARE = 0.45;
+/** The largest share of a series of plus signs or crosses that may lie on the frame. */
+const MAX_TICK_SHARE = 0.6;
 const MIN_SEEDED_SCORE = 0.45;
 /** How far outside the plot area a marker's centre may be, in pixels. */
 const AREA_TOLERANCE = 4;
 /** How far outside a marker's outline a seed may be, in pixels. */
-const SEED_REACH = 4;
+const MAX_SEED_DISTANCE = 4;
 
 export interface MarkerSeries {
   readonly template: MarkerTemplate;
@@ -33,7 +36,7 @@ export interface MarkerSeries {
 }
 
 export function isSeedOnMarker(seed: Pixel, marker: MarkerMatch): boolean {
-  return getDistance(seed, marker) <= marker.template.size / 2 + SEED_REACH;
+  return getDistance(seed, marker) <= marker.template.size / 2 + MAX_SEED_DISTANCE;
 }
 
 function isClearSeries(markers: readonly MarkerMatch[]): boolean {
@@ -41,7 +44,16 @@ function isClearSeries(markers: readonly MarkerMatch[]): boolean {
   return clearCount >= Math.max(MIN_CLEAR_COUNT, markers.length * MIN_CLEAR_SHARE);
 }
 
-/** A seed vouches for an unclear group only if it is not on a marker of a clear one. */
+/** An inward tick that a curve touches, or its junction with the frame, looks like a plus sign. */
+function isTickSeries(area: PixelRectangle, markers: readonly MarkerMatch[]): boolean {
+  const tickCount = markers.filter(
+    (marker) =>
+      marker.template.model.shape.bars && !containsPixel(area, marker, -marker.template.size),
+  ).length;
+  return tickCount > markers.length * MAX_TICK_SHARE;
+}
+
+/** A seed supports an unclear group only if it is not on a marker of a clear one. */
 function selectSupported(
   groups: readonly MarkerMatch[][],
   seeds: readonly Pixel[],
@@ -50,10 +62,10 @@ function selectSupported(
   const unmatchedSeeds = seeds.filter(
     (seed) => !clearMarkers.some((marker) => isSeedOnMarker(seed, marker)),
   );
-  const isVouchedFor = (marker: MarkerMatch) =>
+  const isSupportedBySeed = (marker: MarkerMatch) =>
     marker.score >= MIN_SEEDED_SCORE && unmatchedSeeds.some((seed) => isSeedOnMarker(seed, marker));
   return groups.filter(
-    (group) => isClearSeries(group) || (group.some(isVouchedFor) && !areContiguous(group)),
+    (group) => isClearSeries(group) || (group.some(isSupportedBySeed) && !areContiguous(group)),
   );
 }
 
@@ -84,7 +96,12 @@ export function* detectMarkers(
   const symbols = findLegendSymbols(groups, textRows);
   const seriesList = groups
     .map((group) => group.filter((marker) => isSeeded(marker) || !symbols.has(marker)))
-    .filter((group) => group.length >= MIN_CLEAR_COUNT || group.some(isSeeded))
+    .filter(
+      (group) =>
+        (group.length >= MIN_CLEAR_COUNT && !isTickSeries(ink.area, group)) || group.some(isSeeded),
+    )
     .map((group) => ({ template: group[0].template, markers: group }));
-  return { seriesList, textRows };
+  // A dropped template may have matched letters, which would be traced as a curve if not text.
+  const keptMarkers = seriesList.flatMap((series) => series.markers);
+  return { seriesList, textRows: yield* confirmText(plot, keptMarkers) };
 }

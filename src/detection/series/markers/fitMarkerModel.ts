@@ -14,7 +14,7 @@ import type { MarkerSite } from "@/detection/series/markers/markerSites";
 import type { Task } from "@/tasks/task";
 
 /** Half the side of the window, in radii of the site. */
-const WINDOW_REACH = { blob: 1.7, other: 1.2 };
+const WINDOW_RADIUS = { blob: 1.7, other: 1.2 };
 /** A larger window is sampled sparsely. */
 const MAX_SAMPLE_COUNT = 520;
 /** Excess ink above this share of the peak strength counts as another object. */
@@ -63,8 +63,10 @@ interface Fit {
 function sampleWindow(ink: InkMap, site: MarkerSite): Window {
   const { width, data } = ink;
   const isOnLine = findAttachedLines(ink, site);
-  const reach = Math.ceil(site.radius * WINDOW_REACH[site.kind === "blob" ? "blob" : "other"] + 2);
-  const stride = Math.ceil((2 * reach + 1) ** 2 / MAX_SAMPLE_COUNT);
+  const maxDistance = Math.ceil(
+    site.radius * WINDOW_RADIUS[site.kind === "blob" ? "blob" : "other"] + 2,
+  );
+  const stride = Math.ceil((2 * maxDistance + 1) ** 2 / MAX_SAMPLE_COUNT);
   const window: Window = {
     px: [],
     py: [],
@@ -72,12 +74,12 @@ function sampleWindow(ink: InkMap, site: MarkerSite): Window {
     excessWeights: [],
     peakStrength: site.peakStrength,
   };
-  for (let row = Math.floor(site.py) - reach; row <= site.py + reach; row++) {
+  for (let row = Math.floor(site.py) - maxDistance; row <= site.py + maxDistance; row++) {
     // Each row starts at another phase, so that no vertical or diagonal stroke is skipped.
     const phase = Math.floor(((row * row) % 7) + row * 0.618) % stride;
     for (
-      let column = Math.floor(site.px) - reach + phase;
-      column <= site.px + reach;
+      let column = Math.floor(site.px) - maxDistance + phase;
+      column <= site.px + maxDistance;
       column += stride
     ) {
       window.px.push(column + 0.5);

@@ -22,9 +22,9 @@ function measureArm(data: Uint8Array, index: number, stride: number, maxLength: 
 /** Returns the arm length along the two `strides` at `index`, or 0 if it is not a junction. */
 function measureJunction(data: Uint8Array, index: number, strides: number[], maxLength: number) {
   const [first, second] = strides;
-  const reach = MIN_ARM_LENGTH;
-  if (!data[index + reach * first] || !data[index - reach * first]) return 0;
-  if (!data[index + reach * second] || !data[index - reach * second]) return 0;
+  const maxDistance = MIN_ARM_LENGTH;
+  if (!data[index + maxDistance * first] || !data[index - maxDistance * first]) return 0;
+  if (!data[index + maxDistance * second] || !data[index - maxDistance * second]) return 0;
   const arms = [first, -first, second, -second].map((stride) =>
     measureArm(data, index, stride, maxLength),
   );
@@ -36,10 +36,15 @@ function measureJunction(data: Uint8Array, index: number, strides: number[], max
 }
 
 /** Counts the blank pixels among those between the arms, `reach` steps along both `strides`. */
-function countBlankCorners(data: Uint8Array, index: number, strides: number[], reach: number) {
+function countBlankCorners(
+  data: Uint8Array,
+  index: number,
+  strides: number[],
+  maxDistance: number,
+) {
   const [first, second] = strides;
   return [first + second, first - second, second - first, -first - second].filter(
-    (stride) => !data[index + stride * reach],
+    (stride) => !data[index + stride * maxDistance],
   ).length;
 }
 

@@ -37,7 +37,7 @@ const EXPLAINING_LIMITS = { tintDistance: 0.25, mismatch: 0.05, excess: 0.12 };
 /** Distances from a match, in its sizes. A site that only overlaps a match is a part of it. */
 const SITE_DISTANCE = { centred: 0.25, overlapping: 0.6 };
 /** A seed selects the sites within this many pixels of their outline. */
-const SEED_REACH = 4;
+const MAX_SEED_DISTANCE = 4;
 
 function explainsSite(match: MarkerMatch, site: MarkerSite): boolean {
   const { size } = match.template;
@@ -89,7 +89,7 @@ export function* findMarkerMatches(
 
   const seedGroups = seeds.map((seed) =>
     sites
-      .filter((site) => getDistance(site, seed) <= site.radius + SEED_REACH)
+      .filter((site) => getDistance(site, seed) <= site.radius + MAX_SEED_DISTANCE)
       .sort((first, second) => second.radius - first.radius),
   );
   const isOutsideText = (site: MarkerSite) =>

@@ -36,13 +36,13 @@ export interface MarkerSite extends Disc {
 function describeSite(ink: InkMap, disc: Disc, kind: SiteKind): MarkerSite {
   const { width, data } = ink;
   const inside: number[] = [];
-  const reach = Math.ceil(disc.radius * 2);
+  const maxDistance = Math.ceil(disc.radius * 2);
   const centre = Math.floor(disc.py) * width + Math.floor(disc.px);
   let peakStrength = 1;
   let insideSum = 0;
   let outsideSum = 0;
-  for (let offsetY = -reach; offsetY <= reach; offsetY++) {
-    for (let offsetX = -reach; offsetX <= reach; offsetX++) {
+  for (let offsetY = -maxDistance; offsetY <= maxDistance; offsetY++) {
+    for (let offsetX = -maxDistance; offsetX <= maxDistance; offsetX++) {
       const index = centre + offsetY * width + offsetX;
       const strength = data[index];
       if (!(strength > 0)) continue;
@@ -61,7 +61,7 @@ function describeSite(ink: InkMap, disc: Disc, kind: SiteKind): MarkerSite {
     tint: measureTint(ink, inside),
     peakStrength,
     meanStrength: insideSum / (Math.PI * (disc.radius + 1) ** 2),
-    clutter: outsideSum / peakStrength / (2 * reach + 1) ** 2,
+    clutter: outsideSum / peakStrength / (2 * maxDistance + 1) ** 2,
   };
 }
 

@@ -65,12 +65,12 @@ function selectProbes(pixels: TemplatePixel[], count: number): TemplatePixel[] {
 export function createTemplate(model: MarkerModel, tint: Tint, imageWidth: number): MarkerTemplate {
   const render = createRenderer({ ...model, blur: Math.hypot(model.blur, SAMPLING_BLUR) });
   const size = getMarkerSize(model);
-  const reach =
+  const radius =
     Math.ceil(Math.max(model.halfWidth, model.halfHeight) + model.strokeWidth + model.blur) +
     HALO_WIDTH;
-  const side = 2 * reach + 1;
+  const side = 2 * radius + 1;
   const values = Float64Array.from({ length: side * side }, (_, index) =>
-    render((index % side) - reach, Math.floor(index / side) - reach),
+    render((index % side) - radius, Math.floor(index / side) - radius),
   );
   const peak = values.reduce((maximum, value) => Math.max(maximum, value), 1);
   const getValue = (index: number) => values[index] ?? 0;
@@ -82,7 +82,7 @@ export function createTemplate(model: MarkerModel, tint: Tint, imageWidth: numbe
     const isBody = value >= peak * BODY_RATIO;
     if (!isBody && around.every((stride) => getValue(index + stride) < peak * BODY_RATIO)) return;
     const pixel = {
-      offset: (Math.floor(index / side) - reach) * imageWidth + (index % side) - reach,
+      offset: (Math.floor(index / side) - radius) * imageWidth + (index % side) - radius,
       value,
       gradientX: (getValue(index + 1) - getValue(index - 1)) / 2,
       gradientY: (getValue(index + side) - getValue(index - side)) / 2,
