@@ -18,7 +18,7 @@ export function ProgressBar({ label, fraction }: { label: string; fraction: numb
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={[styles.track, { backgroundColor: theme.inputBackground }]}
+      style={[styles.track, { backgroundColor: theme.divider }]}
     >
       <View style={[styles.fill, { width: `${percent}%`, backgroundColor: theme.accent }]} />
     </View>

@@ -3,14 +3,10 @@ import { estimateParameters, propagateError, toFiniteOrNull } from "@/fitting/es
 import type { Model } from "@/fitting/models/types";
 import { DERIVATIVE_STAGE, TERM_STAGE } from "@/fitting/solver/compileModel";
 import type { FitContext } from "@/fitting/solver/fitContext";
-import {
-  computeDotProduct,
-  copyWeighted,
-  OrthogonalBasis,
-  subtractMultiple,
-} from "@/fitting/solver/leastSquares";
+import { copyWeighted, OrthogonalBasis, subtractMultiple } from "@/fitting/solver/leastSquares";
 import { replaceNonFinite, type SeparableProblem } from "@/fitting/solver/separableProblem";
 import type { FitData, FitResult, StoredCurve } from "@/fitting/types";
+import { computeDotProduct } from "@/numbers/dotProduct";
 import type { Task } from "@/tasks/task";
 
 /** Removing rounding residue from the parameters may raise SSR by at most this fraction. */

@@ -1,11 +1,12 @@
 /** Everything that the fits of different models to the same data share. */
 import { computeWeights } from "@/fitting/fitData";
 import type { DataSummary, Model, WeightedPoints } from "@/fitting/models/types";
-import { computeDotProduct, copyWeighted } from "@/fitting/solver/leastSquares";
+import { copyWeighted } from "@/fitting/solver/leastSquares";
 import { findFrequencies } from "@/fitting/solver/periodogram";
 import { averagePoints, samplePoints, summarizeBin } from "@/fitting/solver/reducePoints";
 import { countBelow, findExtremes, getQuantile } from "@/fitting/statistics";
 import type { FitData } from "@/fitting/types";
+import { computeDotProduct } from "@/numbers/dotProduct";
 import type { Task } from "@/tasks/task";
 
 const COARSE_BIN_COUNT = 40;

@@ -6,9 +6,9 @@
 import { levenbergMarquardt } from "ml-levenberg-marquardt";
 
 import type { DataSummary } from "@/fitting/models/types";
-import { computeDotProduct } from "@/fitting/solver/leastSquares";
 import type { SeparableProblem, Solution } from "@/fitting/solver/separableProblem";
 import { StepControl, type Tolerances } from "@/fitting/solver/stepControl";
+import { computeDotProduct } from "@/numbers/dotProduct";
 import type { Task } from "@/tasks/task";
 
 /** The largest change per iteration in the logarithm of a bounded parameter. */

@@ -2,18 +2,13 @@
  * Linear least squares by modified Gram-Schmidt on preallocated columns. It runs once per trial of
  * the nonlinear parameters, where a general matrix library is many times slower.
  */
+import { computeDotProduct } from "@/numbers/dotProduct";
 
 /** A squared norm outside this range risks overflow or underflow, so its column is rescaled. */
 const MIN_SQUARED_NORM = 1e-200;
 const MAX_SQUARED_NORM = 1e200;
 /** A column is dependent when less than this fraction of it is orthogonal to the earlier ones. */
 const DEFAULT_RANK_TOLERANCE = 1e-12;
-
-export function computeDotProduct(first: Float64Array, second: Float64Array): number {
-  let sum = 0;
-  for (let index = first.length - 1; index >= 0; index--) sum += first[index] * second[index];
-  return sum;
-}
 
 export function subtractMultiple(target: Float64Array, source: Float64Array, factor: number): void {
   for (let index = target.length - 1; index >= 0; index--) target[index] -= factor * source[index];

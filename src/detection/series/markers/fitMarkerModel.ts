@@ -11,6 +11,7 @@ import { findAttachedLines } from "@/detection/series/markers/attachedLines";
 import { createInitialModels } from "@/detection/series/markers/initialModels";
 import { createRenderer, type MarkerModel } from "@/detection/series/markers/markerModel";
 import type { MarkerSite } from "@/detection/series/markers/markerSites";
+import { computeDotProduct } from "@/numbers/dotProduct";
 import type { Task } from "@/tasks/task";
 
 /** Half the side of the window, in radii of the site. */
@@ -152,12 +153,6 @@ function constrainModel(model: MarkerModel, peakStrength: number): MarkerModel {
     strength,
     fillStrength: clamp(model.fillStrength, 0, strength * LIMITS.maxFillRatio),
   };
-}
-
-function computeDotProduct(first: Float64Array, second: Float64Array): number {
-  let sum = 0;
-  for (let index = 0; index < first.length; index++) sum += first[index] * second[index];
-  return sum;
 }
 
 function* improveFit(fit: Fit, window: Window): Task<Fit> {
