@@ -3,7 +3,7 @@ import { expect, test } from "@playwright/test";
 import { getSamplePixel, SAMPLE_POINTS, SAMPLE_RANGE } from "../../scripts/images/sampleChart";
 import { buildSampleProject } from "../support/projects";
 import { openApp, readSharedFile, tap } from "./support/app";
-import { tapPixel } from "./support/canvas";
+import { dragPixel, tapPixel } from "./support/canvas";
 
 function parseRows(csvText) {
   const [header, ...lines] = csvText.trim().split(/\r?\n/);
@@ -60,4 +60,23 @@ test("points placed by hand survive a restart and export within 0.5%", async ({ 
   expect(header).toMatch(/Time \(h\),Optical density/);
   expect(rows).toHaveLength(5);
   expect(Math.max(...measureErrors(rows))).toBeLessThan(0.005);
+});
+
+test("a perspective handle snaps to the corner of the plot", async ({ page }) => {
+  await openApp(page);
+  await tap(page, "Try a sample chart");
+  await tap(page, /^Scatter/);
+  await page.getByText("Read from image").first().waitFor();
+  await tap(page, "Correct perspective");
+  const corner = getSamplePixel(SAMPLE_RANGE.x, SAMPLE_RANGE.y);
+  const blankPixel = getSamplePixel(20, 1);
+
+  await dragPixel(page, corner, blankPixel);
+  await dragPixel(page, blankPixel, { px: corner.px - 12, py: corner.py + 10 });
+
+  const readMovedCorner = () =>
+    page.evaluate("JSON.parse(localStorage.calibrationDraft).draft.corners[2]");
+  await expect
+    .poll(readMovedCorner)
+    .toEqual({ px: expect.closeTo(corner.px, 0), py: expect.closeTo(corner.py, 0) });
 });
