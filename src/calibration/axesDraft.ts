@@ -1,6 +1,7 @@
 /** The state of the Calibration form for a chart with axes, before it is complete or valid. */
 import { z } from "zod";
 
+import { pixelSchema } from "@/calibration/pixelSchema";
 import type { AxesCalibration, AxisCalibration, Corners, Pixel } from "@/geometry/types";
 import {
   validateAxis,
@@ -9,7 +10,6 @@ import {
   type CalibrationProblem,
 } from "@/geometry/validation";
 
-const pixelSchema = z.object({ px: z.number(), py: z.number() });
 const referenceSchema = z.object({ pixel: pixelSchema.nullable(), text: z.string() });
 const axisDraftSchema = z.object({
   scale: z.enum(["linear", "log"]),

@@ -6,7 +6,7 @@ import {
   type NumberFormatter,
 } from "@/calibration/axesDraft";
 import type { DetectedAxes, DetectedAxis } from "@/detection/types";
-import { getDistance } from "@/geometry/pixels";
+import { getDistance, measureMisalignment } from "@/geometry/pixels";
 import type { Corners, Pixel } from "@/geometry/types";
 import type { Project } from "@/projects/types";
 
@@ -40,13 +40,8 @@ function isUntouched({ scale, references }: AxisDraft): boolean {
   return scale === "linear" && references.every(({ pixel, text }) => !pixel && text === "");
 }
 
-function isUpright([bottomLeft, bottomRight, topRight, topLeft]: Corners): boolean {
-  return [
-    bottomLeft.py - bottomRight.py,
-    topLeft.py - topRight.py,
-    bottomLeft.px - topLeft.px,
-    bottomRight.px - topRight.px,
-  ].every((offset) => Math.abs(offset) < UPRIGHT_TOLERANCE_PX);
+function isUpright(corners: Corners): boolean {
+  return measureMisalignment(corners) < UPRIGHT_TOLERANCE_PX;
 }
 
 /** Returns the outermost ticks, skipping one at the origin, where two references would overlap. */

@@ -1,6 +1,7 @@
 /** The state of the Calibration screen for a pie, before it is complete or valid. */
 import { z } from "zod";
 
+import { pixelSchema } from "@/calibration/pixelSchema";
 import { fitEllipse, MIN_ELLIPSE_POINT_COUNT } from "@/detection/pie/ellipseFit";
 import type { DetectedPieOutline } from "@/detection/types";
 import {
@@ -15,8 +16,6 @@ import type { Project, ProjectImage } from "@/projects/types";
 
 const DEFAULT_RADIUS_FRACTION = 0.3;
 const NOT_AN_ELLIPSE_MESSAGE = "These handles don’t form an oval. Spread them around the rim.";
-
-const pixelSchema = z.object({ px: z.number(), py: z.number() });
 
 export const pieDraftSchema = z.object({
   centre: pixelSchema.nullable(),

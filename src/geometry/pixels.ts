@@ -1,4 +1,4 @@
-import type { Pixel } from "@/geometry/types";
+import type { Corners, Pixel } from "@/geometry/types";
 
 export function getDistance(first: Pixel, second: Pixel): number {
   return Math.hypot(second.px - first.px, second.py - first.py);
@@ -26,4 +26,14 @@ export function findNearestIndex(
     }
   }
   return nearestIndex;
+}
+
+/** Returns the largest offset, in pixels, of a side of `corners` from the image's axes. */
+export function measureMisalignment([bottomLeft, bottomRight, topRight, topLeft]: Corners): number {
+  return Math.max(
+    Math.abs(bottomLeft.px - topLeft.px),
+    Math.abs(bottomRight.px - topRight.px),
+    Math.abs(bottomLeft.py - bottomRight.py),
+    Math.abs(topLeft.py - topRight.py),
+  );
 }

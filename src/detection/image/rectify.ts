@@ -6,6 +6,7 @@
 import { processRows } from "@/detection/image/processRows";
 import type { RgbImage } from "@/detection/types";
 import { createRectangleHomography, type Homography } from "@/geometry/homography";
+import { measureMisalignment } from "@/geometry/pixels";
 import type { Corners, Pixel } from "@/geometry/types";
 import type { Task } from "@/tasks/task";
 
@@ -71,14 +72,13 @@ export function* warpImage(
   return target;
 }
 
-function isUpright([bottomLeft, bottomRight, topRight, topLeft]: Corners): boolean {
-  const misalignment = Math.max(
-    Math.abs(bottomLeft.px - topLeft.px),
-    Math.abs(bottomRight.px - topRight.px),
-    Math.abs(bottomLeft.py - bottomRight.py),
-    Math.abs(topLeft.py - topRight.py),
+function isUpright(corners: Corners): boolean {
+  const [bottomLeft, , topRight, topLeft] = corners;
+  return (
+    measureMisalignment(corners) < UPRIGHT_TOLERANCE &&
+    topLeft.px < topRight.px &&
+    topLeft.py < bottomLeft.py
   );
-  return misalignment < UPRIGHT_TOLERANCE && topLeft.px < topRight.px && topLeft.py < bottomLeft.py;
 }
 
 /** Copies the whole pixels between two opposite corners, limited to `source`. */

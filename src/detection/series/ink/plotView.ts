@@ -11,6 +11,7 @@ import {
   type Homography,
   invertHomography,
 } from "@/geometry/homography";
+import { measureMisalignment } from "@/geometry/pixels";
 import type { Corners } from "@/geometry/types";
 import type { Task } from "@/tasks/task";
 
@@ -32,15 +33,10 @@ export interface PlotView {
   readonly fromSource: Homography;
 }
 
-function isUpright([bottomLeft, bottomRight, topRight, topLeft]: Corners): boolean {
-  const misalignments = [
-    bottomLeft.px - topLeft.px,
-    bottomRight.px - topRight.px,
-    bottomLeft.py - bottomRight.py,
-    topLeft.py - topRight.py,
-  ];
+function isUpright(corners: Corners): boolean {
+  const [bottomLeft, , topRight, topLeft] = corners;
   return (
-    misalignments.every((offset) => Math.abs(offset) <= UPRIGHT_TOLERANCE) &&
+    measureMisalignment(corners) <= UPRIGHT_TOLERANCE &&
     topLeft.px < topRight.px &&
     topLeft.py < bottomLeft.py
   );
